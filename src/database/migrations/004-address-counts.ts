@@ -1,0 +1,1 @@
+export const CREATE_ADDRESS_COUNTS = 'SELECT 1';

@@ -1,0 +1,43 @@
+import type { Body, ItemWarning, Mailbox, RecordAttachment } from './recordParts';
+import type { Timestamp } from './time';
+
+export interface MailRecord {
+  kind: 'mail';
+  subject: string;
+  from: Mailbox[];
+  sender: Mailbox | null;
+  replyTo: Mailbox[];
+  to: Mailbox[];
+  cc: Mailbox[];
+  bcc: Mailbox[];
+  /** The first of the sent, received, modified and ZIP entry times that exists. */
+  date: Timestamp;
+  receivedAt: Timestamp | null;
+  /** Message IDs have no angle brackets. */
+  messageId: string | null;
+  inReplyTo: string[];
+  references: string[];
+  threadTopic: string;
+  threadIndex: string;
+  isRead: boolean;
+  isFlagged: boolean;
+  priority: 'high' | 'normal' | 'low';
+  categories: string[];
+  body: Body;
+  /** True when Outlook exported only the preview, which `body` then holds. */
+  isPreviewOnly: boolean;
+  attachments: RecordAttachment[];
+  /** The original MIME message, from which the other fields were then parsed. */
+  rawSource: string | null;
+  warnings: ItemWarning[];
+}
+
+export interface NoteRecord {
+  kind: 'note';
+  title: string;
+  body: Body;
+  createdAt: Timestamp | null;
+  modifiedAt: Timestamp | null;
+  categories: string[];
+  warnings: ItemWarning[];
+}

@@ -1,0 +1,8 @@
+/** Long-running work's share of the JS thread. */
+export interface Task {
+  /**
+   * Lets the UI run once the time budget is used, and rejects with the code `cancelled` after a
+   * cancellation. Call it between units of work of a few milliseconds each.
+   */
+  yieldIfDue(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+import { disposeTestContexts } from '../support/testContext';
+
+afterEach(disposeTestContexts);
