@@ -34,8 +34,33 @@ export interface Archive {
   isIncomplete: boolean;
 }
 
+/** Figures that the import adds up, so that showing them needs no scan of the items. */
+export interface ArchiveOverview {
+  /** By UTC year, ascending, without the years that have no mail. */
+  mailPerYear: { year: number; count: number }[];
+  /** The first and last date of the mails and events; null when there are none. */
+  dateSpan: { first: Timestamp; last: Timestamp } | null;
+  /** The length of the records, without their attachments. */
+  recordBytes: Record<ItemKind, number>;
+  attachmentBytes: number;
+  attachmentCount: number;
+  /** Records that are unreadable or fail their CRC-32. */
+  damagedItemCount: number;
+}
+
 export type FolderKind = 'mail' | 'calendar' | 'contacts' | 'notes' | 'tasks';
 
+/** The kind of folder that holds each kind of record. */
+export const FOLDER_KINDS: Record<RecordKind, FolderKind> = {
+  mail: 'mail',
+  event: 'calendar',
+  contact: 'contacts',
+  group: 'contacts',
+  note: 'notes',
+  task: 'tasks',
+};
+
+/** A folder has the same kind and account as its parent. */
 export interface Folder {
   id: number;
   archiveId: number;

@@ -18,6 +18,7 @@ export const CREATE_ARCHIVES = `
     group_count INTEGER NOT NULL DEFAULT 0,
     preview_only_count INTEGER NOT NULL DEFAULT 0,
     is_incomplete INTEGER NOT NULL DEFAULT 0,
+    overview TEXT,
     is_deleted INTEGER NOT NULL DEFAULT 0
   );
 
@@ -67,12 +68,15 @@ export const CREATE_ARCHIVES = `
     rrule TEXT,
     exceptions TEXT NOT NULL,
     location TEXT NOT NULL,
+    source_uid TEXT NOT NULL,
     uid TEXT NOT NULL,
     recurrence_id INTEGER,
     master_item_id INTEGER
   );
   CREATE INDEX event_details_by_uid ON event_details (folder_id, uid);
-  CREATE INDEX event_details_by_master ON event_details (master_item_id)
+  CREATE INDEX event_details_by_series ON event_details (folder_id, source_uid)
+    WHERE rrule IS NOT NULL;
+  CREATE INDEX event_details_by_master ON event_details (master_item_id, recurrence_id)
     WHERE master_item_id IS NOT NULL;
 
   CREATE TABLE contact_details (
@@ -100,4 +104,27 @@ export const CREATE_ARCHIVES = `
     state TEXT NOT NULL CHECK (state IN ('intact', 'damaged', 'missing', 'embedded'))
   );
   CREATE INDEX attachments_by_item ON attachments (item_id);
+
+  CREATE TABLE unrecognized_entries (
+    id INTEGER PRIMARY KEY,
+    archive_id INTEGER NOT NULL,
+    name TEXT NOT NULL
+  );
+
+  -- The ZIP directory of the running import, which can be too large for memory.
+  CREATE TABLE staged_entries (
+    id INTEGER PRIMARY KEY,
+    role TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    name TEXT NOT NULL,
+    method INTEGER NOT NULL,
+    crc INTEGER NOT NULL,
+    header_offset INTEGER NOT NULL,
+    compressed_size INTEGER NOT NULL,
+    size INTEGER NOT NULL,
+    modified_at INTEGER NOT NULL,
+    stored_offset INTEGER,
+    is_damaged INTEGER NOT NULL DEFAULT 0
+  );
+  CREATE INDEX staged_entries_by_key ON staged_entries (role, sort_key);
 `;
