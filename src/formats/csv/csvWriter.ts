@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+import type { ExportContext, OutputFile } from '../../types/exporter';
+import type { Timestamp } from '../../types/time';
+import { truncateText } from '../../utils/text';
+
+/** Excel reads a file without it in a legacy encoding. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Excel breaks a row at a cell of more than 32,767 characters. */
+const MAX_CELL_LENGTH = 32_000;
+const SHORTENED_MARKER = '… [shortened]';
+
+/** Spreadsheets evaluate a cell that starts like this, even when it is quoted. */
+const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@])/;
+const PHONE_NUMBER = /^\+?[\d ().-]+$/;
+
+export interface CsvColumn<Row> {
+  header: string;
+  /** Keeps a leading `+` or `0` from being read as a formula or a number. */
+  isPhoneNumber?: boolean;
+  /** Numbers are written as numbers, strings as text, and null as an empty cell. */
+  getValue(row: Row): string | number | null;
+}
+
+export interface CsvWriter<Row> {
+  writeRow(row: Row): void;
+  /** Completes the file, which has its header even without rows. */
+  commit(): void;
+}
+
+/** Returns `YYYY-MM-DD HH:mm:ss` for the wall time at `offsetMinutes` east of UTC. */
+export function formatCsvDateTime(instant: Timestamp, offsetMinutes = 0): string {
+  return new Date(instant + offsetMinutes * 60_000).toISOString().slice(0, 19).replace('T', ' ');
+}
+
+function formatLine(cells: (string | number | null)[]): string {
+  return `${Papa.unparse([cells])}\r\n`;
+}
+
+/** Writes one RFC 4180 file at the root of the output, and continues it after a resume. */
+export function createCsvWriter<Row>(
+  context: Pick<ExportContext, 'output' | 'logWarning'>,
+  fileName: string,
+  columns: readonly CsvColumn<Row>[],
+): CsvWriter<Row> {
+  let file: OutputFile | null = null;
+
+  function getFile(): OutputFile {
+    file ??= context.output.openFile([fileName]);
+    if (file.getLength() === 0) {
+      file.writeText(BYTE_ORDER_MARK + formatLine(columns.map((column) => column.header)));
+    }
+    return file;
+  }
+
+  function formatCell(column: CsvColumn<Row>, row: Row): string | number | null {
+    let value = column.getValue(row);
+    if (typeof value !== 'string') {
+      return value;
+    }
+    if (value.length > MAX_CELL_LENGTH) {
+      value = truncateText(value, MAX_CELL_LENGTH - SHORTENED_MARKER.length) + SHORTENED_MARKER;
+      context.logWarning({ code: 'cellShortened', detail: column.header });
+    }
+    // Contact importers trim a space, but would keep an apostrophe as part of the number.
+    if (column.isPhoneNumber && PHONE_NUMBER.test(value)) {
+      return ` ${value}`;
+    }
+    return FORMULA_START.test(value) ? `'${value}` : value;
+  }
+
+  return {
+    writeRow(row) {
+      const line = formatLine(columns.map((column) => formatCell(column, row)));
+      getFile().writeText(line);
+    },
+    commit: () => getFile().commit(),
+  };
+}
