@@ -7,6 +7,8 @@ export interface HtmlViewProps {
   accessibilityLabel: string;
   /** Receives every link that the user taps. The view itself never navigates. */
   onLinkPress: (url: string) => void;
+  /** Reports the vertical scroll offset of the document, in points. */
+  onScroll: (offsetY: number) => void;
 }
 
 export interface DragFile {

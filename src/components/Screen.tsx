@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, SPACING } from '../constants/layout';
+import { useTheme } from '../contexts/ThemeContext';
+import { ActivityBar } from './ActivityBar';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /**
+   * True scrolls the children, padded and spaced. False lets them fill the screen edge to edge, for
+   * a list, a web view or a `StateView`.
+   */
+  isScrollable?: boolean;
+  /** The primary action, pinned above the safe area. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, activity bar, keyboard and footer. */
+export function Screen({
+  isScrollable = true,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const scrollEndPadding = SPACING.lg + (footer ? 0 : insets.bottom);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: theme.background }]}
+    >
+      <View style={[styles.fill, safeAreaStyle]}>
+        <View style={styles.column}>
+          <ActivityBar />
+          <ScreenHeader {...headerProps} />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              { paddingBottom: scrollEndPadding },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {Boolean(footer) && (
+          <View
+            style={[
+              styles.column,
+              styles.footer,
+              { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+            ]}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { TOAST_SHADOW } from '../constants/colors';
+import { RADIUS, SPACING } from '../constants/layout';
+import { Notice } from './Notice';
+
+const TOAST_CONFIG: ToastConfig = Object.fromEntries(
+  (['success', 'error'] as const).map((severity) => [
+    severity,
+    ({ isVisible, text1 = '', text2 }) =>
+      isVisible && (
+        <View style={styles.toast}>
+          <Notice severity={severity} title={text1} detail={text2} />
+        </View>
+      ),
+  ]),
+);
+
+export function ToastHost(): ReactElement {
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      visibilityTime={2500}
+      topOffset={useSafeAreaInsets().top + SPACING.sm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '92%', maxWidth: 480, borderRadius: RADIUS.card, boxShadow: TOAST_SHADOW },
+});

@@ -1,0 +1,3 @@
+export function AddArchiveFlow(): null {
+  return null;
+}
