@@ -1,0 +1,72 @@
+import type { Database } from '../types/database';
+
+/**
+ * Puts the mail in the thread that shares one of `keys`, merging the threads if there are several.
+ * A new thread takes the ID of its first mail.
+ */
+export function addMailToThread(
+  database: Database,
+  archiveId: number,
+  itemId: number,
+  keys: string[],
+): void {
+  const keysJson = JSON.stringify(keys);
+  const [threadId = itemId, ...mergedThreadIds] = database
+    .getAllRows<{ thread_id: number }>(
+      `SELECT DISTINCT thread_id FROM json_each(?) AS mail_keys
+       CROSS JOIN thread_keys ON archive_id = ? AND thread_keys.key = mail_keys.value
+       ORDER BY thread_id`,
+      [keysJson, archiveId],
+    )
+    .map((row) => row.thread_id);
+
+  for (const mergedThreadId of mergedThreadIds) {
+    database.runStatement('UPDATE thread_keys SET thread_id = ? WHERE thread_id = ?', [
+      threadId,
+      mergedThreadId,
+    ]);
+    database.runStatement(
+      'UPDATE thread_members SET thread_id = ? WHERE archive_id = ? AND thread_id = ?',
+      [threadId, archiveId, mergedThreadId],
+    );
+  }
+  database.runStatement('INSERT OR IGNORE INTO thread_keys SELECT ?, value, ? FROM json_each(?)', [
+    archiveId,
+    threadId,
+    keysJson,
+  ]);
+  database.runStatement('INSERT INTO thread_members VALUES (?, ?, ?)', [
+    itemId,
+    archiveId,
+    threadId,
+  ]);
+}
+
+/** Returns the mails in the thread of `itemId`, itself included; none before it is indexed. */
+export function listThreadItemIds(database: Database, itemId: number): number[] {
+  return database
+    .getAllRows<{ item_id: number }>(
+      `SELECT member.item_id FROM thread_members AS origin
+       JOIN thread_members AS member USING (archive_id, thread_id) WHERE origin.item_id = ?`,
+      [itemId],
+    )
+    .map((row) => row.item_id);
+}
+
+/** Deletes up to `limit` keys of the archive and returns how many it deleted. */
+export function deleteThreadKeys(database: Database, archiveId: number, limit: number): number {
+  return database.runStatement(
+    `DELETE FROM thread_keys WHERE archive_id = ?
+       AND key IN (SELECT key FROM thread_keys WHERE archive_id = ? LIMIT ?)`,
+    [archiveId, archiveId, limit],
+  ).changeCount;
+}
+
+/** Deletes up to `limit` members of the archive and returns how many it deleted. */
+export function deleteThreadMembers(database: Database, archiveId: number, limit: number): number {
+  return database.runStatement(
+    `DELETE FROM thread_members
+     WHERE item_id IN (SELECT item_id FROM thread_members WHERE archive_id = ? LIMIT ?)`,
+    [archiveId, limit],
+  ).changeCount;
+}

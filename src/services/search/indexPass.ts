@@ -1,0 +1,73 @@
+import { getItemKey, listEntries } from '../../database/itemQueryRepository';
+import { getLastPartition, markIndexComplete } from '../../database/searchPartitionRepository';
+import type { Database } from '../../types/database';
+import type { Item } from '../../types/model';
+import type { Task } from '../../types/task';
+import { openArchiveReader } from '../archives/archiveReader';
+import { scanItemIds } from '../browse/itemScan';
+import type { ServiceContext } from '../serviceContext';
+import { notifyChange } from '../serviceState';
+import { createIndexDocument, writeIndexDocuments, type IndexDocument } from './indexDocuments';
+import { readSearchableContent } from './readSearchableContent';
+
+/** A transaction cannot yield. These limits keep one near the time budget of a task. */
+const MAX_BATCH_ITEMS = 64;
+const MAX_BATCH_TEXT_LENGTH = 120_000;
+
+/** Each notification makes an open search run again, so it is rarer than other progress. */
+const NOTIFICATION_INTERVAL_MS = 1000;
+const FOREGROUND_POLL_INTERVAL_MS = 200;
+
+/** Indexes the items that follow the last indexed one in list order, so the newest come first. */
+export async function indexRemainingItems(
+  context: ServiceContext,
+  archiveId: number,
+  task: Task,
+): Promise<void> {
+  const { database, store } = context;
+  let documents: IndexDocument[] = [];
+  let textLength = 0;
+  let nextNotificationTime = 0;
+
+  const reader = openArchiveReader(context, archiveId);
+  try {
+    for (const item of scanRemainingItems(database, archiveId)) {
+      await waitForForegroundTasks(context, task);
+      const document = createIndexDocument(item.id, await readSearchableContent(reader, item));
+      documents.push(document);
+      textLength += document.text.length;
+      if (documents.length >= MAX_BATCH_ITEMS || textLength >= MAX_BATCH_TEXT_LENGTH) {
+        await task.yieldIfDue();
+        writeIndexDocuments(database, archiveId, documents);
+        documents = [];
+        textLength = 0;
+      }
+      if (Date.now() >= nextNotificationTime) {
+        nextNotificationTime = Date.now() + NOTIFICATION_INTERVAL_MS;
+        notifyChange(store, 'index');
+      }
+    }
+  } finally {
+    reader.close();
+  }
+  writeIndexDocuments(database, archiveId, documents);
+  markIndexComplete(database, archiveId);
+}
+
+function* scanRemainingItems(database: Database, archiveId: number): Generator<Item> {
+  const lastPartition = getLastPartition(database, archiveId);
+  const after = lastPartition && getItemKey(database, lastPartition.lastItemId);
+  const window = { after, direction: 'forward', limit: MAX_BATCH_ITEMS } as const;
+  for (const itemIds of scanItemIds(database, archiveId, {}, window)) {
+    yield* listEntries(database, itemIds).map(({ item }) => item);
+  }
+}
+
+/** Polls instead of awaiting the other tasks, so that a cancellation ends the wait. */
+async function waitForForegroundTasks({ tasks }: ServiceContext, task: Task): Promise<void> {
+  await task.yieldIfDue();
+  while (tasks.hasTask({ kind: 'import' }) || tasks.hasTask({ kind: 'job' })) {
+    await new Promise((resolve) => setTimeout(resolve, FOREGROUND_POLL_INTERVAL_MS));
+    await task.yieldIfDue();
+  }
+}

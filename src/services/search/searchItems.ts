@@ -1,0 +1,69 @@
+import type { ItemPage, ItemQuery, ListEntry, SearchTerm } from '../../types/query';
+import type { Task } from '../../types/task';
+import { openArchiveReader, type ArchiveReader } from '../archives/archiveReader';
+import { listItemPage, runReadTask, type PageRequest } from '../browse/itemQueries';
+import type { ServiceContext } from '../serviceContext';
+import { findHighlights } from './highlights';
+import { readSearchableContent } from './readSearchableContent';
+import { parseSearchTerms } from './searchTerms';
+import { buildSnippet } from './snippets';
+
+/** Smaller than a list page, because a snippet can need its item's source. */
+const DEFAULT_PAGE_SIZE = 20;
+
+/** Returns a page of results, newest first, each with a snippet that shows why it matches. */
+export async function searchItems(
+  context: ServiceContext,
+  query: ItemQuery,
+  { afterItemId, pageSize = DEFAULT_PAGE_SIZE }: PageRequest = {},
+): Promise<ItemPage> {
+  const page = await listItemPage(context, query, { afterItemId, pageSize });
+  const terms = parseSearchTerms(query.text ?? '');
+  const entries = await runReadTask(context, (task) =>
+    addSnippets(context, page.entries, terms, task),
+  );
+  return { ...page, entries };
+}
+
+async function addSnippets(
+  context: ServiceContext,
+  entries: ListEntry[],
+  terms: SearchTerm[],
+  task: Task,
+): Promise<ListEntry[]> {
+  const readers = new Map<number, ArchiveReader>();
+
+  async function findSnippet({ item, snippet }: ListEntry): Promise<string> {
+    // The row already shows its subject and sender, so the snippet is for the other terms.
+    const heading = `${item.subject} ${item.sender ?? ''}`;
+    const remainingTerms = terms.filter((term) => findHighlights(heading, [term]).length === 0);
+    if (remainingTerms.length === 0) {
+      return snippet;
+    }
+    const previewSnippet = buildSnippet(snippet, remainingTerms);
+    if (previewSnippet !== null) {
+      return previewSnippet;
+    }
+    const reader = readers.get(item.archiveId) ?? openArchiveReader(context, item.archiveId);
+    readers.set(item.archiveId, reader);
+    const { fields } = await readSearchableContent(reader, item);
+    for (const field of fields) {
+      const fieldSnippet = buildSnippet(field, remainingTerms);
+      if (fieldSnippet !== null) {
+        return fieldSnippet;
+      }
+    }
+    return snippet;
+  }
+
+  try {
+    const results: ListEntry[] = [];
+    for (const entry of entries) {
+      results.push({ ...entry, snippet: await findSnippet(entry) });
+      await task.yieldIfDue();
+    }
+    return results;
+  } finally {
+    readers.forEach((reader) => reader.close());
+  }
+}

@@ -1,0 +1,109 @@
+import type { ContactRecord } from '../../types/contactRecords';
+import type { EventRecord } from '../../types/eventRecords';
+import type { MailRecord } from '../../types/mailRecords';
+import type { Item } from '../../types/model';
+import type { Mailbox, RecordAttachment } from '../../types/recordParts';
+import type { ItemRecord } from '../../types/records';
+import { getBodyText } from '../../utils/htmlToText';
+import { listThreadKeys } from './threadKeys';
+import { hasUnspacedCharacter } from './tokens';
+
+/** What a search looks at in one item. */
+export interface SearchableContent {
+  subject: string;
+  /** The other text, in the order in which a snippet prefers it. */
+  fields: string[];
+  /** Those whom the people filter finds the item by. */
+  participants: Mailbox[];
+  threadKeys?: string[];
+}
+
+/** A null `record` is an unreadable one, which is still found by what the import saw of it. */
+export function getSearchableContent(item: Item, record: ItemRecord | null): SearchableContent {
+  switch (record?.kind) {
+    case 'mail':
+      return getMailContent(record);
+    case 'event':
+      return getEventContent(record);
+    case 'contact':
+      return { subject: record.displayName, fields: listContactFields(record), participants: [] };
+    case 'note':
+      return { subject: record.title, fields: [getBodyText(record.body)], participants: [] };
+    default:
+      return {
+        subject: item.subject,
+        fields: [item.bodyTextSnippet, item.sender ?? '', ...item.recipients],
+        participants: [],
+      };
+  }
+}
+
+function getMailContent(mail: MailRecord): SearchableContent {
+  const participants = [
+    mail.from,
+    mail.sender ?? [],
+    mail.to,
+    mail.cc,
+    mail.bcc,
+    mail.replyTo,
+  ].flat();
+  return {
+    subject: mail.subject,
+    fields: [
+      getBodyText(mail.body),
+      ...listFileNames(mail.attachments),
+      ...participants.flatMap(listMailboxFields),
+    ],
+    participants,
+    threadKeys: listThreadKeys(mail),
+  };
+}
+
+function getEventContent(event: EventRecord): SearchableContent {
+  const participants = [event.organizer ?? [], event.attendees].flat();
+  return {
+    subject: event.summary,
+    fields: [
+      event.descriptionText,
+      event.location,
+      ...listFileNames(event.attachments),
+      ...participants.flatMap(listMailboxFields),
+    ],
+    participants,
+  };
+}
+
+function listContactFields(contact: ContactRecord): string[] {
+  const { familyName, givenName, middleName, nickname, company, department, jobTitle } = contact;
+  const labelledValues = [
+    ...contact.emails,
+    ...contact.phones,
+    ...contact.urls,
+    ...contact.messagingAddresses,
+    ...contact.relations,
+    ...contact.otherFields,
+  ];
+  return [
+    ...labelledValues.map(({ value }) => value),
+    ...[company, department, jobTitle, contact.noteText],
+    ...contact.addresses.map(({ value }) => Object.values(value).filter(Boolean).join(', ')),
+    ...contact.phones.map(({ value }) => value.replace(/\D/g, '')),
+    ...[`${familyName} ${givenName}`, middleName, nickname],
+    ...listJoinedName(`${familyName} ${givenName}`),
+    ...listJoinedName(contact.displayName),
+  ];
+}
+
+/** An X.500 address is left out, because its fixed parts would match every internal mail. */
+function listMailboxFields({ name, address }: Mailbox): string[] {
+  return [address.startsWith('/') ? name : `${name} ${address}`, ...listJoinedName(name)];
+}
+
+/** A name stored as 山田 太郎 is typed as 山田太郎. */
+function listJoinedName(name: string): string[] {
+  return hasUnspacedCharacter(name) ? [name.replace(/\s/g, '')] : [];
+}
+
+function listFileNames(attachments: RecordAttachment[]): string[] {
+  return attachments.map(({ fileName }) => fileName);
+}
