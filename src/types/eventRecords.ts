@@ -1,11 +1,20 @@
 import type { Body, ItemWarning, Mailbox, RecordAttachment } from './recordParts';
 import type { LocalDate, Timestamp } from './time';
 
+/** A change of offset. Offsets are minutes east of UTC. */
+export interface ZoneTransition {
+  instant: Timestamp;
+  offsetBefore: number;
+  offsetAfter: number;
+}
+
 export interface TimeZone {
   /** An IANA name, `UTC`, or a generated ID for rules embedded in the archive. */
   id: string;
   /** Returns the minutes east of UTC at `instant`. */
   getOffsetMinutes(instant: Timestamp): number;
+  /** In ascending order. */
+  transitions: readonly ZoneTransition[];
 }
 
 /** 0 is Sunday. */
@@ -25,9 +34,13 @@ export type RecurrencePattern =
 export type RecurrenceEnd =
   { type: 'never' } | { type: 'date'; lastDate: LocalDate } | { type: 'count'; count: number };
 
-export interface Recurrence {
+export interface Cadence {
+  /** Its `weekdays` are distinct, ascending and not empty. */
   pattern: RecurrencePattern;
   interval: number;
+}
+
+export interface Recurrence extends Cadence {
   end: RecurrenceEnd;
 }
 
@@ -45,15 +58,8 @@ export interface SeriesLink {
   overrides: EventRecord[];
 }
 
-export interface EventRecord {
-  kind: 'event';
-  /** Outlook's UUID, which can be empty or shared with an unrelated event. */
-  sourceUid: string;
-  summary: string;
-  location: string;
-  description: Body;
-  /** The description as plain text. */
-  descriptionText: string;
+/** When an event takes place. */
+export interface Schedule {
   start: Timestamp;
   end: Timestamp;
   /** Set for an all-day event. `end` is exclusive. */
@@ -62,6 +68,24 @@ export interface EventRecord {
   recurrence: Recurrence | null;
   /** The deleted occurrences as stored: each is an original start or a local midnight. */
   deletedOccurrences: Timestamp[];
+}
+
+export type OccurrenceTimes = Pick<Schedule, 'start' | 'end' | 'allDayDates'>;
+
+export interface Occurrence extends OccurrenceTimes {
+  /** The series, or the record that modifies this occurrence. */
+  event: EventRecord;
+}
+
+export interface EventRecord extends Schedule {
+  kind: 'event';
+  /** Outlook's UUID, which can be empty or shared with an unrelated event. */
+  sourceUid: string;
+  summary: string;
+  location: string;
+  description: Body;
+  /** The description as plain text. */
+  descriptionText: string;
   /** The original start, as stored, when this record is a modified occurrence. */
   recurrenceId: Timestamp | null;
   /** Filled by `readItem`; the parser alone gives `sourceUid` and no relatives. */

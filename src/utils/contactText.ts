@@ -1,0 +1,19 @@
+import { format } from 'date-fns/format';
+import type { ContactDate, PostalAddress } from '../types/contactRecords';
+
+/** Apple's stand-in for a missing year, because vCard 3.0 has no date without one. */
+export const UNKNOWN_YEAR = 1604;
+
+const LEAP_YEAR = 2000;
+
+/** Returns "9 May 1980", or "9 May" when the year is unknown. */
+export function formatContactDate({ year, month, day }: ContactDate): string {
+  const monthAndDay = format(new Date(LEAP_YEAR, month - 1, day), 'd MMMM');
+  return year === null ? monthAndDay : `${monthAndDay} ${year}`;
+}
+
+/** Returns the street, the locality and the country on separate lines. */
+export function formatPostalAddress(address: PostalAddress): string {
+  const locality = [address.city, address.region, address.postalCode].filter(Boolean).join(' ');
+  return [address.street, locality, address.country].filter(Boolean).join('\n');
+}
