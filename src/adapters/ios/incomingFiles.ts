@@ -1,0 +1,40 @@
+import type { IncomingFile, IncomingFilesModule } from '../../../modules/incoming-files';
+import type { FileSystem } from '../../types/fileSystem';
+import type { SourceFile } from '../../types/platform';
+import { getDocumentDirectory } from '../expo/expoFileSystem';
+import { moveToTemporaryDirectory } from '../expo/temporaryFiles';
+
+/** Only a copy in the app's own inbox may be moved or deleted, whatever the system's flag says. */
+function isInboxCopy({ path, isOpenedInPlace }: IncomingFile): boolean {
+  // The system reports some paths through /private/var and others through its link, /var.
+  const stripPrivate = (value: string): string => value.replace(/^\/private\//, '/');
+  const inboxPrefix = stripPrivate(`${getDocumentDirectory()}/Inbox/`);
+  return !isOpenedInPlace && stripPrivate(path).startsWith(inboxPrefix);
+}
+
+function createSourceFile(fileSystem: FileSystem, file: IncomingFile): SourceFile {
+  const name = file.path.slice(file.path.lastIndexOf('/') + 1);
+  const info = fileSystem.getInfo(file.path);
+  if (info !== null && isInboxCopy(file)) {
+    const path = moveToTemporaryDirectory(fileSystem, file.path);
+    return { name, size: info.size, access: 'temporaryCopy', path };
+  }
+  // The import explains a file that is missing.
+  return { name, size: info?.size ?? 0, access: 'inPlace', path: file.path };
+}
+
+export function addIncomingFileListener(
+  nativeModule: IncomingFilesModule,
+  fileSystem: FileSystem,
+  listener: (source: SourceFile) => void,
+): () => void {
+  async function deliverPendingFiles(): Promise<void> {
+    for (const file of await nativeModule.takePendingFiles()) {
+      listener(createSourceFile(fileSystem, file));
+    }
+  }
+
+  const subscription = nativeModule.addListener('onFilePending', deliverPendingFiles);
+  void deliverPendingFiles();
+  return () => subscription.remove();
+}
