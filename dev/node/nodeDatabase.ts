@@ -1,6 +1,7 @@
 import BetterSqlite3 from 'better-sqlite3';
 import type { Database, SqlValue } from '../../src/types/database';
 import { AppError } from '../../src/types/errors';
+import { assertBindable } from '../sqlParameters';
 
 function translateErrors<Result>(operation: () => Result): Result {
   try {
@@ -15,7 +16,8 @@ export function openNodeDatabase(path: string): Database {
   const connection = new BetterSqlite3(path);
   const statements = new Map<string, BetterSqlite3.Statement>();
 
-  function getStatement(sql: string): BetterSqlite3.Statement {
+  function getStatement(sql: string, parameters: readonly SqlValue[]): BetterSqlite3.Statement {
+    assertBindable(parameters);
     let statement = statements.get(sql);
     if (!statement) {
       statement = connection.prepare(sql);
@@ -27,13 +29,15 @@ export function openNodeDatabase(path: string): Database {
   return {
     executeScript: (sql) => void translateErrors(() => connection.exec(sql)),
     runStatement(sql, parameters = []) {
-      const result = translateErrors(() => getStatement(sql).run(...parameters));
+      const result = translateErrors(() => getStatement(sql, parameters).run(...parameters));
       return { lastInsertRowId: Number(result.lastInsertRowid), changeCount: result.changes };
     },
     getFirstRow: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      translateErrors(() => (getStatement(sql).get(...parameters) ?? null) as Row | null),
+      translateErrors(
+        () => (getStatement(sql, parameters).get(...parameters) ?? null) as Row | null,
+      ),
     getAllRows: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      translateErrors(() => getStatement(sql).all(...parameters) as Row[]),
+      translateErrors(() => getStatement(sql, parameters).all(...parameters) as Row[]),
     close: () => void connection.close(),
   };
 }

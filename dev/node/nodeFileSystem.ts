@@ -1,6 +1,6 @@
 import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { AppError, type ErrorCode } from '../../src/types/errors';
 import type { FileHandle, FileSystem } from '../../src/types/fileSystem';
 
@@ -76,6 +76,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
       fs.promises.rm(path, { recursive: true, force: true }).catch(throwAppError),
     copyFromUri: (uri, destinationPath) =>
       fs.promises.copyFile(fileURLToPath(uri), destinationPath).catch(throwAppError),
+    getFileUri: (path) => pathToFileURL(path).href,
     getAvailableBytes(path) {
       const { bavail, bsize } = translateErrors(() => fs.statfsSync(path));
       return bavail * bsize;

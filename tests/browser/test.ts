@@ -1,0 +1,21 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+export { expect };
+
+/** Playwright's `test`, which also fails on any console warning, console error or exception. */
+export const test = baseTest.extend({
+  consoleProblems: [
+    async ({ page }, runTest) => {
+      const problems = new Set();
+      page.on('console', (message) => {
+        if (['warning', 'error'].includes(message.type())) {
+          problems.add(message.text());
+        }
+      });
+      page.on('pageerror', (error) => problems.add(error.stack));
+      await runTest(problems);
+      expect([...problems], 'console warnings and errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
