@@ -1,0 +1,69 @@
+import {
+  getJobSnapshot,
+  updateJobSnapshot,
+  updateJobState,
+  type JobSnapshot,
+} from '../../database/jobRepository';
+import { runInTransaction } from '../../database/transaction';
+import { AppError, getErrorCode } from '../../types/errors';
+import type { Job } from '../../types/job';
+import type { Task } from '../../types/task';
+import { openArchiveReader } from '../archives/archiveReader';
+import type { ServiceContext } from '../serviceContext';
+import { notifyChange } from '../serviceState';
+import { openItemMarker } from './itemMarker';
+import { deleteWorkList } from './jobCleanup';
+import { getJobOutputPath } from './jobOutput';
+import { getStoredProgress, removeJobProgress, setJobProgress } from './jobProgress';
+import { JobRun } from './jobRun';
+import { getStagingDirectory, StagedOutput } from './stagedOutput';
+import { withResources } from './withResources';
+
+const activeRuns = new Set<JobRun>();
+
+/** Makes every running job store a checkpoint after its current item. */
+export function requestCheckpoints(): void {
+  activeRuns.forEach((run) => run.requestCheckpoint());
+}
+
+/** Runs a job in the state `running` from its checkpoint, and stores how it ended. */
+export async function executeJob(context: ServiceContext, task: Task, job: Job): Promise<void> {
+  const { database, store } = context;
+  setJobProgress(store, getStoredProgress(job));
+  notifyChange(store, 'jobs');
+  try {
+    const snapshot = await writeJobOutput(context, task, job);
+    runInTransaction(database, () => {
+      updateJobSnapshot(database, job.id, snapshot);
+      updateJobState(database, job.id, 'done');
+    });
+  } catch (error) {
+    const code = getErrorCode(error);
+    updateJobState(database, job.id, code === 'cancelled' ? 'cancelled' : 'failed', code);
+    return;
+  } finally {
+    removeJobProgress(store, job.id);
+    notifyChange(store, 'jobs');
+  }
+  await deleteWorkList(context, task, job.id);
+}
+
+async function writeJobOutput(context: ServiceContext, task: Task, job: Job): Promise<JobSnapshot> {
+  const { fileSystem } = context;
+  const outputDirectory = getJobOutputPath(context, job);
+  if (!fileSystem.getInfo(outputDirectory)) {
+    throw new AppError('outputMissing', `${outputDirectory} does not exist`);
+  }
+  const startSnapshot = getJobSnapshot(context.database, job.id);
+  const finalSnapshot = await withResources(async (addResource) => {
+    const reader = addResource(openArchiveReader(context, job.archiveId));
+    const output = addResource(new StagedOutput(fileSystem, outputDirectory));
+    await output.open(startSnapshot.checkpoint.output);
+    const marker = addResource(openItemMarker(fileSystem, outputDirectory));
+    const run = new JobRun(context, task, job, { reader, output, marker }, startSnapshot);
+    activeRuns.add(run);
+    return run.writeOutput().finally(() => activeRuns.delete(run));
+  });
+  await fileSystem.deleteDirectory(getStagingDirectory(outputDirectory));
+  return finalSnapshot;
+}

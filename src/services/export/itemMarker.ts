@@ -1,0 +1,45 @@
+import type { FileSystem } from '../../types/fileSystem';
+import { getStagingDirectory } from './stagedOutput';
+
+/**
+ * A small file that names the item in progress. It survives a kill of the process, as a database
+ * row would, at a small part of the cost.
+ */
+export interface ItemMarker {
+  /** Null means that no item is in progress. */
+  setItemId(itemId: number | null): void;
+  close(): void;
+}
+
+const MARKER_BYTES = Float64Array.BYTES_PER_ELEMENT;
+
+function getMarkerPath(outputDirectory: string): string {
+  return `${getStagingDirectory(outputDirectory)}/current-item`;
+}
+
+export function openItemMarker(fileSystem: FileSystem, outputDirectory: string): ItemMarker {
+  const handle = fileSystem.openFile(getMarkerPath(outputDirectory), 'write');
+  const values = new Float64Array(1);
+  const bytes = new Uint8Array(values.buffer);
+  return {
+    setItemId(itemId) {
+      values[0] = itemId ?? 0;
+      handle.writeBytes(0, bytes);
+    },
+    close: () => handle.close(),
+  };
+}
+
+/** Returns the item that was in progress when the job's process ended, if any. */
+export function readItemMarker(fileSystem: FileSystem, outputDirectory: string): number | null {
+  const path = getMarkerPath(outputDirectory);
+  if (fileSystem.getInfo(path)?.size !== MARKER_BYTES) {
+    return null;
+  }
+  const handle = fileSystem.openFile(path, 'read');
+  try {
+    return new Float64Array(Uint8Array.from(handle.readBytes(0, MARKER_BYTES)).buffer)[0] || null;
+  } finally {
+    handle.close();
+  }
+}

@@ -1,0 +1,36 @@
+import { AppError } from '../../types/errors';
+import type { Job } from '../../types/job';
+import type { OutputLocation } from '../../types/platform';
+import type { ServiceContext } from '../serviceContext';
+
+/** Returns the directory of `location`, or null when it is unavailable. */
+export function findLocationPath(
+  context: ServiceContext,
+  location: OutputLocation | null,
+): string | null {
+  return location
+    ? context.outputLocations.resolveLocation(location)
+    : context.fileSystem.directories.exports;
+}
+
+export function getLocationPath(context: ServiceContext, location: OutputLocation | null): string {
+  const path = findLocationPath(context, location);
+  if (path === null) {
+    throw new AppError('outputLocationMissing', `${location?.displayName} cannot be resolved`);
+  }
+  return path;
+}
+
+/** Returns the free bytes on the volume of `location`, or null when it is unavailable. */
+export function getLocationFreeBytes(
+  context: ServiceContext,
+  location: OutputLocation | null,
+): number | null {
+  const path = findLocationPath(context, location);
+  return path === null ? null : context.fileSystem.getAvailableBytes(path);
+}
+
+/** Returns the absolute path of the job's directory, which the user may have removed since. */
+export function getJobOutputPath(context: ServiceContext, job: Job): string {
+  return `${getLocationPath(context, job.outputLocation)}/${job.outputPath}`;
+}

@@ -1,0 +1,85 @@
+import { AppError } from '../../types/errors';
+import type { OutputDirectory } from '../../types/exporter';
+import type { Printer } from '../../types/platform';
+import type { Task } from '../../types/task';
+import type { ServiceContext } from '../serviceContext';
+import { copyBytes } from './copyBytes';
+
+export const PRINT_TIMEOUT_MS = 60_000;
+const CANCELLATION_POLL_MS = 50;
+
+/** The last call queued on each printer. Every call builds a web view and a PDF in memory. */
+const printQueues = new WeakMap<Printer, Promise<unknown>>();
+
+/** Prints `html` to the file at `segments`, after the prints that were requested earlier. */
+export async function writePdf(
+  context: ServiceContext,
+  task: Task,
+  output: OutputDirectory,
+  html: string,
+  segments: readonly string[],
+): Promise<void> {
+  const { fileSystem } = context;
+  const pdfPath = await printInTurn(context, task, html);
+  try {
+    const file = output.openFile(segments);
+    const info = fileSystem.getInfo(pdfPath);
+    if (!info) {
+      throw new AppError('printFailed', `printToFile returned the missing file ${pdfPath}`);
+    }
+    await copyBytes(fileSystem, pdfPath, info.size, file, task);
+    file.commit();
+  } finally {
+    fileSystem.deleteFile(pdfPath);
+  }
+}
+
+/** Neither a print nor its wait can be aborted, so the file of an abandoned print is deleted. */
+async function printInTurn(context: ServiceContext, task: Task, html: string): Promise<string> {
+  const { printer, fileSystem } = context;
+  let isAbandoned = false;
+  const print = async (): Promise<string> => {
+    await task.yieldIfDue();
+    const pdfPath = await printer.printToFile(html).catch(throwPrintError);
+    if (isAbandoned) {
+      fileSystem.deleteFile(pdfPath);
+    }
+    return pdfPath;
+  };
+  const previousPrint = printQueues.get(printer) ?? Promise.resolve();
+  const result = previousPrint.then(() => rejectAfterTimeout(print()));
+  printQueues.set(
+    printer,
+    Promise.allSettled([result]).then(() => undefined),
+  );
+  try {
+    return await rejectOnCancellation(result, task);
+  } catch (error) {
+    isAbandoned = true;
+    throw error;
+  }
+}
+
+function throwPrintError(cause: unknown): never {
+  throw cause instanceof AppError
+    ? cause
+    : new AppError('printFailed', 'printToFile failed', { cause });
+}
+
+function rejectAfterTimeout<Result>(promise: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new AppError('printFailed', `printToFile exceeded ${PRINT_TIMEOUT_MS} ms`)),
+      PRINT_TIMEOUT_MS,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+function rejectOnCancellation<Result>(promise: Promise<Result>, task: Task): Promise<Result> {
+  let timer: ReturnType<typeof setInterval>;
+  return new Promise<Result>((resolve, reject) => {
+    timer = setInterval(() => task.yieldIfDue().catch(reject), CANCELLATION_POLL_MS);
+    promise.then(resolve, reject);
+  }).finally(() => clearInterval(timer));
+}
