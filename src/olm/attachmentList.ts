@@ -1,6 +1,8 @@
 import type { AttachmentResolver, Body, ItemWarning, RecordAttachment } from '../types/recordParts';
 import type { XmlElement } from './xml/xmlElement';
 
+export const MEETING_FILE_NAME = 'invite.ics';
+
 const MIME_TYPE_PATTERN = /^[a-z\d][\w!#$&^.+-]{0,126}\/[a-z\d][\w!#$&^.+-]{0,126}(?=\s*(?:;|$))/;
 
 /** Returns the lower-case type without parameters, or the generic binary type if it is invalid. */

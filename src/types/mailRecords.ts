@@ -21,9 +21,13 @@ export interface MailRecord {
   threadIndex: string;
   isRead: boolean;
   isFlagged: boolean;
+  /** The stored instant of a flagged message's due date, which is a local midnight. */
+  followUpDueAt: Timestamp | null;
   priority: 'high' | 'normal' | 'low';
   categories: string[];
   body: Body;
+  /** A plain-text version of an HTML `body`, in the rare case that the archive holds one. */
+  alternativeText: string | null;
   /** True when Outlook exported only the preview, which `body` then holds. */
   isPreviewOnly: boolean;
   attachments: RecordAttachment[];

@@ -2,7 +2,7 @@ import { decodeHTML } from 'entities';
 import type { Body } from '../types/recordParts';
 import { collapseWhitespace, truncateText } from './text';
 
-const SNIPPET_LENGTH = 160;
+export const SNIPPET_LENGTH = 160;
 
 const MARKUP_START = /[a-z/!?]/iy;
 

@@ -11,3 +11,8 @@ export function truncateText(text: string, maxLength: number): string {
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
+
+/** Converts CRLF and bare CR to LF. */
+export function normalizeLineEndings(text: string): string {
+  return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
+}

@@ -7,7 +7,7 @@ import { truncateText } from '../../utils/text';
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** Excel breaks a row at a cell of more than 32,767 characters. */
-const MAX_CELL_LENGTH = 32_000;
+export const MAX_CELL_LENGTH = 32_000;
 const SHORTENED_MARKER = '… [shortened]';
 
 /** Spreadsheets evaluate a cell that starts like this, even when it is quoted. */

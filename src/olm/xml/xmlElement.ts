@@ -1,4 +1,4 @@
-import { decodeXmlAttribute, decodeXmlText } from './xmlText';
+import { decodeXmlAttribute, decodeXmlContent, dropControlCharacters } from './xmlText';
 
 const ATTRIBUTE_PATTERN = /\s*([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/y;
 
@@ -15,9 +15,9 @@ export class XmlElement {
     private readonly attributeSource: string,
   ) {}
 
-  /** Returns the decoded content with LF line endings. Each call decodes it again. */
+  /** Returns the decoded content with LF line endings and no control characters. Not cached. */
   getText(): string {
-    return decodeXmlText(this.rawText);
+    return dropControlCharacters(decodeXmlContent(this.rawText));
   }
 
   /** Returns an empty string when the attribute is absent. */

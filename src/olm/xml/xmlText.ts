@@ -1,3 +1,5 @@
+import { normalizeLineEndings } from '../../utils/text';
+
 const FORBIDDEN_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f]/g;
 const NON_TEXT_MARKUP = /<!\[CDATA\[([^]*?)]]>|<!--[^]*?-->|<\?[^]*?\?>/;
 
@@ -27,20 +29,18 @@ function decodeReference(reference: string, decimal?: string, hexadecimal?: stri
   return codePoint <= 0x10ffff ? String.fromCodePoint(codePoint) : '\ufffd';
 }
 
-/** Converts CRLF and bare CR to LF, and drops the control characters that XML forbids. */
-export function normalizeText(text: string): string {
-  const lines = text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
-  return lines.replace(FORBIDDEN_CHARACTERS, '');
+export function dropControlCharacters(text: string): string {
+  return text.replace(FORBIDDEN_CHARACTERS, '');
 }
 
-/** `source` is the content of an element without child elements. */
-export function decodeXmlText(source: string): string {
+/** `source` is the content of an element without child elements. Line endings become LF. */
+export function decodeXmlContent(source: string): string {
   if (!source.includes('<')) {
-    return normalizeText(decodeReferences(source));
+    return normalizeLineEndings(decodeReferences(source));
   }
   // `split` puts character data at even indices and the content of CDATA sections at odd ones.
   const parts: (string | undefined)[] = source.split(NON_TEXT_MARKUP);
-  return normalizeText(
+  return normalizeLineEndings(
     parts.map((part = '', index) => (index % 2 === 0 ? decodeReferences(part) : part)).join(''),
   );
 }
@@ -48,6 +48,6 @@ export function decodeXmlText(source: string): string {
 /** XML 1.0, section 3.3.3: line breaks and tabs in an attribute value are spaces. */
 export function decodeXmlAttribute(source: string): string {
   return /[\0-\x1f&]/.test(source)
-    ? normalizeText(decodeReferences(source.replace(/\r\n|[\t\n\r]/g, ' ')))
+    ? dropControlCharacters(decodeXmlContent(source.replace(/\r\n|[\t\n\r]/g, ' ')))
     : source;
 }

@@ -1,0 +1,85 @@
+import type { Database } from '../types/database';
+import type { AddressCount, AddressCounter } from '../types/exporter';
+import { runInTransaction } from './transaction';
+
+/** Bounds the memory of pending additions and the time of one flush. */
+const MAX_PENDING_ADDRESSES = 1000;
+const PAGE_SIZE = 500;
+
+const SELECT_COUNTS = `
+  SELECT address, display_name AS displayName, item_count AS count
+  FROM address_counts WHERE job_id = ?`;
+
+export interface BufferedAddressCounter extends AddressCounter {
+  isFlushDue(): boolean;
+  /** Stores the pending additions. Call it in the checkpoint's transaction, so none counts twice. */
+  flush(): void;
+}
+
+/** Two range queries, because the index orders its columns in opposite directions. */
+function listNextPage(
+  database: Database,
+  jobId: number,
+  last: AddressCount | null,
+): AddressCount[] {
+  const tiedRows = last
+    ? database.getAllRows<AddressCount>(
+        `${SELECT_COUNTS} AND item_count = ? AND address > ? ORDER BY address LIMIT ?`,
+        [jobId, last.count, last.address, PAGE_SIZE],
+      )
+    : [];
+  if (tiedRows.length > 0) {
+    return tiedRows;
+  }
+  return database.getAllRows<AddressCount>(
+    `${SELECT_COUNTS} AND item_count < ? ORDER BY item_count DESC, address LIMIT ?`,
+    [jobId, last?.count ?? Number.MAX_SAFE_INTEGER, PAGE_SIZE],
+  );
+}
+
+/** The first display name that is not empty is kept. */
+export function createAddressCounter(database: Database, jobId: number): BufferedAddressCounter {
+  const pendingCounts = new Map<string, AddressCount>();
+
+  function flush(): void {
+    if (pendingCounts.size === 0) {
+      return;
+    }
+    runInTransaction(database, () => {
+      for (const { address, displayName, count } of pendingCounts.values()) {
+        database.runStatement(
+          `INSERT INTO address_counts (job_id, address, display_name, item_count)
+           VALUES (?, ?, ?, ?)
+           ON CONFLICT DO UPDATE SET
+             item_count = item_count + excluded.item_count,
+             display_name = iif(display_name = '', excluded.display_name, display_name)`,
+          [jobId, address, displayName, count],
+        );
+      }
+    });
+    pendingCounts.clear();
+  }
+
+  return {
+    addAddress(address, displayName) {
+      const pending = pendingCounts.get(address) ?? { address, displayName, count: 0 };
+      pending.count++;
+      pending.displayName ||= displayName;
+      pendingCounts.set(address, pending);
+    },
+    *listAddresses() {
+      flush();
+      let page = listNextPage(database, jobId, null);
+      while (page.length > 0) {
+        yield* page;
+        page = listNextPage(database, jobId, page.at(-1)!);
+      }
+    },
+    isFlushDue: () => pendingCounts.size >= MAX_PENDING_ADDRESSES,
+    flush,
+  };
+}
+
+export function deleteAddressCounts(database: Database, jobId: number): void {
+  database.runStatement('DELETE FROM address_counts WHERE job_id = ?', [jobId]);
+}
