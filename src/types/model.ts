@@ -9,7 +9,9 @@ export const ITEM_KINDS = ['mail', 'event', 'contact', 'note'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
 /** Tasks and groups are exported beside events and contacts, and counted apart. */
-export type RecordKind = ItemKind | 'task' | 'group';
+export const RECORD_KINDS = [...ITEM_KINDS, 'task', 'group'] as const;
+
+export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export type ItemCounts = Record<ItemKind, number>;
 

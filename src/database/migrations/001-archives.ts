@@ -66,6 +66,7 @@ export const CREATE_ARCHIVES = `
     tzid TEXT NOT NULL,
     all_day INTEGER NOT NULL,
     rrule TEXT,
+    recurrence TEXT,
     exceptions TEXT NOT NULL,
     location TEXT NOT NULL,
     source_uid TEXT NOT NULL,
@@ -73,10 +74,12 @@ export const CREATE_ARCHIVES = `
     recurrence_id INTEGER,
     master_item_id INTEGER
   );
+  CREATE INDEX event_details_by_start ON event_details (folder_id, start_utc);
+  CREATE INDEX event_details_by_end ON event_details (folder_id, series_end_utc, start_utc);
   CREATE INDEX event_details_by_uid ON event_details (folder_id, uid);
   CREATE INDEX event_details_by_series ON event_details (folder_id, source_uid)
     WHERE rrule IS NOT NULL;
-  CREATE INDEX event_details_by_master ON event_details (master_item_id, recurrence_id)
+  CREATE INDEX event_details_by_master ON event_details (master_item_id)
     WHERE master_item_id IS NOT NULL;
 
   CREATE TABLE contact_details (
@@ -114,6 +117,7 @@ export const CREATE_ARCHIVES = `
   -- The ZIP directory of the running import, which can be too large for memory.
   CREATE TABLE staged_entries (
     id INTEGER PRIMARY KEY,
+    archive_id INTEGER NOT NULL,
     role TEXT NOT NULL,
     sort_key TEXT NOT NULL,
     name TEXT NOT NULL,
@@ -124,7 +128,8 @@ export const CREATE_ARCHIVES = `
     size INTEGER NOT NULL,
     modified_at INTEGER NOT NULL,
     stored_offset INTEGER,
+    stored_length INTEGER,
     is_damaged INTEGER NOT NULL DEFAULT 0
   );
-  CREATE INDEX staged_entries_by_key ON staged_entries (role, sort_key);
+  CREATE INDEX staged_entries_by_key ON staged_entries (archive_id, role, sort_key, header_offset);
 `;

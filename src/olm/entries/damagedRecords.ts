@@ -1,0 +1,25 @@
+import type { RecordKind } from '../../types/model';
+import { decodeXmlText } from '../xml/xmlText';
+
+const TITLE_PATTERN =
+  /<OPF(?:MessageCopySubject|CalendarEventCopySummary|(?:Contact|Group)CopyDisplayName|NoteCopyTitle|TaskCopyName)(?:\s[^<>]{0,100})?>([^<]{0,500})/;
+
+const KINDS_BY_FILE_NAME = new Map<string, RecordKind>([
+  ['Calendar.xml', 'event'],
+  ['Contacts.xml', 'contact'],
+  ['Groups.xml', 'group'],
+  ['Notes.xml', 'note'],
+  ['Tasks.xml', 'task'],
+]);
+
+/** Finds the title in a record that does not parse, so that the user can be told which one it is. */
+export function salvageTitle(xml: string): string {
+  return decodeXmlText(TITLE_PATTERN.exec(xml)?.[1] ?? '').trim();
+}
+
+/** Returns the kind that Outlook stores under this name, for a file whose root is unreadable. */
+export function guessCollectionKind(entryName: string): RecordKind | null {
+  const isInArchiveTree = /^(?:Local|Accounts)\//.test(entryName);
+  const fileName = entryName.slice(entryName.lastIndexOf('/') + 1);
+  return isInArchiveTree ? (KINDS_BY_FILE_NAME.get(fileName) ?? null) : null;
+}

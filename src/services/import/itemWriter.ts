@@ -1,0 +1,135 @@
+import { getSeriesEnd } from '../../calendar/occurrences';
+import { formatRecurrenceRule } from '../../calendar/recurrenceRule';
+import { buildStableUid } from '../../calendar/stableUid';
+import { insertAttachment } from '../../database/attachmentRepository';
+import { insertContactDetail } from '../../database/contactRepository';
+import { hasEventUid, insertEventDetail, linkOverride } from '../../database/eventRepository';
+import { insertItem, type NewItem } from '../../database/itemRepository';
+import { runInTransaction } from '../../database/transaction';
+import { getDirectoryName } from '../../olm/entries/entryNames';
+import type { Database } from '../../types/database';
+import type { ErrorCode } from '../../types/errors';
+import type { EventRecord } from '../../types/eventRecords';
+import type { ByteRange } from '../../types/fileSystem';
+import { FOLDER_KINDS, type RecordKind } from '../../types/model';
+import type { RecordAttachment } from '../../types/recordParts';
+import type { ItemRecord } from '../../types/records';
+import type { Task } from '../../types/task';
+import { repeatBatch } from '../../utils/batches';
+import type { FolderRegistry } from './folderRegistry';
+import { getRecordAttachments, toRowText, type ItemFields } from './itemFields';
+import { ScanTotals } from './scanTotals';
+
+const BATCH_SIZE = 200;
+/** A pending record keeps its whole XML in memory. */
+const MAX_PENDING_BYTES = 2 * 1024 * 1024;
+
+export interface ScannedRecord {
+  kind: RecordKind;
+  entryName: string;
+  range: ByteRange;
+  /** Null when the record is unreadable. */
+  record: ItemRecord | null;
+  fields: ItemFields;
+  errorCode: ErrorCode | null;
+}
+
+function getAttachmentSize({ content }: RecordAttachment): number {
+  if (content.type === 'missing') {
+    return 0;
+  }
+  return content.type === 'range' ? content.length : content.bytes.length;
+}
+
+/** Numbers scanned records and writes their rows, a batch to a transaction. */
+export class ItemWriter {
+  readonly totals = new ScanTotals();
+  private lastOrdinal = 0;
+  private pendingItems: { item: NewItem; record: ItemRecord | null }[] = [];
+  private pendingBytes = 0;
+  private readonly overrideItemIds: number[] = [];
+
+  constructor(
+    private readonly database: Database,
+    private readonly archiveId: number,
+    private readonly folders: FolderRegistry,
+  ) {}
+
+  addRecord({ kind, entryName, range, record, fields, errorCode }: ScannedRecord): void {
+    const attachments = getRecordAttachments(record);
+    const item: NewItem = {
+      ...fields,
+      archiveId: this.archiveId,
+      folderId: this.folders.resolveFolderId(FOLDER_KINDS[kind], getDirectoryName(entryName)),
+      kind,
+      ordinal: ++this.lastOrdinal,
+      sourcePath: entryName,
+      sourceRange: range,
+      attachmentBytes: attachments.reduce((sum, part) => sum + getAttachmentSize(part), 0),
+      hasAttachments: attachments.some((part) => !part.isInline),
+      errorCode,
+    };
+    if (kind !== 'group') {
+      this.folders.countItem(item.folderId);
+    }
+    this.totals.addItem(item, record);
+    this.pendingItems.push({ item, record });
+    this.pendingBytes += range.length;
+    if (this.pendingItems.length >= BATCH_SIZE || this.pendingBytes >= MAX_PENDING_BYTES) {
+      this.flush();
+    }
+  }
+
+  /** Writes what is pending. Series are linked last, since an override can precede its master. */
+  async finish(task: Task): Promise<void> {
+    this.flush();
+    await repeatBatch(task, () =>
+      runInTransaction(this.database, () => {
+        const itemIds = this.overrideItemIds.splice(-BATCH_SIZE);
+        itemIds.forEach((itemId) => linkOverride(this.database, itemId));
+        return itemIds.length > 0;
+      }),
+    );
+    runInTransaction(this.database, () => this.folders.saveItemCounts());
+  }
+
+  private flush(): void {
+    runInTransaction(this.database, () => {
+      this.pendingItems.forEach(({ item, record }) => this.writeItem(item, record));
+    });
+    this.pendingItems = [];
+    this.pendingBytes = 0;
+  }
+
+  private writeItem(item: NewItem, record: ItemRecord | null): void {
+    const itemId = insertItem(this.database, item);
+    getRecordAttachments(record).forEach((attachment, attachmentIndex) => {
+      const owner = { id: itemId, archiveId: item.archiveId, dateUtc: item.dateUtc };
+      const row = { ...attachment, fileName: toRowText(attachment.fileName) };
+      insertAttachment(this.database, owner, attachmentIndex, row, getAttachmentSize(attachment));
+    });
+    if (record?.kind === 'contact') {
+      insertContactDetail(this.database, itemId, record);
+    } else if (record?.kind === 'event') {
+      this.writeEvent(itemId, item, record);
+    }
+  }
+
+  private writeEvent(itemId: number, { folderId, ordinal }: NewItem, event: EventRecord): void {
+    const { sourceUid } = event;
+    const isOverride = event.recurrenceId !== null;
+    const keepsSourceUid =
+      sourceUid !== '' && !isOverride && !hasEventUid(this.database, folderId, sourceUid);
+    insertEventDetail(this.database, {
+      itemId,
+      folderId,
+      event,
+      uid: keepsSourceUid ? sourceUid : buildStableUid(ordinal, event.summary, event.start),
+      rrule: formatRecurrenceRule(event),
+      seriesEnd: getSeriesEnd(event),
+    });
+    if (isOverride && sourceUid !== '') {
+      this.overrideItemIds.push(itemId);
+    }
+  }
+}
