@@ -46,3 +46,8 @@ export function releaseFreePageBatch(database: Database): boolean {
 export function truncateWriteAheadLog(database: Database): void {
   database.executeScript('PRAGMA wal_checkpoint(TRUNCATE)');
 }
+
+export function getDatabaseBytes(database: Database): number {
+  const sql = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
+  return database.getFirstRow<{ bytes: number }>(sql)!.bytes;
+}

@@ -2,6 +2,7 @@ import type { Database } from '../types/database';
 import type { Attachment } from '../types/model';
 import type { AttachmentContent, RecordAttachment } from '../types/recordParts';
 import type { Timestamp } from '../types/time';
+import { getContentLength } from '../utils/attachmentContent';
 
 /** The select list of `AttachmentRow`. The table must be named `attachments`. */
 export const ATTACHMENT_COLUMNS = `attachments.id, attachments.item_id,
@@ -69,7 +70,6 @@ export function insertAttachment(
   item: { id: number; archiveId: number; dateUtc: Timestamp | null },
   attachmentIndex: number,
   attachment: RecordAttachment,
-  size: number,
 ): void {
   const { content } = attachment;
   database.runStatement(
@@ -83,7 +83,7 @@ export function insertAttachment(
       item.dateUtc,
       attachment.fileName,
       attachment.mimeType,
-      size,
+      getContentLength(content),
       attachment.entryName,
       content.type === 'range' ? content.offset : null,
       Number(attachment.isInline),

@@ -1,5 +1,5 @@
 import type { RecordKind } from '../../types/model';
-import { decodeXmlText } from '../xml/xmlText';
+import { XmlElement } from '../xml/xmlElement';
 
 const TITLE_PATTERN =
   /<OPF(?:MessageCopySubject|CalendarEventCopySummary|(?:Contact|Group)CopyDisplayName|NoteCopyTitle|TaskCopyName)(?:\s[^<>]{0,100})?>([^<]{0,500})/;
@@ -14,7 +14,9 @@ const KINDS_BY_FILE_NAME = new Map<string, RecordKind>([
 
 /** Finds the title in a record that does not parse, so that the user can be told which one it is. */
 export function salvageTitle(xml: string): string {
-  return decodeXmlText(TITLE_PATTERN.exec(xml)?.[1] ?? '').trim();
+  const title = new XmlElement('title', '');
+  title.rawText = TITLE_PATTERN.exec(xml)?.[1] ?? '';
+  return title.getText().trim();
 }
 
 /** Returns the kind that Outlook stores under this name, for a file whose root is unreadable. */

@@ -12,9 +12,9 @@ import type { ErrorCode } from '../../types/errors';
 import type { EventRecord } from '../../types/eventRecords';
 import type { ByteRange } from '../../types/fileSystem';
 import { FOLDER_KINDS, type RecordKind } from '../../types/model';
-import type { RecordAttachment } from '../../types/recordParts';
 import type { ItemRecord } from '../../types/records';
 import type { Task } from '../../types/task';
+import { getContentLength } from '../../utils/attachmentContent';
 import { repeatBatch } from '../../utils/batches';
 import type { FolderRegistry } from './folderRegistry';
 import { getRecordAttachments, toRowText, type ItemFields } from './itemFields';
@@ -32,13 +32,6 @@ export interface ScannedRecord {
   record: ItemRecord | null;
   fields: ItemFields;
   errorCode: ErrorCode | null;
-}
-
-function getAttachmentSize({ content }: RecordAttachment): number {
-  if (content.type === 'missing') {
-    return 0;
-  }
-  return content.type === 'range' ? content.length : content.bytes.length;
 }
 
 /** Numbers scanned records and writes their rows, a batch to a transaction. */
@@ -65,7 +58,7 @@ export class ItemWriter {
       ordinal: ++this.lastOrdinal,
       sourcePath: entryName,
       sourceRange: range,
-      attachmentBytes: attachments.reduce((sum, part) => sum + getAttachmentSize(part), 0),
+      attachmentBytes: attachments.reduce((sum, part) => sum + getContentLength(part.content), 0),
       hasAttachments: attachments.some((part) => !part.isInline),
       errorCode,
     };
@@ -106,7 +99,7 @@ export class ItemWriter {
     getRecordAttachments(record).forEach((attachment, attachmentIndex) => {
       const owner = { id: itemId, archiveId: item.archiveId, dateUtc: item.dateUtc };
       const row = { ...attachment, fileName: toRowText(attachment.fileName) };
-      insertAttachment(this.database, owner, attachmentIndex, row, getAttachmentSize(attachment));
+      insertAttachment(this.database, owner, attachmentIndex, row);
     });
     if (record?.kind === 'contact') {
       insertContactDetail(this.database, itemId, record);
