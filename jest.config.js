@@ -4,6 +4,7 @@ const expoPreset = require('jest-expo/ios/jest-preset');
 const TRANSFORMED_PACKAGES = [
   'htmlparser2',
   'entities',
+  '@exodus/bytes',
   'dom.*',
   'expo.*',
   '@expo.*',
