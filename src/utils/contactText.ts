@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import type { ContactDate, PostalAddress } from '../types/contactRecords';
+import type { ContactDate, LabelledValue, PostalAddress } from '../types/contactRecords';
 
 /** Apple's stand-in for a missing year, because vCard 3.0 has no date without one. */
 export const UNKNOWN_YEAR = 1604;
@@ -16,4 +16,14 @@ export function formatContactDate({ year, month, day }: ContactDate): string {
 export function formatPostalAddress(address: PostalAddress): string {
   const locality = [address.city, address.region, address.postalCode].filter(Boolean).join(' ');
   return [address.street, locality, address.country].filter(Boolean).join('\n');
+}
+
+/** Returns `YYYY-MM-DD`, with `UNKNOWN_YEAR` when the year is unknown. */
+export function formatIsoContactDate({ year, month, day }: ContactDate): string {
+  return new Date(Date.UTC(year ?? UNKNOWN_YEAR, month - 1, day)).toISOString().slice(0, 10);
+}
+
+/** Returns one `Label: value` line for each. */
+export function formatLabelledValues(values: readonly LabelledValue[]): string {
+  return values.map(({ label, value }) => `${label}: ${value}`).join('\n');
 }
