@@ -52,7 +52,7 @@ export function createFakeBilling(): FakeBilling {
     isSupported: true,
     async getProduct() {
       await contactStore();
-      return { productId: PRO_PRODUCT_ID, displayPrice: '$14.99' };
+      return { productId: PRO_PRODUCT_ID, displayPrice: '$19.99' };
     },
     async buy() {
       await contactStore();

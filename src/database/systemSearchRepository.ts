@@ -1,5 +1,6 @@
 import type { Database } from '../types/database';
 import { ITEM_KINDS, type Item } from '../types/model';
+import { READY_ARCHIVE_CONDITION } from './archiveRepository';
 
 export interface SystemSearchCursor {
   archiveId: number;
@@ -11,7 +12,7 @@ export type SystemSearchItem = Pick<
   'id' | 'subject' | 'sender' | 'bodyTextSnippet' | 'dateUtc'
 >;
 
-const READY_ARCHIVE_IDS = "SELECT id FROM archives WHERE state = 'ready' AND is_deleted = 0";
+const READY_ARCHIVE_IDS = `SELECT id FROM archives WHERE ${READY_ARCHIVE_CONDITION}`;
 const LISTED_KINDS = ITEM_KINDS.map((kind) => `'${kind}'`).join(', ');
 
 /** Returns the position in the oldest ready archive that is not fully indexed. */

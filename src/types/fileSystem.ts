@@ -49,6 +49,8 @@ export interface FileSystem {
   deleteDirectory(path: string): Promise<void>;
   /** Copies a file that has no path, such as an Android `content://` URI, off the JS thread. */
   copyFromUri(uri: string, destinationPath: string): Promise<void>;
+  /** Returns a URI that an image view can load. */
+  getFileUri(path: string): string;
   /** Returns the free bytes on the volume that holds `path`. */
   getAvailableBytes(path: string): number;
 }

@@ -91,6 +91,7 @@ export function createExpoFileSystem(): FileSystem {
       translateAsyncErrors(() =>
         new File(uri).copy(new File(convertPathToUri(destinationPath)), { overwrite: true }),
       ),
+    getFileUri: convertPathToUri,
     getAvailableBytes: () => Paths.availableDiskSpace,
   };
 }

@@ -3,12 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { AppError } from '../../types/errors';
 import type { FileSystem } from '../../types/fileSystem';
 import type { Printer } from '../../types/platform';
-import { withTimeout } from '../../utils/withTimeout';
 import { convertUriToPath } from './fileUri';
 import { moveToTemporaryDirectory } from './temporaryFiles';
-
-/** expo-print never settles when its web content process is terminated. */
-export const PRINT_TIMEOUT_MS = 60_000;
 
 /** Sizes are in points. */
 const LETTER_PAGE = { width: 612, height: 792 };
@@ -27,8 +23,5 @@ async function printToFile(fileSystem: FileSystem, html: string): Promise<string
 }
 
 export function createExpoPrinter(fileSystem: FileSystem): Printer {
-  return {
-    printToFile: (html) =>
-      withTimeout(printToFile(fileSystem, html), PRINT_TIMEOUT_MS, 'printFailed'),
-  };
+  return { printToFile: (html) => printToFile(fileSystem, html) };
 }
