@@ -1,0 +1,74 @@
+import {
+  getDateParts,
+  HOUR_MS,
+  MINUTE_MS,
+  parseLocalDate,
+  type DayNumber,
+} from '../../calendar/localDays';
+import { formatOffset, getLocalDay, getTimeOfDay, getWallTime } from '../../calendar/wallTime';
+import type { OccurrenceTimes, TimeZone } from '../../types/eventRecords';
+import type { Timestamp } from '../../types/time';
+import { formatPattern, formatTime } from '../../utils/format';
+
+/** For display only: it has no name and lists no transitions. */
+export const DEVICE_TIME_ZONE: TimeZone = {
+  id: '',
+  getOffsetMinutes: (instant) => -Math.round(new Date(instant).getTimezoneOffset()),
+  transitions: [],
+};
+
+/** Returns a `Date` that the device's zone shows as `day`. Noon exists on every day. */
+export function convertDayToDate(day: DayNumber): Date {
+  const { year, month, dayOfMonth } = getDateParts(day);
+  return new Date(year, month - 1, dayOfMonth, 12);
+}
+
+/** Returns "Mon 1 Apr 2024". */
+export function formatDay(day: DayNumber): string {
+  return formatPattern(convertDayToDate(day), 'EEE PP');
+}
+
+function formatClockTime(instant: Timestamp, timeZone: TimeZone): string {
+  const timeOfDay = getTimeOfDay(getWallTime(instant, timeZone));
+  const [hours, minutes] = [timeOfDay / HOUR_MS, (timeOfDay % HOUR_MS) / MINUTE_MS];
+  // A fixed date, because the device's zone may skip this time on the real one.
+  return formatTime(new Date(2000, 0, 1, Math.floor(hours), Math.floor(minutes)));
+}
+
+function formatDayAndTime(instant: Timestamp, timeZone: TimeZone): string {
+  return `${formatDay(getLocalDay(instant, timeZone))}, ${formatClockTime(instant, timeZone)}`;
+}
+
+/** Returns "UTC+09:00". */
+export function formatUtcOffset(instant: Timestamp, timeZone: TimeZone): string {
+  return `UTC${formatOffset(timeZone.getOffsetMinutes(instant))}`;
+}
+
+/** Uses the device's zone and names its offset, so the time is exact wherever it is read. */
+export function formatTimeWithOffset(instant: Timestamp): string {
+  const offset = formatUtcOffset(instant, DEVICE_TIME_ZONE);
+  return `${formatDayAndTime(instant, DEVICE_TIME_ZONE)} (${offset})`;
+}
+
+/** Returns "09:00–10:00", or the date and time of the end too when it is on another day. */
+export function formatClockRange({ start, end }: OccurrenceTimes, timeZone: TimeZone): string {
+  const startText = formatClockTime(start, timeZone);
+  if (end <= start) {
+    return startText;
+  }
+  return getLocalDay(start, timeZone) === getLocalDay(end, timeZone)
+    ? `${startText}–${formatClockTime(end, timeZone)}`
+    : `${startText} – ${formatDayAndTime(end, timeZone)}`;
+}
+
+/** Returns "Mon 1 Apr 2024, 09:00–10:00". An all-day event has the same dates in every zone. */
+export function formatEventTimes(times: OccurrenceTimes, timeZone: TimeZone): string {
+  if (!times.allDayDates) {
+    return `${formatDay(getLocalDay(times.start, timeZone))}, ${formatClockRange(times, timeZone)}`;
+  }
+  const firstDay = parseLocalDate(times.allDayDates.start);
+  const lastDay = parseLocalDate(times.allDayDates.end) - 1;
+  return lastDay > firstDay
+    ? `${formatDay(firstDay)} – ${formatDay(lastDay)}`
+    : formatDay(firstDay);
+}

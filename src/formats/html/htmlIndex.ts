@@ -1,0 +1,163 @@
+import { escapeAttribute, escapeText } from 'entities';
+import type { ExportFolder, OutputDirectory, OutputFile } from '../../types/exporter';
+import type { FolderKind } from '../../types/model';
+import type { ArchiveItem } from '../../types/records';
+import { formatCount, formatDate } from '../../utils/format';
+import { describePosition } from '../description/contactFields';
+import { formatEventTimes } from '../description/timeText';
+import { buildDocument, buildDocumentStart, DOCUMENT_END } from './htmlDocument';
+import { formatFolderPath } from './itemSection';
+import { KIND_DIRECTORIES } from './kindDirectories';
+import { INDEX_STYLES } from './pageStyles';
+
+export const INDEX_PAGE_SIZE = 200;
+
+const ROOT_DIRECTORY = 'Web pages';
+
+/** A folder that has at least one page. The checkpoint holds these, and nothing per item. */
+export interface IndexedFolder {
+  folderId: number;
+  kind: FolderKind;
+  title: string;
+  url: string;
+  itemCount: number;
+}
+
+export function buildRelativeUrl(segments: readonly string[]): string {
+  return segments.map(encodeURIComponent).join('/');
+}
+
+export function getFolderSegments({ folder, pathSegments }: ExportFolder): string[] {
+  return [ROOT_DIRECTORY, KIND_DIRECTORIES[folder.kind], ...pathSegments];
+}
+
+function getPageName(pageIndex: number): string {
+  return pageIndex === 0 ? 'index.html' : `index-${pageIndex + 1}.html`;
+}
+
+function renderLink(url: string, text: string): string {
+  return `<a href="${escapeAttribute(url)}">${escapeText(text)}</a>`;
+}
+
+function renderRow(url: string, title: string, detail: string, caption = ''): string {
+  const captionHtml = caption && `<span dir="auto">${escapeText(caption)}</span>`;
+  return `<a href="${escapeAttribute(url)}"><b dir="auto">${escapeText(title)}</b><small>${detail}</small>${captionHtml}</a>\n`;
+}
+
+function renderItemRow({ item, record }: ArchiveItem, title: string, fileName: string): string {
+  const url = buildRelativeUrl([fileName]);
+  const marker = item.hasAttachments ? '📎 ' : '';
+  const joinParts = (...parts: (string | null | undefined)[]): string =>
+    parts.filter(Boolean).join(' · ');
+  if (record.kind === 'event') {
+    const times = formatEventTimes(record, record.timeZone);
+    return renderRow(url, title, marker, joinParts(times, record.location));
+  }
+  if (record.kind === 'contact') {
+    return renderRow(url, title, '', joinParts(describePosition(record), record.emails[0]?.value));
+  }
+  const date = item.dateUtc === null ? '' : formatDate(item.dateUtc);
+  return renderRow(url, title, marker + date, joinParts(item.sender, item.bodyTextSnippet));
+}
+
+/** Writes the index pages row by row, so that memory does not grow with a folder. */
+export class HtmlIndex {
+  constructor(
+    private readonly output: OutputDirectory,
+    private readonly archiveName: string,
+    readonly folders: IndexedFolder[],
+  ) {}
+
+  /** Returns the links from the folder's next item back to the two indexes. */
+  renderBreadcrumb(folder: ExportFolder): string {
+    const pageIndex = Math.floor((this.findFolder(folder)?.itemCount ?? 0) / INDEX_PAGE_SIZE);
+    const folderLink = renderLink(getPageName(pageIndex), folder.folder.name);
+    return `<nav>${this.renderRootLink(folder)}›${folderLink}</nav>`;
+  }
+
+  addItem(archiveItem: ArchiveItem, folder: ExportFolder, title: string, fileName: string): void {
+    const row = renderItemRow(archiveItem, title, fileName);
+    const indexedFolder = this.findFolder(folder) ?? this.addFolder(folder);
+    const pageIndex = Math.floor(indexedFolder.itemCount / INDEX_PAGE_SIZE);
+    if (indexedFolder.itemCount % INDEX_PAGE_SIZE === 0) {
+      if (pageIndex > 0) {
+        this.endPage(folder, pageIndex - 1, true);
+      }
+      this.startPage(folder, pageIndex);
+    }
+    this.openPage(folder, pageIndex).writeText(row);
+    indexedFolder.itemCount++;
+  }
+
+  closeFolder(folder: ExportFolder): void {
+    const indexedFolder = this.findFolder(folder);
+    if (indexedFolder) {
+      this.endPage(folder, Math.ceil(indexedFolder.itemCount / INDEX_PAGE_SIZE) - 1, false);
+    }
+  }
+
+  writeRootPage(): void {
+    const sections = Object.entries(KIND_DIRECTORIES).map(([kind, directory]) => {
+      const rows = this.folders
+        .filter((folder) => folder.kind === kind)
+        .map(({ url, title, itemCount }) => renderRow(url, title, formatCount(itemCount, 'item')));
+      return rows.length === 0
+        ? ''
+        : `<section data-kind="${kind}"><h2>${directory}</h2>${rows.join('')}</section>`;
+    });
+    const itemCount = this.folders.reduce((sum, folder) => sum + folder.itemCount, 0);
+    const summary = `${formatCount(itemCount, 'item')} in ${formatCount(this.folders.length, 'folder')}`;
+    const header = `<header><h1 dir="auto">${escapeText(this.archiveName)}</h1><p>${summary}</p></header>`;
+    const file = this.output.openFile([ROOT_DIRECTORY, getPageName(0)]);
+    file.writeText(
+      buildDocument(this.archiveName, INDEX_STYLES, `<main>${header}${sections.join('')}</main>`),
+    );
+    file.commit();
+  }
+
+  /** Folders arrive one after another, so only the last can be the current one. */
+  private findFolder({ folder }: ExportFolder): IndexedFolder | undefined {
+    const lastFolder = this.folders.at(-1);
+    return lastFolder?.folderId === folder.id ? lastFolder : undefined;
+  }
+
+  private addFolder(folder: ExportFolder): IndexedFolder {
+    const indexedFolder = {
+      folderId: folder.folder.id,
+      kind: folder.folder.kind,
+      title: formatFolderPath(folder),
+      url: buildRelativeUrl([...getFolderSegments(folder).slice(1), getPageName(0)]),
+      itemCount: 0,
+    };
+    this.folders.push(indexedFolder);
+    return indexedFolder;
+  }
+
+  private renderRootLink(folder: ExportFolder): string {
+    const parentPath = '../'.repeat(getFolderSegments(folder).length - 1);
+    return renderLink(parentPath + getPageName(0), this.archiveName);
+  }
+
+  private openPage(folder: ExportFolder, pageIndex: number): OutputFile {
+    return this.output.openFile([...getFolderSegments(folder), getPageName(pageIndex)]);
+  }
+
+  private startPage(folder: ExportFolder, pageIndex: number): void {
+    const title = formatFolderPath(folder);
+    const pageLabel = pageIndex > 0 ? `<p>Page ${pageIndex + 1}</p>` : '';
+    this.openPage(folder, pageIndex).writeText(
+      `${buildDocumentStart(title, INDEX_STYLES)}<main><nav>‹${this.renderRootLink(folder)}</nav>` +
+        `<header><h1 dir="auto">${escapeText(title)}</h1>${pageLabel}</header><section>\n`,
+    );
+  }
+
+  private endPage(folder: ExportFolder, pageIndex: number, hasNextPage: boolean): void {
+    const links = [
+      pageIndex > 0 && renderLink(getPageName(pageIndex - 1), '‹ Previous page'),
+      hasNextPage && renderLink(getPageName(pageIndex + 1), 'Next page ›'),
+    ].filter(Boolean);
+    const page = this.openPage(folder, pageIndex);
+    page.writeText(`</section><nav>${links.join('·')}</nav></main>${DOCUMENT_END}`);
+    page.commit();
+  }
+}

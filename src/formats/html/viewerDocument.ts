@@ -1,0 +1,47 @@
+import type { Body, RecordAttachment } from '../../types/recordParts';
+import { DarkColorMap } from './darkColors';
+import { buildDocument } from './htmlDocument';
+import type { RenderContext } from './inlineImages';
+import { renderBody, type RenderedBody } from './renderBody';
+
+export interface ViewerBody extends RenderedBody {
+  /** CSS variables for dark mode, or null when the body must be shown on white. */
+  darkDeclarations: string | null;
+}
+
+export interface ViewerStyle {
+  /** Only for a body that has `darkDeclarations`. */
+  isDark: boolean;
+  backgroundColor: string;
+  textColor: string;
+  linkColor: string;
+  /** The system's text size, as a multiple of the default. */
+  fontScale: number;
+  /** The points to keep clear below the last line. */
+  bottomInset: number;
+}
+
+export async function renderViewerBody(
+  body: Body,
+  attachments: readonly RecordAttachment[],
+  context: RenderContext,
+): Promise<ViewerBody> {
+  const darkColors = new DarkColorMap();
+  const renderedBody = await renderBody(body, attachments, context, {
+    mapCssValue: (declaration) => darkColors.mapValue(declaration),
+  });
+  return { ...renderedBody, darkDeclarations: darkColors.getDarkDeclarations() };
+}
+
+export function buildViewerDocument(title: string, body: ViewerBody, style: ViewerStyle): string {
+  const scheme = style.isDark
+    ? `color-scheme:dark;${body.darkDeclarations}`
+    : 'color-scheme:light;';
+  const styles = `
+html{${scheme}background:${style.backgroundColor};color:${style.textColor}}
+body{padding:16px 16px ${16 + style.bottomInset}px;font-size:16px}
+article{zoom:${style.fontScale}}
+a:where([href]){color:${style.linkColor}}
+`;
+  return buildDocument(title, styles, body.html);
+}

@@ -1,0 +1,36 @@
+import type { ExportContext, Exporter, ExporterDefinition } from '../../types/exporter';
+import { RECORD_KINDS } from '../../types/model';
+import { buildItemFileName } from '../fileNames';
+import { buildItemPage, renderItemSection } from '../html/itemSection';
+import { KIND_DIRECTORIES } from '../html/kindDirectories';
+import { createCombinedPdfExporter, type CombinedPdfState } from './combinedPdfExporter';
+
+const ROOT_DIRECTORY = 'PDF';
+
+/** Mostly embedded fonts. */
+const PDF_OVERHEAD_BYTES = 120_000;
+
+function createItemPdfExporter(context: ExportContext): Exporter<CombinedPdfState> {
+  return {
+    async writeItem({ item, record }, folder) {
+      const { title, html } = await renderItemSection(record, folder, context);
+      await context.writePdf(buildItemPage(title, html), [
+        ROOT_DIRECTORY,
+        KIND_DIRECTORIES[folder.folder.kind],
+        ...folder.pathSegments,
+        buildItemFileName(item, '.pdf'),
+      ]);
+    },
+  };
+}
+
+/** Prints the same page as the HTML export: one PDF per item, or one for all with `combinesPdf`. */
+export const pdfExporter: ExporterDefinition<CombinedPdfState> = {
+  kinds: RECORD_KINDS,
+  estimateBytes: ({ itemCount, recordBytes, attachmentBytes }) =>
+    itemCount * PDF_OVERHEAD_BYTES + recordBytes + attachmentBytes,
+  createExporter: (context, state) =>
+    context.options.combinesPdf
+      ? createCombinedPdfExporter(context, state)
+      : createItemPdfExporter(context),
+};
