@@ -31,6 +31,8 @@ module.exports = {
       displayName: 'engine',
       testRegex: '\\.test\\.ts$',
       testPathIgnorePatterns: APP_TEST_PATTERNS,
+      // Packages resolve to the builds that Metro bundles, not to their Node builds.
+      testEnvironmentOptions: { customExportConditions: ['react-native'] },
       setupFilesAfterEnv: [
         '<rootDir>/tests/setup/phoneGlobals.ts',
         '<rootDir>/tests/setup/cleanup.ts',
