@@ -37,7 +37,7 @@ try {
     outdir: bundleDirectory,
     bundle: true,
     platform: 'node',
-    external: ['better-sqlite3'],
+    external: ['better-sqlite3', '@playwright/test'],
   });
   const { status } = spawnSync(
     process.execPath,
