@@ -1,7 +1,31 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
+import { StateView } from '../../components/StateView';
+import { convertDayToDate } from '../../formats/description/timeText';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
+import { findNearestEventDay } from '../../services/calendar/calendarQueries';
+import { MonthAgenda } from './MonthAgenda';
 
-export function CalendarMonthScreen(_props: ScreenProps<'CalendarMonth'>): ReactElement {
-  return <Screen title="CalendarMonth">{null}</Screen>;
+/** Opens at the event closest to today, because an archive often ends years ago. */
+export function CalendarMonthScreen({
+  route,
+  navigation,
+}: ScreenProps<'CalendarMonth'>): ReactElement {
+  const [openedAt] = useState(Date.now);
+  const initialDay = useServiceQuery(findNearestEventDay, [route.params, openedAt]);
+  if (initialDay === null) {
+    return (
+      <Screen title="Calendar" isScrollable={false}>
+        <StateView
+          icon="calendar"
+          tone="amber"
+          title="No events here"
+          message="To bring your events along, tick Calendar when you export from Outlook."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </Screen>
+    );
+  }
+  return <MonthAgenda scope={route.params} initialDate={convertDayToDate(initialDay)} />;
 }
