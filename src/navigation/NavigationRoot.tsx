@@ -7,11 +7,13 @@ import {
 import { useState, type ReactElement } from 'react';
 import { OverlayHost } from '../components/Overlay';
 import { useTheme } from '../contexts/ThemeContext';
+import { useSystemSearchResults } from '../hooks/useSystemSearchResults';
 import { AddArchiveFlow } from '../screens/AddArchive/AddArchiveFlow';
 import { AppNavigator } from './AppNavigator';
 
 /** The flows that start outside the app and navigate, and so must wait for the navigator. */
 function ExternalEntryPoints(): ReactElement {
+  useSystemSearchResults();
   return <AddArchiveFlow />;
 }
 

@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { ImportDestination } from '../services/importSteps/importGuides';
 import type { ItemKind } from '../types/model';
 import type { ItemQuery } from '../types/query';
 import type { Mailbox } from '../types/recordParts';
+import type { Timestamp } from '../types/time';
 
 export type RouteParams = {
   Archives: undefined;
   ArchiveDetail: { archiveId: number };
   Convert: { archiveId: number };
   Job: { jobId: number };
-  JobLog: { jobId: number };
+  JobLog: { jobId: number; severity?: 'skipped' | 'warning' };
   JobReport: { jobId: number };
-  ImportSteps: { jobId: number; destinationId: string };
+  ImportSteps: { jobId: number; destination: ImportDestination };
   Browse: { archiveId: number; kind?: ItemKind };
   ItemList: { archiveId: number; folderId: number };
-  /** `query` is the list that previous and next move through. */
-  ItemViewer: { itemId: number; query?: ItemQuery };
+  /** Previous and next move through `query`. `occurrenceStart` picks one date of a series. */
+  ItemViewer: { itemId: number; query?: ItemQuery; occurrenceStart?: Timestamp };
   /** Without `archiveId` it searches every archive. */
   Search: { archiveId?: number; folderId?: number; people?: Mailbox[] };
   Conversation: { itemId: number };
