@@ -1,4 +1,8 @@
+import { recoverArchives } from './archives/recoverArchives';
 import { startEntitlementSync } from './entitlement/entitlementSync';
+import { startBackgroundHandling } from './export/backgroundHandling';
+import { recoverJobs } from './export/recoverJobs';
+import { startIndexing } from './search/indexing';
 import type { ServiceContext } from './serviceContext';
 import { startSystemSearchSync } from './systemSearch/systemSearchSync';
 
@@ -10,6 +14,16 @@ export async function startServices(
   context: ServiceContext,
   addBackgroundListener: BackgroundSubscriber,
 ): Promise<() => void> {
-  const stopFunctions = [startEntitlementSync(context), startSystemSearchSync(context)];
+  const { fileSystem } = context;
+  await fileSystem.deleteDirectory(fileSystem.directories.temporary);
+  fileSystem.createDirectory(fileSystem.directories.temporary);
+  await recoverArchives(context);
+  recoverJobs(context);
+  const stopFunctions = [
+    startEntitlementSync(context),
+    startIndexing(context),
+    startSystemSearchSync(context),
+    startBackgroundHandling(context, addBackgroundListener),
+  ];
   return () => stopFunctions.forEach((stop) => stop());
 }
