@@ -1,7 +1,86 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { StateView } from '../../components/StateView';
+import { useBackAction } from '../../hooks/useBackAction';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
+import { listCategoryTotals } from '../../services/gallery/galleryQueries';
+import type { GalleryEntry, GalleryQuery } from '../../types/gallery';
+import { formatBytes, formatCount } from '../../utils/format';
+import { AttachmentSheet } from './AttachmentSheet';
+import { GalleryFilters } from './GalleryFilters';
+import { GalleryList } from './GalleryList';
+import { CATEGORY_OPTIONS, ORDER_LABELS } from './galleryOptions';
+import { SaveSelectionBar } from './SaveSelectionBar';
+import { useAttachmentSelection } from './useAttachmentSelection';
 
-export function AttachmentsScreen(_props: ScreenProps<'Attachments'>): ReactElement {
-  return <Screen title="Attachments">{null}</Screen>;
+export function AttachmentsScreen({ route }: ScreenProps<'Attachments'>): ReactElement {
+  const { archiveId } = route.params;
+  const totals = useServiceQuery(listCategoryTotals, [archiveId]);
+  const [query, setQuery] = useState<GalleryQuery>({ archiveId, category: null, order: 'newest' });
+  const [openEntry, setOpenEntry] = useState<GalleryEntry | null>(null);
+  const selection = useAttachmentSelection();
+  useBackAction(selection.keys && (() => selection.setKeys(null)));
+
+  if (totals.length === 0) {
+    return (
+      <Screen title="Attachments" isScrollable={false}>
+        <StateView
+          icon="attach"
+          title="No attachments"
+          message="Photos and documents appear here when an archive’s emails or events have them."
+        />
+      </Screen>
+    );
+  }
+
+  const shownTotals = totals.filter(({ category }) => category === (query.category ?? category));
+  const totalCount = shownTotals.reduce((sum, { count }) => sum + count, 0);
+  const totalBytes = shownTotals.reduce((sum, { byteCount }) => sum + byteCount, 0);
+
+  /** A selection never holds attachments that the filter hides. */
+  function changeQuery(nextQuery: GalleryQuery): void {
+    if (selection.keys && nextQuery.category !== query.category) {
+      selection.setKeys([]);
+    }
+    setQuery(nextQuery);
+  }
+
+  return (
+    <Screen
+      title="Attachments"
+      subtitle={`${formatCount(totalCount, 'file')} · ${formatBytes(totalBytes)} · ${ORDER_LABELS[query.order]}`}
+      isScrollable={false}
+      actions={
+        <Button
+          variant="text"
+          label={selection.keys ? 'Done' : 'Select'}
+          onPress={() => selection.setKeys(selection.keys ? null : [])}
+        />
+      }
+      footer={
+        selection.keys && (
+          <SaveSelectionBar
+            query={query}
+            totalCount={totalCount}
+            keys={selection.keys}
+            onChange={selection.setKeys}
+          />
+        )
+      }
+    >
+      <GalleryFilters query={query} totals={totals} onChange={changeQuery} />
+      <GalleryList
+        key={`${query.category}/${query.order}`}
+        query={query}
+        isGrid={CATEGORY_OPTIONS.some(
+          ({ category, isGrid }) => isGrid && category === query.category,
+        )}
+        selection={selection}
+        onOpenEntry={setOpenEntry}
+      />
+      {openEntry && <AttachmentSheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,16 @@
+import type { AttachmentCategory, GalleryOrder } from '../../types/gallery';
+
+export const CATEGORY_OPTIONS: { category: AttachmentCategory; label: string; isGrid: boolean }[] =
+  [
+    { category: 'photo', label: 'Photos', isGrid: true },
+    { category: 'pdf', label: 'PDFs', isGrid: false },
+    { category: 'document', label: 'Documents', isGrid: false },
+    { category: 'other', label: 'Other', isGrid: false },
+    { category: 'inlineImage', label: 'Small images', isGrid: true },
+  ];
+
+export const ORDER_LABELS: Record<GalleryOrder, string> = {
+  newest: 'Newest first',
+  oldest: 'Oldest first',
+  largest: 'Largest first',
+};
