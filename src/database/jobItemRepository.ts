@@ -14,7 +14,7 @@ export interface JobItem {
 /** Adds items to the job's work list. Mail is ordered by date, and other kinds as in the archive. */
 export function insertJobItems(database: Database, jobId: number, itemIds: number[]): void {
   database.runStatement(
-    `INSERT OR IGNORE INTO job_items (job_id, folder_id, sort_key, item_id)
+    `INSERT OR IGNORE INTO job_items (job_id, folder_id, order_key, item_id)
      SELECT ?, folder_id, iif(kind = 'mail', coalesce(date_utc, 0), 0), id
      FROM items WHERE id IN (SELECT value FROM json_each(?))`,
     [jobId, JSON.stringify(itemIds)],
@@ -30,8 +30,8 @@ export function countJobItems(database: Database, jobId: number, folderId: numbe
 
 const PAGE_AFTER_CURSOR = `
   FROM job_items JOIN items ON items.id = job_items.item_id
-  WHERE job_items.job_id = ? AND job_items.folder_id = ? AND (sort_key, item_id) > (?, ?)
-  ORDER BY sort_key, item_id LIMIT ?`;
+  WHERE job_items.job_id = ? AND job_items.folder_id = ? AND (order_key, item_id) > (?, ?)
+  ORDER BY order_key, item_id LIMIT ?`;
 
 export function listJobItems(
   database: Database,
@@ -41,11 +41,11 @@ export function listJobItems(
   limit: number,
 ): JobItem[] {
   return database
-    .getAllRows<ItemRow & { sort_key: number }>(
-      `SELECT ${ITEM_COLUMNS}, sort_key ${PAGE_AFTER_CURSOR}`,
+    .getAllRows<ItemRow & { order_key: number }>(
+      `SELECT ${ITEM_COLUMNS}, order_key ${PAGE_AFTER_CURSOR}`,
       [jobId, folderId, cursor.sortKey, cursor.itemId, limit],
     )
-    .map((row) => ({ item: mapItemRow(row), sortKey: row.sort_key }));
+    .map((row) => ({ item: mapItemRow(row), sortKey: row.order_key }));
 }
 
 /**
@@ -66,9 +66,9 @@ export function insertMessageIds(
     [...parameters, limit],
   );
   return database.getFirstRow<ItemCursor>(
-    `SELECT sort_key AS sortKey, item_id AS itemId FROM job_items
-     WHERE job_id = ? AND folder_id = ? AND (sort_key, item_id) > (?, ?)
-     ORDER BY sort_key, item_id LIMIT 1 OFFSET ?`,
+    `SELECT order_key AS sortKey, item_id AS itemId FROM job_items
+     WHERE job_id = ? AND folder_id = ? AND (order_key, item_id) > (?, ?)
+     ORDER BY order_key, item_id LIMIT 1 OFFSET ?`,
     [...parameters, limit - 1],
   );
 }
@@ -85,8 +85,8 @@ export function deleteMessageIds(database: Database, jobId: number, limit: numbe
 /** Deletes up to `limit` rows and returns their number. */
 export function deleteJobItems(database: Database, jobId: number, limit: number): number {
   return database.runStatement(
-    `DELETE FROM job_items WHERE (job_id, folder_id, sort_key, item_id) IN
-       (SELECT job_id, folder_id, sort_key, item_id FROM job_items WHERE job_id = ? LIMIT ?)`,
+    `DELETE FROM job_items WHERE (job_id, folder_id, order_key, item_id) IN
+       (SELECT job_id, folder_id, order_key, item_id FROM job_items WHERE job_id = ? LIMIT ?)`,
     [jobId, limit],
   ).changeCount;
 }

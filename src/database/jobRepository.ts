@@ -193,8 +193,14 @@ export function updateRestartHistory(
   ]);
 }
 
+/** Also drops the exporters' states, which can hold content of the archive. */
 export function markJobArchiveDeleted(database: Database, jobId: number): void {
-  database.runStatement('UPDATE jobs SET is_archive_deleted = 1 WHERE id = ?', [jobId]);
+  database.runStatement(
+    `UPDATE jobs SET is_archive_deleted = 1,
+       checkpoint = json_set(checkpoint, '$.exporterStates', json('{}'))
+     WHERE id = ?`,
+    [jobId],
+  );
 }
 
 /** Hides the job at once. If the app dies before its data is gone, the next launch goes on. */

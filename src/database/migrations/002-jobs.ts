@@ -36,9 +36,9 @@ export const CREATE_JOBS = `
   CREATE TABLE job_items (
     job_id INTEGER NOT NULL,
     folder_id INTEGER NOT NULL,
-    sort_key INTEGER NOT NULL,
+    order_key INTEGER NOT NULL,
     item_id INTEGER NOT NULL,
-    PRIMARY KEY (job_id, folder_id, sort_key, item_id)
+    PRIMARY KEY (job_id, folder_id, order_key, item_id)
   ) WITHOUT ROWID;
 
   CREATE TABLE job_crashed_items (

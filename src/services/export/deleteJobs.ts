@@ -18,6 +18,7 @@ export async function deleteJob(context: ServiceContext, jobId: number): Promise
 
 export async function deleteAllJobs(context: ServiceContext): Promise<void> {
   await context.tasks.cancelTasks({ kind: 'job' });
+  await context.tasks.cancelTasks({ kind: 'share' });
   listJobs(context.database).forEach((job) => markJobDeleted(context.database, job.id));
   notifyChange(context.store, 'jobs');
   await purgeDeletedJobs(context);

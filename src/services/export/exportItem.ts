@@ -7,6 +7,7 @@ import { AppError } from '../../types/errors';
 import type { ExporterDefinition, OutputDirectory } from '../../types/exporter';
 import type { OutputFormat } from '../../types/job';
 import type { Item, RecordKind } from '../../types/model';
+import type { ShareAnchor } from '../../types/platform';
 import type { Task } from '../../types/task';
 import { openArchiveReader } from '../archives/archiveReader';
 import { assertUnlocked } from '../entitlement/gate';
@@ -72,6 +73,16 @@ export async function exportItemToTemporaryFile(
       await fileSystem.deleteDirectory(workDirectory);
     }
   });
+}
+
+export async function shareItem(
+  context: ServiceContext,
+  itemId: number,
+  format: ItemExportFormat,
+  anchor?: ShareAnchor,
+): Promise<void> {
+  const { path, mimeType } = await exportItemToTemporaryFile(context, itemId, format);
+  await context.sharing.sharePath(path, { mimeType, anchor });
 }
 
 /** Returns the path segments of every file that the exporter wrote. */

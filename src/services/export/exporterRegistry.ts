@@ -10,12 +10,11 @@ import { icsExporter } from '../../formats/ics/icsExporter';
 import { mboxExporter } from '../../formats/mbox/mboxExporter';
 import { pdfExporter } from '../../formats/pdf/pdfExporter';
 import { vcfExporter } from '../../formats/vcf/vcfExporter';
-import { AppError } from '../../types/errors';
 import type { ExporterDefinition } from '../../types/exporter';
 import type { OutputFormat } from '../../types/job';
 import type { RecordKind } from '../../types/model';
 
-const EXPORTER_DEFINITIONS: Partial<Record<OutputFormat, ExporterDefinition>> = {
+const EXPORTER_DEFINITIONS: Record<OutputFormat, ExporterDefinition> = {
   mbox: mboxExporter,
   eml: emlExporter,
   ics: icsExporter,
@@ -31,11 +30,7 @@ const EXPORTER_DEFINITIONS: Partial<Record<OutputFormat, ExporterDefinition>> = 
 };
 
 export function getExporterDefinition(output: OutputFormat): ExporterDefinition {
-  const definition = EXPORTER_DEFINITIONS[output];
-  if (!definition) {
-    throw new AppError('unexpected', `No exporter is registered for output ${output}`);
-  }
-  return definition;
+  return EXPORTER_DEFINITIONS[output];
 }
 
 /** Returns the record kinds that at least one of `outputs` writes. */

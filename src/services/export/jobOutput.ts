@@ -26,7 +26,8 @@ export function getLocationFreeBytes(
   context: ServiceContext,
   location: OutputLocation | null,
 ): number | null {
-  const path = findLocationPath(context, location);
+  // The user can delete the exports directory in Files; the data directory is on the same volume.
+  const path = location ? findLocationPath(context, location) : context.fileSystem.directories.data;
   return path === null ? null : context.fileSystem.getAvailableBytes(path);
 }
 

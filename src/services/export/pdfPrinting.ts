@@ -2,6 +2,7 @@ import { AppError } from '../../types/errors';
 import type { OutputDirectory } from '../../types/exporter';
 import type { Printer } from '../../types/platform';
 import type { Task } from '../../types/task';
+import { withTimeout } from '../../utils/withTimeout';
 import type { ServiceContext } from '../serviceContext';
 import { copyBytes } from './copyBytes';
 
@@ -47,7 +48,7 @@ async function printInTurn(context: ServiceContext, task: Task, html: string): P
     return pdfPath;
   };
   const previousPrint = printQueues.get(printer) ?? Promise.resolve();
-  const result = previousPrint.then(() => rejectAfterTimeout(print()));
+  const result = previousPrint.then(() => withTimeout(print(), PRINT_TIMEOUT_MS, 'printFailed'));
   printQueues.set(
     printer,
     Promise.allSettled([result]).then(() => undefined),
@@ -64,16 +65,6 @@ function throwPrintError(cause: unknown): never {
   throw cause instanceof AppError
     ? cause
     : new AppError('printFailed', 'printToFile failed', { cause });
-}
-
-function rejectAfterTimeout<Result>(promise: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new AppError('printFailed', `printToFile exceeded ${PRINT_TIMEOUT_MS} ms`)),
-      PRINT_TIMEOUT_MS,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 function rejectOnCancellation<Result>(promise: Promise<Result>, task: Task): Promise<Result> {

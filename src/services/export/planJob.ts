@@ -12,7 +12,7 @@ import type { ServiceContext } from '../serviceContext';
 import { addItemSizes, estimateJob, type ScopeSizes } from './estimateJob';
 import { listOutputKinds } from './exporterRegistry';
 import { listExportFolders } from './exportFolders';
-import { getLocationPath } from './jobOutput';
+import { getLocationFreeBytes, getLocationPath } from './jobOutput';
 import { visitScopePages } from './jobScope';
 
 /** Stores the work list of a queued job, checks the free space and creates its directory. */
@@ -34,7 +34,7 @@ export async function planJob(
   if (itemCount === 0 && !coversWholeFolders(job)) {
     throw new AppError('nothingToExport', 'The selection or dateRange matches no item');
   }
-  const availableBytes = fileSystem.getAvailableBytes(locationPath);
+  const availableBytes = getLocationFreeBytes(context, job.outputLocation) ?? 0;
   if (outputBytes > availableBytes) {
     throw new AppError(
       'insufficientSpace',
