@@ -5,5 +5,7 @@ export interface ImportProgress {
   fileName: string;
   processedBytes: number;
   totalBytes: number;
+  /** Null until the scan has run long enough for an estimate. */
+  remainingMs: number | null;
   counts: ItemCounts;
 }

@@ -52,9 +52,14 @@ async function importExclusively(context: ServiceContext, source: SourceFile): P
   if (context.store.getState().importProgress !== null) {
     throw new AppError('importInProgress', 'importProgress is not null');
   }
-  const counts = { mail: 0, event: 0, contact: 0, note: 0 };
   context.store.setState({
-    importProgress: { fileName: source.name, processedBytes: 0, totalBytes: source.size, counts },
+    importProgress: {
+      fileName: source.name,
+      processedBytes: 0,
+      totalBytes: source.size,
+      remainingMs: null,
+      counts: { mail: 0, event: 0, contact: 0, note: 0 },
+    },
   });
   try {
     return await createArchive(context, source);

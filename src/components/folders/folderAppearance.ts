@@ -1,0 +1,38 @@
+import { FOLDER_STYLES, type IconName } from '../../constants/itemKinds';
+import type { Folder, FolderKind } from '../../types/model';
+
+const KIND_ORDER: FolderKind[] = ['mail', 'calendar', 'contacts', 'notes', 'tasks'];
+
+/** An archive marks no folder as special, so these are known only by their English names. */
+const STANDARD_MAIL_FOLDERS: { pattern: RegExp; icon: IconName; rank: number }[] = [
+  { pattern: /^inbox$/i, icon: 'file-tray', rank: -3 },
+  { pattern: /^drafts$/i, icon: 'create', rank: -2 },
+  { pattern: /^sent( items| mail| messages)?$/i, icon: 'paper-plane', rank: -1 },
+  { pattern: /^(junk( e-?mail)?|spam)$/i, icon: 'ban', rank: 1 },
+  { pattern: /^(deleted items|trash)$/i, icon: 'trash', rank: 2 },
+];
+
+function findStandardFolder(folder: Folder): (typeof STANDARD_MAIL_FOLDERS)[number] | undefined {
+  return folder.kind === 'mail'
+    ? STANDARD_MAIL_FOLDERS.find(({ pattern }) => pattern.test(folder.name))
+    : undefined;
+}
+
+export function getFolderIcon(folder: Folder): IconName {
+  return findStandardFolder(folder)?.icon ?? FOLDER_STYLES[folder.kind].icon;
+}
+
+export function getAccountLabel(accountName: string): string {
+  return accountName || 'On My Computer';
+}
+
+/** Orders folders as a mail app does. Folders that compare equal keep their order by name. */
+export function sortFoldersForDisplay(folders: readonly Folder[]): Folder[] {
+  const getRank = (folder: Folder): number => findStandardFolder(folder)?.rank ?? 0;
+  return [...folders].sort(
+    (first, second) =>
+      Number(first.accountName === '') - Number(second.accountName === '') ||
+      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind) ||
+      getRank(first) - getRank(second),
+  );
+}

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CountCards } from '../../components/archives/CountCards';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/IconTile';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Sheet } from '../../components/Sheet';
+import { SPACING } from '../../constants/layout';
+import { useServiceContext } from '../../contexts/AppContext';
+import { cancelImport } from '../../services/import/importArchive';
+import { setImportSheetMinimized, useImportSheetStore } from '../../stores/importSheetStore';
+import type { ImportProgress } from '../../types/importProgress';
+import { formatBytes, formatCount, formatPercent } from '../../utils/format';
+
+/** Rounds up coarsely, so that the text does not flicker with the estimate. */
+function describeRemainingTime(remainingMs: number): string {
+  const seconds = Math.max(5, Math.ceil(remainingMs / 5000) * 5);
+  return seconds < 60
+    ? formatCount(seconds, 'second')
+    : formatCount(Math.ceil(seconds / 60), 'minute');
+}
+
+function describeProgress({ processedBytes, totalBytes, remainingMs }: ImportProgress): string {
+  if (processedBytes === 0) {
+    return `Opening ${formatBytes(totalBytes)}`;
+  }
+  const amount = `${formatBytes(processedBytes)} of ${formatBytes(totalBytes)}`;
+  return remainingMs === null ? amount : `${amount} · ${describeRemainingTime(remainingMs)} left`;
+}
+
+/** Closing the sheet only moves the import to the activity bar. */
+export function ImportProgressSheet({ progress }: { progress: ImportProgress }): ReactElement {
+  const context = useServiceContext();
+  const isMinimized = useImportSheetStore((state) => state.isMinimized);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const title = `Reading ${progress.fileName}`;
+  const fraction = progress.processedBytes / Math.max(1, progress.totalBytes);
+
+  function cancel(): void {
+    setIsCancelling(true);
+    void cancelImport(context);
+  }
+
+  return (
+    <Sheet
+      isVisible={!isMinimized}
+      title={title}
+      isTitleHidden
+      onClose={() => setImportSheetMinimized(true)}
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            variant="text"
+            label="Hide"
+            onPress={() => setImportSheetMinimized(true)}
+            style={styles.flexible}
+          />
+          <Button
+            variant="secondary"
+            label={isCancelling ? 'Cancelling' : 'Cancel'}
+            isLoading={isCancelling}
+            onPress={cancel}
+            style={styles.flexible}
+          />
+        </View>
+      }
+    >
+      <View style={styles.heading}>
+        <IconTile icon="archive" size={44} />
+        <View style={styles.flexible}>
+          <AppText role="heading" variant="strong" numberOfLines={1} ellipsizeMode="middle">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondary">
+            {describeProgress(progress)}
+          </AppText>
+        </View>
+        <AppText variant="figure">{formatPercent(fraction)}</AppText>
+      </View>
+      <ProgressBar fraction={fraction} label={title} />
+      <CountCards counts={progress.counts} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xs },
+  flexible: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+});
