@@ -35,7 +35,7 @@ export function findAddressesInText(text: string): string[] {
     const precedingText = match[1]!;
     const start = index - precedingText.length;
     // Drops what the pattern took from the sentence: `see...ann`, `email=ann` or `'ann`.
-    const localPart = precedingText.replace(/^.*(?:\.\.|=)/, '').replace(/^[.'-]+/, '');
+    const localPart = precedingText.replace(/^(?:.*\.\.|[a-z_]+=)/i, '').replace(/^[.'-]+/, '');
     const address = `${localPart}@${match[2]}`.toLowerCase();
     if (
       /[^.]$/.test(localPart) &&

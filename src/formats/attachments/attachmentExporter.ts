@@ -2,9 +2,9 @@ import type { ExporterDefinition } from '../../types/exporter';
 import type { ExportOptions } from '../../types/job';
 import type { RecordAttachment } from '../../types/recordParts';
 import { buildItemFileName, UniqueNameAllocator } from '../fileNames';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { writeAttachmentFile } from './attachmentFile';
 
-const OUTPUT_DIRECTORY = 'Attachments';
 const KIND_DIRECTORIES = { mail: 'Mail', event: 'Calendar' };
 
 type AttachmentFilter = (itemId: number, attachment: RecordAttachment, index: number) => boolean;
@@ -38,7 +38,7 @@ export const attachmentExporter: ExporterDefinition = {
           return;
         }
         const directory = [
-          OUTPUT_DIRECTORY,
+          OUTPUT_DIRECTORIES.attachments,
           KIND_DIRECTORIES[record.kind],
           ...folder.pathSegments,
           buildItemFileName(item, ''),

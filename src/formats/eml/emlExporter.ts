@@ -2,8 +2,7 @@ import type { ExporterDefinition } from '../../types/exporter';
 import { buildItemFileName } from '../fileNames';
 import { buildMessage } from '../mime/buildMessage';
 import { estimateMessageBytes, type LineFormat, writeMessage } from '../mime/writeMessage';
-
-const OUTPUT_DIRECTORY = 'Mail (EML)';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 
 const EML_LINES: LineFormat = {
   lineEnding: '\r\n',
@@ -21,7 +20,11 @@ export const emlExporter: ExporterDefinition = {
       }
       const segments = buildMessage(record, item.ordinal, context.readAttachment);
       const fileName = buildItemFileName(item, '.eml', context.options.emlNaming);
-      const file = context.output.openFile([OUTPUT_DIRECTORY, ...folder.pathSegments, fileName]);
+      const file = context.output.openFile([
+        OUTPUT_DIRECTORIES.eml,
+        ...folder.pathSegments,
+        fileName,
+      ]);
       await writeMessage(segments, file, EML_LINES, context);
       file.commit();
     },

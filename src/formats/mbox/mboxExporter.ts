@@ -5,11 +5,11 @@ import type {
   ExportFolder,
   OutputFile,
 } from '../../types/exporter';
+import { buildPartPath } from '../folderPaths';
 import { buildMessage } from '../mime/buildMessage';
 import { estimateMessageBytes, getMaxMessageLength, writeMessage } from '../mime/writeMessage';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { formatSeparator, MBOX_LINES } from './mboxrd';
-
-const OUTPUT_DIRECTORY = 'Mail (MBOX)';
 
 /** Apple Mail fails to import a file of about 2 GB. */
 const MAX_FILE_BYTES = 1_900_000_000;
@@ -19,10 +19,8 @@ export interface MboxState {
   partNumber: number;
 }
 
-function getPartPath({ pathSegments }: ExportFolder, partNumber: number): string[] {
-  // A sanitized folder name never has two spaces in a row, so no folder can have a part's name.
-  const suffix = partNumber === 1 ? '.mbox' : `  (part ${partNumber}).mbox`;
-  return [OUTPUT_DIRECTORY, ...pathSegments.slice(0, -1), pathSegments.at(-1) + suffix];
+function getPartPath(folder: ExportFolder, partNumber: number): string[] {
+  return buildPartPath(OUTPUT_DIRECTORIES.mbox, folder, '.mbox', partNumber);
 }
 
 /** Writes one mboxrd file per folder, and continues in another before it passes `maxFileBytes`. */

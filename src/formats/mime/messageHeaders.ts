@@ -72,7 +72,7 @@ export function formatStateFields(record: MailRecord): string {
     (record.isFlagged ? 'X-Status: F\nX-Message-Flag: Follow up\n' : '') +
     (dueAt === null ? '' : `Reply-By: ${formatDate(dueAt)}\n`) +
     `X-Mozilla-Status: 000${mozillaStatus}\n` +
-    formatField('Keywords', record.categories.map(encodePhrase).join(' , '))
+    formatField('Keywords', formatKeywords(record.categories))
   );
 }
 
@@ -106,4 +106,9 @@ export function formatMessageFields(record: MailRecord, ordinal: number): string
 /** The base64 value grows with every reply, and readers ignore whitespace in it. */
 function formatThreadIndex(threadIndex: string): string {
   return (threadIndex.match(/[A-Za-z\d+/=]{1,900}/g) ?? []).join(' ');
+}
+
+/** RFC 2047, section 5: whitespace must separate an encoded word from a comma. */
+function formatKeywords(categories: string[]): string {
+  return categories.map(encodePhrase).join(', ').replaceAll('?=,', '?= ,');
 }
