@@ -5,14 +5,13 @@ import type { ArchiveItem } from '../../types/records';
 import { formatCount, formatDate } from '../../utils/format';
 import { describePosition } from '../description/contactFields';
 import { formatEventTimes } from '../description/timeText';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { buildDocument, buildDocumentStart, DOCUMENT_END } from './htmlDocument';
 import { formatFolderPath } from './itemSection';
 import { KIND_DIRECTORIES } from './kindDirectories';
 import { INDEX_STYLES } from './pageStyles';
 
 export const INDEX_PAGE_SIZE = 200;
-
-const ROOT_DIRECTORY = 'Web pages';
 
 /** A folder that has at least one page. The checkpoint holds these, and nothing per item. */
 export interface IndexedFolder {
@@ -28,7 +27,7 @@ export function buildRelativeUrl(segments: readonly string[]): string {
 }
 
 export function getFolderSegments({ folder, pathSegments }: ExportFolder): string[] {
-  return [ROOT_DIRECTORY, KIND_DIRECTORIES[folder.kind], ...pathSegments];
+  return [OUTPUT_DIRECTORIES.html, KIND_DIRECTORIES[folder.kind], ...pathSegments];
 }
 
 function getPageName(pageIndex: number): string {
@@ -108,7 +107,7 @@ export class HtmlIndex {
     const itemCount = this.folders.reduce((sum, folder) => sum + folder.itemCount, 0);
     const summary = `${formatCount(itemCount, 'item')} in ${formatCount(this.folders.length, 'folder')}`;
     const header = `<header><h1 dir="auto">${escapeText(this.archiveName)}</h1><p>${summary}</p></header>`;
-    const file = this.output.openFile([ROOT_DIRECTORY, getPageName(0)]);
+    const file = this.output.openFile([OUTPUT_DIRECTORIES.html, getPageName(0)]);
     file.writeText(
       buildDocument(this.archiveName, INDEX_STYLES, `<main>${header}${sections.join('')}</main>`),
     );

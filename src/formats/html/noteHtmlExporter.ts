@@ -5,11 +5,11 @@ import { getBodyText } from '../../utils/htmlToText';
 import { collapseWhitespace } from '../../utils/text';
 import { formatTimeWithOffset } from '../description/timeText';
 import { buildItemFileName } from '../fileNames';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { buildDocument } from './htmlDocument';
 import type { RenderContext } from './inlineImages';
 import { renderBody } from './renderBody';
 
-const OUTPUT_DIRECTORY = 'Notes';
 const DOCUMENT_OVERHEAD_BYTES = 2000;
 
 /** Few rules, because Apple Notes turns them into formatting that the user then has to edit. */
@@ -55,7 +55,11 @@ export const noteHtmlExporter: ExporterDefinition = {
       }
       const html = await buildNoteDocument(record, context);
       const fileName = buildItemFileName(item, '.html');
-      const file = context.output.openFile([OUTPUT_DIRECTORY, ...pathSegments, fileName]);
+      const file = context.output.openFile([
+        OUTPUT_DIRECTORIES.notesHtml,
+        ...pathSegments,
+        fileName,
+      ]);
       file.writeText(html);
       file.commit();
     },

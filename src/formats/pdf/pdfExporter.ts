@@ -3,9 +3,8 @@ import { RECORD_KINDS } from '../../types/model';
 import { buildItemFileName } from '../fileNames';
 import { buildItemPage, renderItemSection } from '../html/itemSection';
 import { KIND_DIRECTORIES } from '../html/kindDirectories';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { createCombinedPdfExporter, type CombinedPdfState } from './combinedPdfExporter';
-
-const ROOT_DIRECTORY = 'PDF';
 
 /** Mostly embedded fonts. */
 const PDF_OVERHEAD_BYTES = 120_000;
@@ -15,7 +14,7 @@ function createItemPdfExporter(context: ExportContext): Exporter<CombinedPdfStat
     async writeItem({ item, record }, folder) {
       const { title, html } = await renderItemSection(record, folder, context);
       await context.writePdf(buildItemPage(title, html), [
-        ROOT_DIRECTORY,
+        OUTPUT_DIRECTORIES.pdf,
         KIND_DIRECTORIES[folder.folder.kind],
         ...folder.pathSegments,
         buildItemFileName(item, '.pdf'),

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SPACING } from '../../constants/layout';
+import type { Field } from '../../formats/description/describeRecord';
+
+/** A compact table of labelled, selectable values. Fields without a value are left out. */
+export function FieldCard({ fields }: { fields: Field[] }): ReactElement | null {
+  const filledFields = fields.filter(({ value }) => value !== '');
+  if (filledFields.length === 0) {
+    return null;
+  }
+  return (
+    <Card isPadded>
+      {filledFields.map(({ label, value }) => (
+        <View key={label} style={styles.field}>
+          <AppText variant="caption" color="secondary" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="caption" selectable style={styles.value}>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', gap: SPACING.sm },
+  label: { width: '29%' },
+  value: { flex: 1 },
+});

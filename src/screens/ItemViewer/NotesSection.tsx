@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { splitTextAtLinks } from '../../formats/html/links';
+import { useViewerActions } from './viewerActions';
+
+/** Selectable plain text with tappable links; nothing when `text` is blank. */
+export function NotesSection({ text }: { text: string }): ReactElement | null {
+  const { showLink } = useViewerActions();
+  if (text.trim() === '') {
+    return null;
+  }
+  return (
+    <Section title="Notes">
+      <Card isPadded>
+        <AppText selectable>
+          {splitTextAtLinks(text.trim()).map(({ text: segmentText, url }, index) =>
+            url === null ? (
+              segmentText
+            ) : (
+              <AppText
+                key={index}
+                role="link"
+                color="blue"
+                style={{ textDecorationLine: 'underline' }}
+                onPress={() => showLink(url)}
+              >
+                {segmentText}
+              </AppText>
+            ),
+          )}
+        </AppText>
+      </Card>
+    </Section>
+  );
+}
