@@ -54,6 +54,13 @@ export function buildFilterCondition(filter: ItemFilter, idColumn: string): SqlC
   ]);
 }
 
+/** Starts a first page at the end of `dateRange`, so that it does not scan every newer item. */
+export function skipNewerItems(window: ItemWindow, dateRange?: DateRange): ItemWindow {
+  const end = dateRange?.end ?? null;
+  const isFirstPage = window.after === null && window.direction === 'forward';
+  return isFirstPage && end !== null ? { ...window, after: { sortKey: -end, itemId: 0 } } : window;
+}
+
 export function buildKeysetCondition(
   { after, direction }: Omit<ItemWindow, 'limit'>,
   idColumn: string,

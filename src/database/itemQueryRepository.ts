@@ -17,7 +17,6 @@ interface ListEntryRow extends ItemRow {
   all_day: number;
   is_recurring: number;
   location: string;
-  company: string | null;
 }
 
 /** Returns the text after FROM that selects the filtered items through a list index. */
@@ -84,11 +83,9 @@ export function sortItemIds(database: Database, itemIds: number[]): number[] {
 export function listEntries(database: Database, itemIds: number[]): ListEntry[] {
   return database
     .getAllRows<ListEntryRow>(
-      `SELECT ${ITEM_COLUMNS}, end_utc, all_day, location, company,
-         rrule IS NOT NULL AS is_recurring
+      `SELECT ${ITEM_COLUMNS}, end_utc, all_day, location, rrule IS NOT NULL AS is_recurring
        FROM items
        LEFT JOIN event_details ON event_details.item_id = items.id
-       LEFT JOIN contact_details ON contact_details.item_id = items.id
        WHERE items.id IN (SELECT value FROM json_each(?))
        ORDER BY sort_key, items.id`,
       [JSON.stringify(itemIds)],
@@ -109,6 +106,5 @@ function mapListEntryRow(row: ListEntryRow): ListEntry {
             isRecurring: row.is_recurring === 1,
             location: row.location,
           },
-    contact: row.company === null ? null : { company: row.company },
   };
 }

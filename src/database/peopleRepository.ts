@@ -6,10 +6,6 @@ export interface NewPerson extends Omit<Person, 'itemCount'> {
   searchText: string;
 }
 
-// With one max() in the select list, SQLite takes the bare columns from the row of that maximum.
-const SELECT_PEOPLE = `SELECT key, max(name) AS name, address, sum(item_count) AS itemCount
-  FROM people WHERE archive_id IN (SELECT value FROM json_each(?))`;
-
 /** Counts one item for each of `people`, whose keys must be distinct, and returns their IDs. */
 export function upsertPeople(database: Database, archiveId: number, people: NewPerson[]): number[] {
   return database
@@ -35,17 +31,6 @@ export function listPersonIds(database: Database, archiveId: number, keys: strin
     .map((row) => row.id);
 }
 
-export function listPeopleByKey(
-  database: Database,
-  archiveIds: number[],
-  keys: string[],
-): Person[] {
-  return database.getAllRows<Person>(
-    `${SELECT_PEOPLE} AND key IN (SELECT value FROM json_each(?)) GROUP BY key`,
-    [JSON.stringify(archiveIds), JSON.stringify(keys)],
-  );
-}
-
 /** Returns the most frequent people whose `searchText` contains every one of `fragments`. */
 export function listPeopleByText(
   database: Database,
@@ -55,7 +40,9 @@ export function listPeopleByText(
 ): Person[] {
   const conditions = fragments.map(() => 'AND instr(search_text, ?)').join(' ');
   return database.getAllRows<Person>(
-    `${SELECT_PEOPLE} ${conditions} GROUP BY key ORDER BY itemCount DESC, key LIMIT ?`,
+    `SELECT key, max(name) AS name, address, sum(item_count) AS itemCount FROM people
+     WHERE archive_id IN (SELECT value FROM json_each(?)) ${conditions}
+     GROUP BY key ORDER BY itemCount DESC, key LIMIT ?`,
     [JSON.stringify(archiveIds), ...fragments, limit],
   );
 }

@@ -17,6 +17,11 @@ export interface SearchPartition {
 const MAX_PARTITION_ITEMS = 4096;
 const MAX_PARTITION_TEXT_LENGTH = 4_000_000;
 
+/** The most documents that one call of `appendDocuments` takes. */
+export const MAX_APPENDED_DOCUMENTS = 64;
+
+const MERGE_STEP_PAGES = 64;
+
 export function getPartitionTable(partitionId: number): string {
   return `search_text_${partitionId}`;
 }
@@ -45,7 +50,7 @@ export function appendDocuments(
   }
   const lastPartition = getLastPartition(database, archiveId);
   const partition =
-    lastPartition && hasCapacity(lastPartition, documents.length)
+    lastPartition && !isPartitionFull(lastPartition)
       ? lastPartition
       : createPartition(database, archiveId, firstDocument.itemId);
   const firstRowId = partition.id * MAX_PARTITION_ITEMS + partition.itemCount;
@@ -75,11 +80,24 @@ export function appendDocuments(
   );
 }
 
-function hasCapacity(partition: SearchPartition, documentCount: number): boolean {
+export function isPartitionFull({ itemCount, textLength }: SearchPartition): boolean {
   return (
-    partition.itemCount + documentCount <= MAX_PARTITION_ITEMS &&
-    partition.textLength < MAX_PARTITION_TEXT_LENGTH
+    itemCount + MAX_APPENDED_DOCUMENTS > MAX_PARTITION_ITEMS ||
+    textLength >= MAX_PARTITION_TEXT_LENGTH
   );
+}
+
+/** Does one step of merging the partition's segments into one. Returns false when none is left. */
+export function mergePartitionSegments(database: Database, partitionId: number): boolean {
+  const table = getPartitionTable(partitionId);
+  const countChanges = (): number =>
+    database.getFirstRow<{ count: number }>('SELECT total_changes() AS count')?.count ?? 0;
+  const changeCount = countChanges();
+  database.runStatement(
+    `INSERT INTO ${table} (${table}, rank) VALUES ('merge', -${MERGE_STEP_PAGES})`,
+  );
+  // The test for finished work that the FTS5 documentation gives for the merge command.
+  return countChanges() - changeCount >= 2;
 }
 
 function createPartition(database: Database, archiveId: number, itemId: number): SearchPartition {
@@ -87,11 +105,14 @@ function createPartition(database: Database, archiveId: number, itemId: number):
     'INSERT INTO search_partitions (archive_id, first_item_id, last_item_id) VALUES (?, ?, ?)',
     [archiveId, itemId, itemId],
   ).lastInsertRowId;
+  const table = getPartitionTable(id);
   // The ascii tokenizer only splits at ASCII punctuation and spaces: the caller does the folding.
-  database.executeScript(
-    `CREATE VIRTUAL TABLE ${getPartitionTable(id)}
-     USING fts5(text, content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2')`,
-  );
+  // One merge of the full partition writes each token twice; automatic merges would do so often.
+  database.executeScript(`
+    CREATE VIRTUAL TABLE ${table}
+      USING fts5(text, content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2');
+    INSERT INTO ${table} (${table}, rank) VALUES ('automerge', 0), ('crisismerge', 1000);
+  `);
   return { id, lastItemId: itemId, itemCount: 0, textLength: 0 };
 }
 

@@ -33,7 +33,6 @@ export interface ListEntry {
     isRecurring: boolean;
     location: string;
   } | null;
-  contact: { company: string } | null;
 }
 
 /** Dated items come first, newest first, then items without a date, then contacts by name. */

@@ -2,6 +2,7 @@ import type { ItemWindow } from '../../database/itemQueryConditions';
 import { getItemKey, listEntries, sortItemIds } from '../../database/itemQueryRepository';
 import type { Database } from '../../types/database';
 import { AppError } from '../../types/errors';
+import { ITEM_KINDS, type ItemKind } from '../../types/model';
 import type { ItemPage, ItemQuery } from '../../types/query';
 import type { Task } from '../../types/task';
 import { assertUnlocked } from '../entitlement/gate';
@@ -58,6 +59,21 @@ export function countItems(context: ServiceContext, query: ItemQuery): Promise<n
     }
     return itemCount;
   });
+}
+
+/** Returns the kinds of which `query` matches at least one item. */
+export async function listMatchingKinds(
+  context: ServiceContext,
+  query: ItemQuery,
+): Promise<ItemKind[]> {
+  const matchingKinds: ItemKind[] = [];
+  for (const kind of query.kinds ?? ITEM_KINDS) {
+    const page = await listItemPage(context, { ...query, kinds: [kind] }, { pageSize: 1 });
+    if (page.entries.length > 0) {
+      matchingKinds.push(kind);
+    }
+  }
+  return matchingKinds;
 }
 
 /** Returns the items above and below `itemId` in the list of `query`. */

@@ -1,5 +1,5 @@
 import { listArchives } from '../../database/archiveRepository';
-import type { ItemKey, ItemWindow } from '../../database/itemQueryConditions';
+import { skipNewerItems, type ItemKey, type ItemWindow } from '../../database/itemQueryConditions';
 import { countFilteredItems, listItemKeys } from '../../database/itemQueryRepository';
 import { listPersonIds } from '../../database/peopleRepository';
 import {
@@ -33,8 +33,9 @@ export function* scanItemIds(
   database: Database,
   archiveId: number,
   query: ItemQuery,
-  window: ItemWindow,
+  requestedWindow: ItemWindow,
 ): Generator<number[]> {
+  const window = skipNewerItems(requestedWindow, query.dateRange);
   if (!needsSearchIndex(query)) {
     yield* scanBatches(window, (batch) => listItemKeys(database, archiveId, query, batch));
     return;

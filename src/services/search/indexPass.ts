@@ -1,8 +1,15 @@
 import { getItemKey, listEntries } from '../../database/itemQueryRepository';
-import { getLastPartition, markIndexComplete } from '../../database/searchPartitionRepository';
+import {
+  getLastPartition,
+  isPartitionFull,
+  markIndexComplete,
+  MAX_APPENDED_DOCUMENTS,
+  mergePartitionSegments,
+} from '../../database/searchPartitionRepository';
 import type { Database } from '../../types/database';
 import type { Item } from '../../types/model';
 import type { Task } from '../../types/task';
+import { repeatBatch } from '../../utils/batches';
 import { openArchiveReader } from '../archives/archiveReader';
 import { scanItemIds } from '../browse/itemScan';
 import type { ServiceContext } from '../serviceContext';
@@ -10,8 +17,7 @@ import { notifyChange } from '../serviceState';
 import { createIndexDocument, writeIndexDocuments, type IndexDocument } from './indexDocuments';
 import { readSearchableContent } from './readSearchableContent';
 
-/** A transaction cannot yield. These limits keep one near the time budget of a task. */
-const MAX_BATCH_ITEMS = 64;
+/** A transaction cannot yield. This limit keeps one near the time budget of a task. */
 const MAX_BATCH_TEXT_LENGTH = 120_000;
 
 /** Each notification makes an open search run again, so it is rarer than other progress. */
@@ -36,9 +42,8 @@ export async function indexRemainingItems(
       const document = createIndexDocument(item.id, await readSearchableContent(reader, item));
       documents.push(document);
       textLength += document.text.length;
-      if (documents.length >= MAX_BATCH_ITEMS || textLength >= MAX_BATCH_TEXT_LENGTH) {
-        await task.yieldIfDue();
-        writeIndexDocuments(database, archiveId, documents);
+      if (documents.length >= MAX_APPENDED_DOCUMENTS || textLength >= MAX_BATCH_TEXT_LENGTH) {
+        await writeBatch(database, archiveId, documents, task);
         documents = [];
         textLength = 0;
       }
@@ -50,14 +55,33 @@ export async function indexRemainingItems(
   } finally {
     reader.close();
   }
-  writeIndexDocuments(database, archiveId, documents);
+  await writeBatch(database, archiveId, documents, task);
+  const lastPartition = getLastPartition(database, archiveId);
+  if (lastPartition) {
+    await repeatBatch(task, () => mergePartitionSegments(database, lastPartition.id));
+  }
   markIndexComplete(database, archiveId);
+}
+
+/** Merges a full partition before the next one starts, so that a resumed pass finishes the merge. */
+async function writeBatch(
+  database: Database,
+  archiveId: number,
+  documents: IndexDocument[],
+  task: Task,
+): Promise<void> {
+  const partition = getLastPartition(database, archiveId);
+  if (partition && isPartitionFull(partition)) {
+    await repeatBatch(task, () => mergePartitionSegments(database, partition.id));
+  }
+  await task.yieldIfDue();
+  writeIndexDocuments(database, archiveId, documents);
 }
 
 function* scanRemainingItems(database: Database, archiveId: number): Generator<Item> {
   const lastPartition = getLastPartition(database, archiveId);
   const after = lastPartition && getItemKey(database, lastPartition.lastItemId);
-  const window = { after, direction: 'forward', limit: MAX_BATCH_ITEMS } as const;
+  const window = { after, direction: 'forward', limit: MAX_APPENDED_DOCUMENTS } as const;
   for (const itemIds of scanItemIds(database, archiveId, {}, window)) {
     yield* listEntries(database, itemIds).map(({ item }) => item);
   }

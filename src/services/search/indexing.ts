@@ -13,11 +13,10 @@ import { ITEM_KINDS } from '../../types/model';
 import type { IndexProgress } from '../../types/query';
 import type { Task } from '../../types/task';
 import { listQueriedArchives } from '../browse/itemScan';
+import { deleteInBatches } from '../export/deleteInBatches';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
 import { indexRemainingItems } from './indexPass';
-
-const DELETION_BATCH_ROWS = 250;
 
 /**
  * Indexes every ready archive, now and whenever the archives change. An index that an error
@@ -49,6 +48,13 @@ export function startIndexing(context: ServiceContext): () => void {
   };
 }
 
+/** Completes the index of every ready archive, and rejects with the first error. */
+export async function buildSearchIndexes(context: ServiceContext): Promise<void> {
+  for (const { id } of listArchives(context.database)) {
+    await buildSearchIndex(context, id);
+  }
+}
+
 /** Continues the archive's index from where it stopped, and resolves when it is complete. */
 export async function buildSearchIndex(context: ServiceContext, archiveId: number): Promise<void> {
   const { database, tasks, store } = context;
@@ -59,11 +65,9 @@ export async function buildSearchIndex(context: ServiceContext, archiveId: numbe
   if (!getArchive(database, archiveId) || isIndexComplete(database, archiveId)) {
     return;
   }
-  try {
-    await tasks.runTask(label, (task) => indexRemainingItems(context, archiveId, task));
-  } finally {
-    notifyChange(store, 'index');
-  }
+  const completion = tasks.runTask(label, (task) => indexRemainingItems(context, archiveId, task));
+  notifyChange(store, 'index');
+  await completion.finally(() => notifyChange(store, 'index'));
 }
 
 /** An absent `archiveId` means every ready archive. */
@@ -94,8 +98,6 @@ export async function deleteSearchIndex(
     partition = getLastPartition(database, archiveId);
   }
   for (const deleteRows of [deletePeople, deleteThreadKeys, deleteThreadMembers]) {
-    while (deleteRows(database, archiveId, DELETION_BATCH_ROWS) > 0) {
-      await task.yieldIfDue();
-    }
+    await deleteInBatches(task, (limit) => deleteRows(database, archiveId, limit));
   }
 }

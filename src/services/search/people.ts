@@ -1,9 +1,8 @@
-import { listPeopleByKey, listPeopleByText } from '../../database/peopleRepository';
+import { listPeopleByText } from '../../database/peopleRepository';
 import type { Person } from '../../types/query';
 import { listQueriedArchives } from '../browse/itemScan';
 import { assertUnlocked } from '../entitlement/gate';
 import type { ServiceContext } from '../serviceContext';
-import { normalizePersonKey } from './personKey';
 import { splitIntoWords } from './tokens';
 
 const MAX_SUGGESTION_COUNT = 30;
@@ -18,20 +17,6 @@ export function findPeople(context: ServiceContext, text: string, archiveId?: nu
   const fragments = splitIntoWords(text)
     .slice(0, MAX_WORD_COUNT)
     .map((word) => ` ${word}`);
-  const archiveIds = listArchiveIds(context, archiveId);
+  const archiveIds = listQueriedArchives(context.database, archiveId).map(({ id }) => id);
   return listPeopleByText(context.database, archiveIds, fragments, MAX_SUGGESTION_COUNT);
-}
-
-/** Returns one person for each of `keys`. One whom the index does not know is named by the key. */
-export function getPeople(context: ServiceContext, keys: string[], archiveId?: number): Person[] {
-  assertUnlocked(context);
-  const archiveIds = listArchiveIds(context, archiveId);
-  return keys.map((key) => {
-    const [person] = listPeopleByKey(context.database, archiveIds, [normalizePersonKey(key)]);
-    return { name: key, address: '', itemCount: 0, ...person, key };
-  });
-}
-
-function listArchiveIds(context: ServiceContext, archiveId?: number): number[] {
-  return listQueriedArchives(context.database, archiveId).map(({ id }) => id);
 }

@@ -1,17 +1,9 @@
-import { getErrorCode, type ErrorCode } from '../../types/errors';
 import type { Item } from '../../types/model';
 import type { ArchiveReader } from '../archives/archiveReader';
+import { isItemError } from '../export/itemErrors';
 import { getSearchableContent, type SearchableContent } from './searchableContent';
 
-/** Failures that say nothing about the item, which a later attempt may therefore read. */
-const ENVIRONMENT_ERROR_CODES: ErrorCode[] = [
-  'accessDenied',
-  'cancelled',
-  'diskFull',
-  'fileNotFound',
-  'ioError',
-];
-
+/** Survives a bad item, and rejects for a storage error, which a later attempt may not meet. */
 export async function readSearchableContent(
   reader: ArchiveReader,
   item: Item,
@@ -19,7 +11,7 @@ export async function readSearchableContent(
   try {
     return getSearchableContent(item, (await reader.readItem(item)).record);
   } catch (error) {
-    if (ENVIRONMENT_ERROR_CODES.includes(getErrorCode(error))) {
+    if (!isItemError(error)) {
       throw error;
     }
     return getSearchableContent(item, null);

@@ -17,27 +17,33 @@ export function buildSnippet(text: string, terms: SearchTerm[]): string | null {
   if (terms.length === 0) {
     return null;
   }
-  // Locating tokens is slow, so a pattern on the folded text first finds the chunk of the match.
-  const pattern = buildFoldedTextPattern(terms);
-  let previousChunk = '';
+  // Locating tokens is slow, so tests on the folded text first find the chunk of the match.
+  const mayMatch = createFoldedTextTest(terms);
+  let previous = { chunk: '', folded: '' };
   for (const { 0: chunk, index } of text.matchAll(CHUNK)) {
-    const window = previousChunk + chunk;
-    const windowStart = index - previousChunk.length;
-    previousChunk = chunk;
-    const [match] = pattern.test(foldText(window)) ? findHighlights(window, terms) : [];
+    const folded = foldText(chunk).toLowerCase();
+    const [match] = mayMatch(previous.folded + folded)
+      ? findHighlights(previous.chunk + chunk, terms)
+      : [];
     if (match) {
-      return cutSnippet(text, windowStart + match.start);
+      return cutSnippet(text, index - previous.chunk.length + match.start);
     }
+    previous = { chunk, folded };
   }
   return null;
 }
 
-function buildFoldedTextPattern(terms: SearchTerm[]): RegExp {
-  const alternatives = terms.map(({ tokens, isPrefix }) => {
+function createFoldedTextTest(terms: SearchTerm[]): (folded: string) => boolean {
+  const tests = terms.map(({ tokens, isPrefix }) => {
     const words = tokens.filter((token) => token !== BOUNDARY_TOKEN);
-    return words.join(`${TOKEN_SEPARATOR}+`) + (isPrefix ? '' : `(?:${TOKEN_SEPARATOR}|$)`);
+    const ending = isPrefix ? '' : `(?:${TOKEN_SEPARATOR}|$)`;
+    const source = `(?:^|${TOKEN_SEPARATOR})${words.join(`${TOKEN_SEPARATOR}+`)}${ending}`;
+    return { words, pattern: new RegExp(source) };
   });
-  return new RegExp(`(?:^|${TOKEN_SEPARATOR})(?:${alternatives.join('|')})`, 'i');
+  return (folded) =>
+    tests.some(
+      ({ words, pattern }) => words.every((word) => folded.includes(word)) && pattern.test(folded),
+    );
 }
 
 function cutSnippet(text: string, matchStart: number): string {

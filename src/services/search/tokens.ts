@@ -46,6 +46,11 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTER = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
+/** In Latin text nearly every run is one of a few accented letters, quotes and dashes. */
+const MAX_CACHED_RUN_LENGTH = 2;
+const MAX_CACHED_RUN_COUNT = 4096;
+const foldedShortRuns = new Map<string, string>();
+
 const TOKEN = /[a-z\d\u0080-\uFFFF]+/g;
 
 /**
@@ -53,7 +58,21 @@ const TOKEN = /[a-z\d\u0080-\uFFFF]+/g;
  * ASCII is left as it is, because the index's tokenizer folds its case and splits it.
  */
 export function foldText(text: string): string {
-  return text.replace(NON_ASCII_RUN, foldNonAsciiRun);
+  return text.replace(NON_ASCII_RUN, (run) =>
+    run.length <= MAX_CACHED_RUN_LENGTH ? foldShortRun(run) : foldNonAsciiRun(run),
+  );
+}
+
+function foldShortRun(run: string): string {
+  let folded = foldedShortRuns.get(run);
+  if (folded === undefined) {
+    if (foldedShortRuns.size >= MAX_CACHED_RUN_COUNT) {
+      foldedShortRuns.clear();
+    }
+    folded = foldNonAsciiRun(run);
+    foldedShortRuns.set(run, folded);
+  }
+  return folded;
 }
 
 function foldNonAsciiRun(run: string): string {

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Avatar } from '../../components/Avatar';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Row } from '../../components/Row';
+import type { Person } from '../../types/query';
+import { formatCount } from '../../utils/format';
+import { getMailboxLabel, isInternetAddress } from '../../utils/mailbox';
+
+interface PersonRowProps {
+  person: Person;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
+  onPress: () => void;
+}
+
+export function PersonRow({ person, isChecked, onPress }: PersonRowProps): ReactElement {
+  const { name, address, itemCount } = person;
+  const title = getMailboxLabel(person);
+  const count = formatCount(itemCount, 'item');
+  const rowProps = {
+    title,
+    titleLineCount: 1,
+    caption: name && isInternetAddress(address) ? `${address} · ${count}` : count,
+    leading: <Avatar name={title} />,
+  };
+  return isChecked === undefined ? (
+    <Row {...rowProps} onPress={onPress} />
+  ) : (
+    <ChoiceRow {...rowProps} control="checkbox" isChecked={isChecked} onChange={onPress} />
+  );
+}
