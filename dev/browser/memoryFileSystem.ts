@@ -1,5 +1,6 @@
 import { AppError } from '../../src/types/errors';
 import type { FileHandle, FileSystem } from '../../src/types/fileSystem';
+import { assertOffset } from '../phoneLimits';
 
 export interface MemoryFile {
   /** May be longer than `size`, so that appending takes amortized constant time. */
@@ -15,12 +16,6 @@ const DIRECTORIES = { data: '/data', exports: '/exports', temporary: '/temporary
 
 function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
-}
-
-function assertOffset(offset: number): void {
-  if (!Number.isSafeInteger(offset) || offset < 0) {
-    throw new AppError('ioError', `offset must be a non-negative integer; got ${offset}`);
-  }
 }
 
 function createHandle(file: MemoryFile, mode: 'read' | 'write', onChange: () => void): FileHandle {

@@ -5,7 +5,7 @@ import type {
 } from '@sqlite.org/sqlite-wasm';
 import type { Database, SqlValue } from '../../src/types/database';
 import { AppError } from '../../src/types/errors';
-import { assertBindable } from '../sqlParameters';
+import { assertBindable } from '../phoneLimits';
 
 export interface WasmDatabase extends Database {
   /** Returns the content of the database file. */

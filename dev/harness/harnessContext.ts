@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -11,6 +12,8 @@ export async function withHarnessContext<Result>(
   profile: Profile,
   work: (context: ServiceContext) => Promise<Result>,
 ): Promise<Result> {
+  // better-sqlite3 needs the global that the `portable` profile hides while modules load.
+  Object.assign(globalThis, { Buffer });
   const rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'mailtrunk-harness-'));
   const adapters = { ...createNodeAdapters(rootDirectory), codecs: PROFILE_CODECS[profile] };
   try {

@@ -1,7 +1,7 @@
 import BetterSqlite3 from 'better-sqlite3';
 import type { Database, SqlValue } from '../../src/types/database';
 import { AppError } from '../../src/types/errors';
-import { assertBindable } from '../sqlParameters';
+import { assertBindable } from '../phoneLimits';
 
 function translateErrors<Result>(operation: () => Result): Result {
   try {

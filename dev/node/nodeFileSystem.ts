@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { AppError, type ErrorCode } from '../../src/types/errors';
 import type { FileHandle, FileSystem } from '../../src/types/fileSystem';
+import { assertOffset } from '../phoneLimits';
 
 const ERROR_CODES: Record<string, ErrorCode> = {
   EACCES: 'accessDenied',
@@ -30,11 +31,13 @@ function openFile(path: string, mode: 'read' | 'write'): FileHandle {
   return {
     readBytes: (offset, length) =>
       translateErrors(() => {
+        assertOffset(offset);
         const buffer = Buffer.allocUnsafeSlow(length);
         return new Uint8Array(buffer.buffer, 0, fs.readSync(descriptor, buffer, 0, length, offset));
       }),
     writeBytes: (offset, bytes) =>
       translateErrors(() => {
+        assertOffset(offset);
         for (let written = 0; written < bytes.length;) {
           written += fs.writeSync(
             descriptor,
@@ -48,6 +51,16 @@ function openFile(path: string, mode: 'read' | 'write'): FileHandle {
     getSize: () => translateErrors(() => fs.fstatSync(descriptor).size),
     close: () => translateErrors(() => fs.closeSync(descriptor)),
   };
+}
+
+function movePath(sourcePath: string, destinationPath: string): void {
+  translateErrors(() => {
+    // rename(2) would replace an empty directory, which the phone does not.
+    if (fs.statSync(destinationPath, { throwIfNoEntry: false })?.isDirectory()) {
+      throw new Error(`destinationPath is an existing directory: ${destinationPath}`);
+    }
+    fs.renameSync(sourcePath, destinationPath);
+  });
 }
 
 /** Creates the app's directories below `rootDirectory`. */
@@ -69,8 +82,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     },
     createDirectory: (path) => void translateErrors(() => fs.mkdirSync(path, { recursive: true })),
     listDirectory: (path) => fs.promises.readdir(path).catch(throwAppError),
-    movePath: (sourcePath, destinationPath) =>
-      translateErrors(() => fs.renameSync(sourcePath, destinationPath)),
+    movePath,
     deleteFile: (path) => translateErrors(() => fs.rmSync(path, { force: true })),
     deleteDirectory: (path) =>
       fs.promises.rm(path, { recursive: true, force: true }).catch(throwAppError),

@@ -1,4 +1,4 @@
-// Usage: run-harness.mjs convert|search|sample|bench [ARGUMENTS] [--profile node|iphone|portable]
+// Usage: run-harness.mjs convert|search|sample|open-items|bench [ARGUMENTS] [--profile node|iphone|portable]
 // The command is bundled first, because `node --jitless` cannot run a TypeScript loader.
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
@@ -9,6 +9,7 @@ const ENTRY_POINTS = {
   convert: 'dev/harness/convert.ts',
   search: 'dev/harness/search.ts',
   sample: 'dev/sample/writeSampleArchive.ts',
+  'open-items': 'dev/harness/openItems.ts',
   bench: 'dev/benchmarks/main.ts',
 };
 
