@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '../constants/layout';
 import { Notice } from './Notice';
 
 const TOAST_CONFIG: ToastConfig = Object.fromEntries(
-  (['success', 'error'] as const).map((severity) => [
+  (['success', 'info', 'error'] as const).map((severity) => [
     severity,
     ({ isVisible, text1 = '', text2 }) =>
       isVisible && (
@@ -19,13 +19,7 @@ const TOAST_CONFIG: ToastConfig = Object.fromEntries(
 );
 
 export function ToastHost(): ReactElement {
-  return (
-    <Toast
-      config={TOAST_CONFIG}
-      visibilityTime={2500}
-      topOffset={useSafeAreaInsets().top + SPACING.sm}
-    />
-  );
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />;
 }
 
 const styles = StyleSheet.create({
