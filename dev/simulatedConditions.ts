@@ -9,6 +9,8 @@ export interface SimulatedConditions {
 const LOW_SPACE_BYTES = 2_000;
 /** Every record is decoded at least once, so this delay paces imports, jobs and indexing. */
 const SLOW_DECODE_DELAY_MS = 30;
+/** Shorter input is a ZIP entry name. */
+const MIN_RECORD_BYTES = 300;
 
 export function simulateLowSpace(
   fileSystem: FileSystem,
@@ -28,7 +30,8 @@ export function simulateSlowDevice(
   return {
     ...codecs,
     decodeUtf8(bytes) {
-      const endTime = getConditions().isSlowDevice ? Date.now() + SLOW_DECODE_DELAY_MS : 0;
+      const isDelayed = getConditions().isSlowDevice && bytes.length >= MIN_RECORD_BYTES;
+      const endTime = isDelayed ? Date.now() + SLOW_DECODE_DELAY_MS : 0;
       while (Date.now() < endTime) {
         // The codecs are synchronous, so the delay has to block the thread.
       }

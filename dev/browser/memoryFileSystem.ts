@@ -6,6 +6,7 @@ export interface MemoryFile {
   /** May be longer than `size`, so that appending takes amortized constant time. */
   buffer: Uint8Array;
   size: number;
+  writeCount: number;
 }
 
 /** Maps each absolute path to its file, or to `directory`. */
@@ -45,6 +46,7 @@ function createHandle(file: MemoryFile, mode: 'read' | 'write', onChange: () => 
       }
       file.buffer.set(bytes, offset);
       file.size = Math.max(file.size, endOffset);
+      file.writeCount += 1;
       onChange();
     },
     getSize() {
@@ -120,7 +122,7 @@ export function createMemoryFileSystem(entries: MemoryEntries, onChange: () => v
     createDirectory,
     openFile(path, mode) {
       if (mode === 'write' && !entries.has(path)) {
-        setEntry(path, { buffer: new Uint8Array(), size: 0 });
+        setEntry(path, { buffer: new Uint8Array(), size: 0, writeCount: 0 });
       }
       return createHandle(getFile(path), mode, onChange);
     },
@@ -154,7 +156,7 @@ export function createMemoryFileSystem(entries: MemoryEntries, onChange: () => v
         throw new AppError('fileNotFound', `uri cannot be read: ${uri}`, { cause });
       });
       const buffer = new Uint8Array(await response.arrayBuffer());
-      setEntry(destinationPath, { buffer, size: buffer.length });
+      setEntry(destinationPath, { buffer, size: buffer.length, writeCount: 0 });
     },
     getFileUri(path) {
       const { buffer, size } = getFile(path);

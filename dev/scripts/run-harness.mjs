@@ -2,6 +2,7 @@
 // The command is bundled first, because `node --jitless` cannot run a TypeScript loader.
 import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
+import { builtinModules } from 'node:module';
 import { parseArgs } from 'node:util';
 import { build } from 'esbuild';
 
@@ -11,6 +12,13 @@ const ENTRY_POINTS = {
   sample: 'dev/sample/writeSampleArchive.ts',
   'open-items': 'dev/harness/openItems.ts',
   bench: 'dev/benchmarks/main.ts',
+};
+
+/** Selects the builds of libraries that Metro selects, instead of those with Node fast paths. */
+const PHONE_RESOLUTION = {
+  platform: 'neutral',
+  conditions: ['react-native'],
+  mainFields: ['main'],
 };
 
 const [command, ...commandArguments] = process.argv.slice(2);
@@ -37,8 +45,9 @@ try {
     },
     outdir: bundleDirectory,
     bundle: true,
-    platform: 'node',
-    external: ['better-sqlite3', '@playwright/test'],
+    format: 'cjs',
+    ...(profile === 'portable' ? PHONE_RESOLUTION : { platform: 'node' }),
+    external: ['node:*', ...builtinModules, 'better-sqlite3', '@playwright/test'],
   });
   const { status } = spawnSync(
     process.execPath,
