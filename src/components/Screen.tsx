@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
 import { ActivityBar } from './ActivityBar';
+import { Separator } from './Card';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -31,6 +32,9 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isFooterOverContent = isScrollable && Boolean(footer) && contentHeight > viewportHeight + 1;
   const scrollEndPadding = SPACING.lg + (footer ? 0 : insets.bottom);
   return (
     <KeyboardAvoidingView
@@ -45,6 +49,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
               styles.column,
               styles.content,
@@ -56,6 +62,7 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
+        {isFooterOverContent && <Separator />}
         {Boolean(footer) && (
           <View
             style={[
@@ -76,5 +83,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

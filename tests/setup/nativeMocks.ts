@@ -15,3 +15,6 @@ console.warn = (message, ...details) => {
     printWarning(message, ...details);
   }
 };
+
+// A phone has no Buffer, and libraries choose their implementation by it.
+delete globalThis.Buffer;
