@@ -32,7 +32,8 @@ function formatClockTime(instant: Timestamp, timeZone: TimeZone): string {
   const timeOfDay = getTimeOfDay(getWallTime(instant, timeZone));
   const [hours, minutes] = [timeOfDay / HOUR_MS, (timeOfDay % HOUR_MS) / MINUTE_MS];
   // A fixed date, because the device's zone may skip this time on the real one.
-  return formatTime(new Date(2000, 0, 1, Math.floor(hours), Math.floor(minutes)));
+  const time = new Date(2000, 0, 1, Math.floor(hours), Math.floor(minutes));
+  return formatTime(time).replace(' ', '\u00a0');
 }
 
 function formatDayAndTime(instant: Timestamp, timeZone: TimeZone): string {
@@ -50,15 +51,18 @@ export function formatTimeWithOffset(instant: Timestamp): string {
   return `${formatDayAndTime(instant, DEVICE_TIME_ZONE)} (${offset})`;
 }
 
-/** Returns "09:00–10:00", or the date and time of the end too when it is on another day. */
+/** Returns "09:00–10:00" or "9:00–10:00 AM", with the date of an end on another day. */
 export function formatClockRange({ start, end }: OccurrenceTimes, timeZone: TimeZone): string {
   const startText = formatClockTime(start, timeZone);
   if (end <= start) {
     return startText;
   }
-  return getLocalDay(start, timeZone) === getLocalDay(end, timeZone)
-    ? `${startText}–${formatClockTime(end, timeZone)}`
-    : `${startText} – ${formatDayAndTime(end, timeZone)}`;
+  if (getLocalDay(start, timeZone) !== getLocalDay(end, timeZone)) {
+    return `${startText} – ${formatDayAndTime(end, timeZone)}`;
+  }
+  const endText = formatClockTime(end, timeZone);
+  const dayPeriod = /\s[AP]M$/.exec(endText)?.[0] ?? '';
+  return `${startText.replace(dayPeriod, '')}–${endText}`;
 }
 
 /** Returns "Mon 1 Apr 2024, 09:00–10:00". An all-day event has the same dates in every zone. */

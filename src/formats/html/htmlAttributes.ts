@@ -92,8 +92,9 @@ export function buildStartTag(
   if (name === 'img') {
     const source = resolveImageSource((attributes.src ?? attributes.srcset ?? '').trim(), context);
     if (source === null) {
-      const altAttribute = formatAttribute('alt', attributes.alt?.trim());
-      return altAttribute && `<img${altAttribute}>`;
+      // A browser would draw an `img` without a source as broken, so the text is drawn by CSS.
+      const labelAttribute = formatAttribute('aria-label', attributes.alt?.trim());
+      return labelAttribute && `<span role="img"${labelAttribute}></span>`;
     }
     return `<img src="${source}"${formatAttributes(name, attributes, context)}>`;
   }

@@ -14,7 +14,7 @@ article{display:flow-root}
 article[data-plain],article pre{white-space:pre-wrap}
 article a{overflow-wrap:anywhere}
 article img{max-width:100%;object-fit:contain}
-article img:not([src]){font-size:12px;font-style:italic}
+article [role=img]::before{content:attr(aria-label);display:inline-block;padding:2px 8px;border:1px dashed rgba(128,128,128,.6);border-radius:6px;font:12px/1.4 system-ui,sans-serif}
 article blockquote{margin:.6em 0;padding-inline-start:.7em;border-inline-start:2px solid rgba(128,128,128,.45)}
 article div>p:first-child,article>p:first-child{margin-top:0}
 `;

@@ -82,6 +82,21 @@ describe('item pages', () => {
     expect(text).toContain('Repeats Every week on Monday, 10 times');
   });
 
+  test('the file of an all-day event east of UTC has the date of the event', async () => {
+    const { listFiles } = await exportPage({
+      events: [
+        {
+          summary: 'New Year',
+          start: '2011-12-31T15:00:00',
+          timeZone: 'Asia/Tokyo',
+          isAllDay: true,
+        },
+      ],
+    });
+
+    expect(listFiles()).toContain('Web pages/Calendars/Calendar/2012-01-01_New Year_1.html');
+  });
+
   test('a contact shows its photo', async () => {
     const { html } = await exportPage({ contacts: [{ photo: PNG_BYTES }] });
 

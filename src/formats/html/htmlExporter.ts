@@ -2,9 +2,10 @@ import type { ExporterDefinition, ScopeSize } from '../../types/exporter';
 import { RECORD_KINDS } from '../../types/model';
 import type { RecordAttachment } from '../../types/recordParts';
 import { writeAttachmentFile } from '../attachments/attachmentFile';
-import { buildItemFileName, UniqueNameAllocator } from '../fileNames';
+import { UniqueNameAllocator } from '../fileNames';
 import { buildRelativeUrl, getFolderSegments, HtmlIndex, type IndexedFolder } from './htmlIndex';
 import { buildItemPage, renderItemSection } from './itemSection';
+import { buildPageFileName } from './pageFileName';
 
 /** The styles, the headers, an index row and the unused part of the last disk block. */
 const PAGE_OVERHEAD_BYTES = 8000;
@@ -23,13 +24,12 @@ export const htmlExporter: ExporterDefinition<IndexedFolder[]> = {
     const index = new HtmlIndex(context.output, context.archive.displayName, state ?? []);
     return {
       async writeItem(archiveItem, folder) {
-        const { item, record } = archiveItem;
         const folderSegments = getFolderSegments(folder);
-        const fileName = buildItemFileName(item, '.html');
-        const attachmentDirectory = buildItemFileName(item, '_files');
+        const fileName = buildPageFileName(archiveItem, '.html');
+        const attachmentDirectory = buildPageFileName(archiveItem, '_files');
         const nameAllocator = new UniqueNameAllocator();
         const attachmentFiles: { segments: string[]; attachment: RecordAttachment }[] = [];
-        const section = await renderItemSection(record, folder, context, {
+        const section = await renderItemSection(archiveItem.record, folder, context, {
           createAttachmentUrl(attachment) {
             const name = nameAllocator.allocateFileName(attachment.fileName);
             attachmentFiles.push({

@@ -8,7 +8,7 @@ import { sanitizeHtml } from './sanitizeHtml';
 
 const REMOTE_URL = /^[\s"']*(?:https?:)?\/\//i;
 /** In sanitized markup, `>` occurs only at the end of a tag. */
-const VISIBLE_CONTENT = /<img|>(?:\s|&nbsp;)*(?!&nbsp;)[^\s<]/;
+const VISIBLE_CONTENT = /<img|<span role="img"|>(?:\s|&nbsp;)*(?!&nbsp;)[^\s<]/;
 
 export interface BodyOptions {
   /** Tells the bodies of one document apart, so that each has only its own style rules. */

@@ -4,6 +4,9 @@ import { buildDocument } from './htmlDocument';
 import type { RenderContext } from './inlineImages';
 import { renderBody, type RenderedBody } from './renderBody';
 
+/** Clears the home indicator. It is constant, because a changed document loses its scroll offset. */
+const BOTTOM_PADDING_PX = 50;
+
 export interface ViewerBody extends RenderedBody {
   /** CSS variables for dark mode, or null when the body must be shown on white. */
   darkDeclarations: string | null;
@@ -17,8 +20,6 @@ export interface ViewerStyle {
   linkColor: string;
   /** The system's text size, as a multiple of the default. */
   fontScale: number;
-  /** The points to keep clear below the last line. */
-  bottomInset: number;
 }
 
 export async function renderViewerBody(
@@ -37,9 +38,11 @@ export function buildViewerDocument(title: string, body: ViewerBody, style: View
   const scheme = style.isDark
     ? `color-scheme:dark;${body.darkDeclarations}`
     : 'color-scheme:light;';
+  // A body with backgrounds of its own brings its own margins too.
+  const sidePadding = body.darkDeclarations === null ? 10 : 16;
   const styles = `
 html{${scheme}background:${style.backgroundColor};color:${style.textColor}}
-body{padding:16px 16px ${16 + style.bottomInset}px;font-size:16px}
+body{padding:16px ${sidePadding}px ${BOTTOM_PADDING_PX}px;font-size:16px}
 article{zoom:${style.fontScale}}
 a:where([href]){color:${style.linkColor}}
 `;

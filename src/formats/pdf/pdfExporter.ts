@@ -1,8 +1,8 @@
 import type { ExportContext, Exporter, ExporterDefinition } from '../../types/exporter';
 import { RECORD_KINDS } from '../../types/model';
-import { buildItemFileName } from '../fileNames';
 import { buildItemPage, renderItemSection } from '../html/itemSection';
 import { KIND_DIRECTORIES } from '../html/kindDirectories';
+import { buildPageFileName } from '../html/pageFileName';
 import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { createCombinedPdfExporter, type CombinedPdfState } from './combinedPdfExporter';
 
@@ -11,13 +11,13 @@ const PDF_OVERHEAD_BYTES = 120_000;
 
 function createItemPdfExporter(context: ExportContext): Exporter<CombinedPdfState> {
   return {
-    async writeItem({ item, record }, folder) {
-      const { title, html } = await renderItemSection(record, folder, context);
+    async writeItem(archiveItem, folder) {
+      const { title, html } = await renderItemSection(archiveItem.record, folder, context);
       await context.writePdf(buildItemPage(title, html), [
         OUTPUT_DIRECTORIES.pdf,
         KIND_DIRECTORIES[folder.folder.kind],
         ...folder.pathSegments,
-        buildItemFileName(item, '.pdf'),
+        buildPageFileName(archiveItem, '.pdf'),
       ]);
     },
   };

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIGHT_THEME } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { useViewAdapters } from '../../contexts/AppContext';
@@ -22,7 +21,6 @@ export function BodyView({ body, label, height, onScroll }: BodyViewProps): Reac
   const { showLink } = useViewerActions();
   const appTheme = useTheme();
   const { fontScale } = useWindowDimensions();
-  const { bottom: bottomInset } = useSafeAreaInsets();
   const theme = body.darkDeclarations === null ? LIGHT_THEME : appTheme;
   const html = useMemo(
     () =>
@@ -32,9 +30,8 @@ export function BodyView({ body, label, height, onScroll }: BodyViewProps): Reac
         textColor: theme.text,
         linkColor: theme.tones.blue.text,
         fontScale: Math.min(fontScale, MAX_FONT_SCALE),
-        bottomInset,
       }),
-    [body, bottomInset, fontScale, label, theme],
+    [body, fontScale, label, theme],
   );
   return (
     <View

@@ -66,7 +66,7 @@ function listPeople({ organizer, attendees }: EventRecord): PersonEntry[] {
     .filter((attendee) => attendee !== attendingOrganizer)
     .map(({ role, ...person }) => ({
       person,
-      roleLabel: role === 'required' ? '' : ROLE_LABELS[role],
+      roleLabel: role === 'required' ? undefined : ROLE_LABELS[role],
     }));
   return [...organizerEntries, ...attendeeEntries];
 }

@@ -41,6 +41,7 @@ export function ItemLayout({ body, bodyLabel, children }: ItemLayoutProps): Reac
   const isAnimated = !useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const isBodyScrolledRef = useRef(false);
+  const isTitleHiddenRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
 
   function handleBodyScroll(offsetY: number): void {
@@ -56,16 +57,27 @@ export function ItemLayout({ body, bodyLabel, children }: ItemLayoutProps): Reac
     }
   }
 
+  /** A rotation changes the height of the details. */
+  function keepDetailsHidden(): void {
+    if (isBodyScrolledRef.current && isTitleHiddenRef.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  function handleScroll(offsetY: number): void {
+    isTitleHiddenRef.current = offsetY > TITLE_HIDDEN_OFFSET;
+    setIsTitleHidden(isTitleHiddenRef.current);
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       bounces={!body}
       showsVerticalScrollIndicator={!body}
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) =>
-        setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HIDDEN_OFFSET)
-      }
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={keepDetailsHidden}
       style={styles.fill}
     >
       <View style={[styles.details, !body && { paddingBottom: SPACING.lg + insets.bottom }]}>

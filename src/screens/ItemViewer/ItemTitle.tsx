@@ -20,7 +20,8 @@ export function ItemTitle({ title, caption, leading }: ItemTitleProps): ReactEle
         <AppText
           role="heading"
           selectable
-          variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          variant="title"
+          style={title.length > LONG_TITLE_LENGTH ? styles.longTitle : styles.title}
         >
           {title}
         </AppText>
@@ -37,4 +38,6 @@ export function ItemTitle({ title, caption, leading }: ItemTitleProps): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
+  title: { fontSize: 22, lineHeight: 28 },
+  longTitle: { fontSize: 18, lineHeight: 24 },
 });

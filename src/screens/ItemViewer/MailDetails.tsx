@@ -37,7 +37,7 @@ export function MailDetails({
   const [isExpanded, setIsExpanded] = useState(false);
   const recipientSummary = summarizeRecipients(mail);
   const people = listAddressHeaders(mail).flatMap((header) =>
-    header.people.map((person) => ({ person, roleLabel: header.label })),
+    header.people.map((person) => ({ person, headerLabel: header.label })),
   );
   return (
     <>

@@ -14,8 +14,10 @@ const ROW_COUNT_STEP = 50;
 
 export interface PersonEntry {
   person: Mailbox;
-  /** Such as "Cc" or "Organizer"; can be empty. */
-  roleLabel: string;
+  /** Shown at the end of the row, such as "Cc". */
+  headerLabel?: string;
+  /** Shown in place of the address, such as "Organizer". */
+  roleLabel?: string;
 }
 
 /** Returns the address unless it is the label already, or an X.500 path that tells nobody anything. */
@@ -24,14 +26,17 @@ export function getAddressCaption(person: Mailbox): string {
   return address !== getMailboxLabel(person) && isInternetAddress(address) ? address : '';
 }
 
-function PersonRow({ person, roleLabel }: PersonEntry): ReactElement {
+function PersonRow({ person, headerLabel, roleLabel }: PersonEntry): ReactElement {
   const { searchPeople } = useViewerActions();
   const name = getMailboxLabel(person);
   const copyAddress = (): void => void copyText(person.address || name).catch(showErrorToast);
   return (
     <Row
       title={name}
-      caption={[roleLabel, getAddressCaption(person)].filter(Boolean).join(' · ')}
+      caption={roleLabel ?? getAddressCaption(person)}
+      value={headerLabel}
+      trailing={headerLabel ? null : undefined}
+      titleLineCount={name.includes(' ') ? 2 : 1}
       leading={<Avatar name={name} size={34} />}
       accessibilityHint="Shows their emails and events"
       accessibilityActions={[{ name: 'copy', label: 'Copy address' }]}

@@ -17,7 +17,7 @@ function SenderName({ name, caption }: { name: string; caption: string }): React
     <>
       <Avatar name={name} size={44} />
       <View style={styles.fill}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={caption ? 2 : 1}>
           {name || 'No sender'}
         </AppText>
         {caption !== '' && (
