@@ -1,5 +1,5 @@
 import type { Database, SqlValue } from '../types/database';
-import type { ErrorCode } from '../types/errors';
+import { getErrorCode, type ErrorCode } from '../types/errors';
 import type { Job, JobCheckpoint, JobCounters, JobState } from '../types/job';
 import type { Timestamp } from '../types/time';
 
@@ -34,6 +34,7 @@ interface JobRow {
   definition: string;
   state: JobState;
   error_code: ErrorCode | null;
+  error_message: string | null;
   total: number;
   output_path: string;
   counters: string;
@@ -69,6 +70,7 @@ function mapJobRow(row: JobRow): Job {
     isArchiveDeleted: row.is_archive_deleted === 1,
     state: row.state,
     errorCode: row.error_code,
+    errorMessage: row.error_message,
     total: row.total,
     outputPath: row.output_path,
     fileCount: row.file_count,
@@ -80,8 +82,8 @@ function mapJobRow(row: JobRow): Job {
 
 function selectJobs(database: Database, condition: string, parameters: SqlValue[] = []): Job[] {
   const sql = `
-    SELECT id, archive_id, is_archive_deleted, definition, state, error_code, total, output_path,
-      counters, checkpoint ->> '$.output.fileCount' AS file_count,
+    SELECT id, archive_id, is_archive_deleted, definition, state, error_code, error_message,
+      total, output_path, counters, checkpoint ->> '$.output.fileCount' AS file_count,
       checkpoint ->> '$.output.outputBytes' AS output_bytes, started_at, finished_at
     FROM jobs WHERE ${condition} ORDER BY id DESC`;
   return database.getAllRows<JobRow>(sql, parameters).map(mapJobRow);
@@ -137,18 +139,21 @@ export function updateJobPlan(
   ]);
 }
 
-export function updateJobState(
-  database: Database,
-  jobId: number,
-  state: JobState,
-  errorCode: ErrorCode | null = null,
-): void {
-  database.runStatement('UPDATE jobs SET state = ?, error_code = ?, finished_at = ? WHERE id = ?', [
-    state,
-    errorCode,
-    state === 'running' ? null : Date.now(),
-    jobId,
-  ]);
+export function updateJobState(database: Database, jobId: number, state: 'running' | 'done'): void {
+  database.runStatement(
+    'UPDATE jobs SET state = ?, error_code = NULL, error_message = NULL, finished_at = ? WHERE id = ?',
+    [state, state === 'done' ? Date.now() : null, jobId],
+  );
+}
+
+/** Ends a job in the state `cancelled` or `failed`. */
+export function markJobStopped(database: Database, jobId: number, error: unknown): void {
+  const code = getErrorCode(error);
+  const state: JobState = code === 'cancelled' ? 'cancelled' : 'failed';
+  database.runStatement(
+    'UPDATE jobs SET state = ?, error_code = ?, error_message = ?, finished_at = ? WHERE id = ?',
+    [state, code, String(error).replaceAll('\0', ''), Date.now(), jobId],
+  );
 }
 
 export function getJobSnapshot(database: Database, jobId: number): JobSnapshot {

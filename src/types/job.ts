@@ -83,6 +83,8 @@ export interface Job extends JobCounters {
   isSelection: boolean;
   state: JobState;
   errorCode: ErrorCode | null;
+  /** For developers; the user's text is looked up by `errorCode`. */
+  errorMessage: string | null;
   total: number;
   /** Null means the app's exports directory. */
   outputLocation: OutputLocation | null;

@@ -9,6 +9,7 @@ export const CREATE_JOBS = `
     definition TEXT NOT NULL,
     state TEXT NOT NULL,
     error_code TEXT,
+    error_message TEXT,
     total INTEGER NOT NULL DEFAULT 0,
     output_path TEXT NOT NULL DEFAULT '',
     counters TEXT NOT NULL,

@@ -1,7 +1,86 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
 import { Screen } from '../../components/Screen';
+import { useServiceContext } from '../../contexts/AppContext';
+import { showErrorToast } from '../../hooks/feedback';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
+import { getArchive } from '../../services/archives/archiveQueries';
+import { estimateJob, type ScopeSizes } from '../../services/export/estimateJob';
+import { needsUnlock, startJob } from '../../services/export/startJob';
+import { updateSettings } from '../../services/settings/updateSettings';
+import { useIsUnlocked, useSettings } from '../../stores/serviceStore';
+import type { JobScope, RecordCounts } from '../../types/job';
+import { RECORD_KINDS, type Archive } from '../../types/model';
+import { ConvertFooter } from './ConvertFooter';
+import { MoreFormats } from './MoreFormats';
+import { ScopeChoices } from './ScopeChoices';
+import { InviteeChoice, TypeChoices } from './TypeChoices';
+import { useScopeSizes } from './useScopeSizes';
 
-export function ConvertScreen(_props: ScreenProps<'Convert'>): ReactElement {
-  return <Screen title="Convert">{null}</Screen>;
+/** The archive's own counts stand in until the scope is measured, so the rows do not jump. */
+function getScopeCounts(archive: Archive, sizes: ScopeSizes | null): RecordCounts {
+  const counts = { ...archive.counts, task: archive.taskCount, group: archive.groupCount };
+  if (sizes) {
+    RECORD_KINDS.forEach((kind) => (counts[kind] = sizes[kind]?.itemCount ?? 0));
+  }
+  return counts;
+}
+
+export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): ReactElement {
+  const { archiveId } = route.params;
+  const context = useServiceContext();
+  const archive = useServiceQuery(getArchive, [archiveId]);
+  const settings = useSettings();
+  const isUnlocked = useIsUnlocked();
+  const [draftChoices, setDraftChoices] = useState(settings.convertChoices);
+  const [scope, setScope] = useState<JobScope>({ archiveId });
+  const [location, setLocation] = useState(settings.outputLocation);
+  const { sizes, isMeasuring } = useScopeSizes(scope);
+
+  // Remembered choices can include unlocked outputs after a refund.
+  const outputs = draftChoices.outputs.filter((output) => isUnlocked || !needsUnlock([output]));
+  const choices = { ...draftChoices, outputs };
+  const choicesProps = { choices, onChange: setDraftChoices };
+  const counts = getScopeCounts(archive, sizes);
+
+  async function startConversion(): Promise<void> {
+    const { expandRecurrence, keepsInvitees, includesInlineImages } = choices;
+    const job = await startJob(context, {
+      ...scope,
+      outputs,
+      options: { expandRecurrence, keepsInvitees, includesInlineImages },
+      outputLocation: location,
+    });
+    updateSettings(context, { convertChoices: choices }).catch(showErrorToast);
+    navigation.replace('Job', { jobId: job.id });
+  }
+
+  return (
+    <Screen
+      title="Convert"
+      subtitle={archive.displayName}
+      footer={
+        <ConvertFooter
+          archiveId={archiveId}
+          hasOutputs={outputs.length > 0}
+          estimate={sizes && !isMeasuring ? estimateJob(sizes, outputs) : null}
+          location={location}
+          onLocationChange={setLocation}
+          onStart={startConversion}
+        />
+      }
+    >
+      {archive.isIncomplete && <IncompleteNotice />}
+      <TypeChoices {...choicesProps} counts={counts} />
+      <ScopeChoices
+        scope={scope}
+        onScopeChange={setScope}
+        location={location}
+        onLocationChange={setLocation}
+      />
+      <MoreFormats {...choicesProps} />
+      {outputs.includes('ics') && counts.event > 0 && <InviteeChoice {...choicesProps} />}
+    </Screen>
+  );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
 import { Notice } from '../../components/Notice';
 import { useAppNavigation } from '../../navigation/routes';
 import { hasSkippedWarning } from '../../services/export/jobQueries';
@@ -28,13 +29,7 @@ export function SummaryNotices({ job }: { job: Job }): ReactElement {
           action={action}
         />
       )}
-      {job.isArchiveIncomplete && (
-        <Notice
-          severity="warning"
-          title="The archive is incomplete"
-          detail="Items that Outlook has may be absent. Export it from Outlook for Mac again."
-        />
-      )}
+      {job.isArchiveIncomplete && <IncompleteNotice />}
       {lostAttachmentCount > 0 && (
         <Notice
           severity="warning"

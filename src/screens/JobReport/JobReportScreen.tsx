@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
 import { Card } from '../../components/Card';
 import { CardList } from '../../components/exports/CardList';
 import { FigureCard } from '../../components/exports/FigureCard';
@@ -74,13 +75,7 @@ function ReportHeader({ job, folders }: { job: Job; folders: JobFolder[] }): Rea
         ]}
       />
       {isFlawless && <Notice severity="success" title="Every item was written, with no warnings" />}
-      {job.isArchiveIncomplete && (
-        <Notice
-          severity="warning"
-          title="The archive is incomplete"
-          detail="These counts cover only the items that could be read."
-        />
-      )}
+      {job.isArchiveIncomplete && <IncompleteNotice />}
       {repeatCount > 0 && (
         <Notice
           severity="info"

@@ -1,11 +1,12 @@
 import {
   getJobSnapshot,
+  markJobStopped,
   updateJobSnapshot,
   updateJobState,
   type JobSnapshot,
 } from '../../database/jobRepository';
 import { runInTransaction } from '../../database/transaction';
-import { AppError, getErrorCode } from '../../types/errors';
+import { AppError } from '../../types/errors';
 import type { Job } from '../../types/job';
 import type { Task } from '../../types/task';
 import { openArchiveReader } from '../archives/archiveReader';
@@ -38,8 +39,7 @@ export async function executeJob(context: ServiceContext, task: Task, job: Job):
       updateJobState(database, job.id, 'done');
     });
   } catch (error) {
-    const code = getErrorCode(error);
-    updateJobState(database, job.id, code === 'cancelled' ? 'cancelled' : 'failed', code);
+    markJobStopped(database, job.id, error);
     return;
   } finally {
     removeJobProgress(store, job.id);

@@ -3,10 +3,10 @@ import {
   getRestartHistory,
   listJobs,
   markJobDeleted,
-  updateJobState,
+  markJobStopped,
   updateRestartHistory,
 } from '../../database/jobRepository';
-import { AppError, getErrorCode } from '../../types/errors';
+import { AppError } from '../../types/errors';
 import type { Job } from '../../types/job';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
@@ -48,7 +48,7 @@ function restartJob(context: ServiceContext, job: Job): void {
     recordInterruption(context, job);
     resumeJob(context, job.id);
   } catch (error) {
-    updateJobState(context.database, job.id, 'failed', getErrorCode(error));
+    markJobStopped(context.database, job.id, error);
   }
 }
 

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import type { RowProps } from '../../components/Row';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { KIND_STYLES } from '../../constants/itemKinds';
+import { SPACING } from '../../constants/layout';
+import type { RecordCounts } from '../../types/job';
+import type { ItemKind, RecordKind } from '../../types/model';
+import { formatCount, formatList } from '../../utils/format';
+import { bindOption, bindOutput, replaceOutputs, type ChoicesProps } from './convertChoices';
+
+const MAIL_OUTPUTS = ['mbox', 'eml'] as const;
+
+const MAIL_FORMAT_OPTIONS = [
+  { value: 'mbox', label: 'MBOX' },
+  { value: 'eml', label: 'EML' },
+] as const;
+
+const MAIL_FORMAT_HINTS = {
+  mbox: 'One file per folder. Best for Apple Mail; importing it takes a Mac.',
+  eml: 'One file per email. Opens in almost any mail app.',
+};
+
+/** The kinds that are written beside those of a type. */
+const COMPANION_KINDS: Partial<Record<ItemKind, RecordKind>> = { event: 'task', contact: 'group' };
+
+function getTypeRowProps(counts: RecordCounts, kind: ItemKind, formatName?: string): RowProps {
+  const { icon, tone, typeLabel, noun } = KIND_STYLES[kind];
+  const companionKind = COMPANION_KINDS[kind];
+  const amounts = [kind, ...(companionKind ? [companionKind] : [])]
+    .filter((other) => counts[other] > 0)
+    .map((other) => formatCount(counts[other], KIND_STYLES[other].noun));
+  const caption =
+    amounts.length > 0
+      ? [formatList(amounts), formatName].filter(Boolean).join(' · ')
+      : `No ${noun}s`;
+  return { tileIcon: icon, tone, title: typeLabel, caption };
+}
+
+/** The four free conversions. */
+export function TypeChoices({
+  counts,
+  ...choicesProps
+}: ChoicesProps & { counts: RecordCounts }): ReactElement {
+  const { choices, onChange } = choicesProps;
+  const mailOutput = MAIL_OUTPUTS.find((output) => choices.outputs.includes(output));
+  return (
+    <Card>
+      <View>
+        <ChoiceRow
+          {...getTypeRowProps(counts, 'mail')}
+          control="checkbox"
+          isChecked={mailOutput !== undefined}
+          onChange={(isChecked) =>
+            onChange(replaceOutputs(MAIL_OUTPUTS, isChecked ? ['mbox'] : []))
+          }
+        />
+        {mailOutput && (
+          <View style={styles.mailFormat}>
+            <SegmentedControl
+              label="Email format"
+              options={MAIL_FORMAT_OPTIONS}
+              value={mailOutput}
+              onChange={(output) => onChange(replaceOutputs(MAIL_OUTPUTS, [output]))}
+            />
+            <AppText variant="caption" color="secondary">
+              {MAIL_FORMAT_HINTS[mailOutput]}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <ChoiceRow
+        {...getTypeRowProps(counts, 'event', 'ICS')}
+        {...bindOutput(choicesProps, 'ics')}
+      />
+      <ChoiceRow
+        {...getTypeRowProps(counts, 'contact', 'VCF')}
+        {...bindOutput(choicesProps, 'vcf')}
+      />
+      <ChoiceRow
+        {...getTypeRowProps(counts, 'note', 'HTML')}
+        {...bindOutput(choicesProps, 'notesHtml')}
+      />
+    </Card>
+  );
+}
+
+export function InviteeChoice(choicesProps: ChoicesProps): ReactElement {
+  return (
+    <Card>
+      <ChoiceRow
+        title="Keep attendees as invitees"
+        caption={
+          choicesProps.choices.keepsInvitees
+            ? 'Importing the calendar may send everyone a new invitation.'
+            : 'Off: they are listed in each event’s notes, and nobody is invited again.'
+        }
+        icon="people-outline"
+        {...bindOption(choicesProps, 'keepsInvitees')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  mailFormat: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});
