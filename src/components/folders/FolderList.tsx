@@ -10,7 +10,7 @@ import { listFolderRows, type FolderListRow, type FolderRowData } from './folder
 import { FolderRow } from './FolderRow';
 
 /** A longer tree starts collapsed. */
-const MAX_EXPANDED_FOLDER_COUNT = 20;
+const MAX_EXPANDED_FOLDER_COUNT = 30;
 
 interface FolderListProps {
   folders: readonly Folder[];

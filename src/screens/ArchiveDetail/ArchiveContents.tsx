@@ -9,7 +9,7 @@ import { SPACING } from '../../constants/layout';
 import { useUnlockGate } from '../../hooks/useUnlockGate';
 import { useAppNavigation } from '../../navigation/routes';
 import type { ArchiveDetails } from '../../services/archives/archiveQueries';
-import { ArchiveNotices } from './ArchiveNotices';
+import { ArchiveWarnings, UncountedItemsNotice } from './ArchiveNotices';
 import { OverviewSection } from './OverviewSection';
 
 export function ArchiveContents(details: ArchiveDetails): ReactElement {
@@ -32,11 +32,12 @@ export function ArchiveContents(details: ArchiveDetails): ReactElement {
               runUnlocked(() => navigation.navigate('Browse', { archiveId, kind }))
             }
           />
-          <ArchiveNotices {...details} />
+          <ArchiveWarnings {...details} />
         </View>
       }
       footer={
         <View style={styles.footer}>
+          <UncountedItemsNotice {...details} />
           {details.overview.attachmentCount > 0 && (
             <Card>
               <AttachmentsRow {...details} />

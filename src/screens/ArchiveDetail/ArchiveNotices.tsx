@@ -5,12 +5,8 @@ import { KIND_STYLES } from '../../constants/itemKinds';
 import type { ArchiveDetails } from '../../services/archives/archiveQueries';
 import { formatCount, formatList } from '../../utils/format';
 
-/** Says what the four counts alone would hide. */
-export function ArchiveNotices({ archive, overview }: ArchiveDetails): ReactElement {
-  const uncountedKinds = [
-    { kind: 'task', count: archive.taskCount, outcome: 'tasks with Calendar' } as const,
-    { kind: 'group', count: archive.groupCount, outcome: 'groups with Contacts' } as const,
-  ].filter(({ count }) => count > 0);
+/** Says what the archive lacks, which its counts alone would hide. */
+export function ArchiveWarnings({ archive, overview }: ArchiveDetails): ReactElement {
   return (
     <>
       {archive.isIncomplete && <IncompleteNotice />}
@@ -28,15 +24,26 @@ export function ArchiveNotices({ archive, overview }: ArchiveDetails): ReactElem
           detail="Outlook had not downloaded the full text. Let it finish syncing, then export again."
         />
       )}
-      {uncountedKinds.length > 0 && (
-        <Notice
-          severity="info"
-          title={`Also holds ${formatList(
-            uncountedKinds.map(({ kind, count }) => formatCount(count, KIND_STYLES[kind].noun)),
-          )}`}
-          detail={`Mailtrunk converts ${formatList(uncountedKinds.map(({ outcome }) => outcome))}.`}
-        />
-      )}
     </>
+  );
+}
+
+/** Tasks and contact groups are in none of the four counts. */
+export function UncountedItemsNotice({ archive }: ArchiveDetails): ReactElement | null {
+  const uncountedKinds = [
+    { kind: 'task', count: archive.taskCount, outcome: 'tasks with Calendar' } as const,
+    { kind: 'group', count: archive.groupCount, outcome: 'groups with Contacts' } as const,
+  ].filter(({ count }) => count > 0);
+  if (uncountedKinds.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      severity="info"
+      title={`Also holds ${formatList(
+        uncountedKinds.map(({ kind, count }) => formatCount(count, KIND_STYLES[kind].noun)),
+      )}`}
+      detail={`Mailtrunk converts ${formatList(uncountedKinds.map(({ outcome }) => outcome))}.`}
+    />
   );
 }

@@ -57,14 +57,16 @@ export function ArchiveCard({
       <View style={styles.heading}>
         <IconTile icon="archive" size={44} />
         <View style={styles.flexible}>
-          <AppText variant="strong" numberOfLines={2}>
-            {archive.displayName}
-          </AppText>
+          <View style={styles.iconLine}>
+            <AppText variant="strong" numberOfLines={2} style={styles.flexible}>
+              {archive.displayName}
+            </AppText>
+            <Icon name="chevron-forward" size={18} />
+          </View>
           <AppText variant="caption" color="secondary">
             {caption}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} />
       </View>
       <View style={styles.counts}>
         {ITEM_KINDS.map((kind) => (

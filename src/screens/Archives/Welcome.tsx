@@ -4,9 +4,9 @@ import { AppText } from '../../components/AppText';
 import { BrandTile } from '../../components/BrandTile';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { NumberedStep } from '../../components/NumberedStep';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
-import { useTheme } from '../../contexts/ThemeContext';
 import { ITEM_KINDS, type ItemKind } from '../../types/model';
 
 const TILE_POSITIONS: Record<ItemKind, ViewStyle> = {
@@ -18,13 +18,12 @@ const TILE_POSITIONS: Record<ItemKind, ViewStyle> = {
 
 const EXPORT_STEPS = [
   'Let Outlook finish syncing, then choose Tools\u00a0›\u00a0Export (in 2011: File\u00a0›\u00a0Export)',
-  'Select what to keep and save the .olm file',
+  'Select what to keep, and save the file',
   'AirDrop it here, or put it in iCloud Drive',
 ];
 
 /** What the Archives screen shows until it has an archive. */
 export function Welcome(): ReactElement {
-  const theme = useTheme();
   return (
     <>
       <View style={styles.introduction}>
@@ -43,19 +42,14 @@ export function Welcome(): ReactElement {
           Move your mail, calendars, contacts and notes out of Outlook for Mac. Nothing is uploaded.
         </AppText>
       </View>
-      <Card isPadded style={styles.steps}>
+      <Card isPadded>
         <AppText role="heading" variant="strong">
           Export one from Outlook for Mac
         </AppText>
         {EXPORT_STEPS.map((step, index) => (
-          <View key={step} accessible style={styles.step}>
-            <View style={[styles.stepNumber, { backgroundColor: theme.controlFill }]}>
-              <AppText variant="badge" maxFontSizeMultiplier={1.3}>
-                {index + 1}
-              </AppText>
-            </View>
-            <AppText style={styles.stepText}>{step}</AppText>
-          </View>
+          <NumberedStep key={step} number={index + 1}>
+            {step}
+          </NumberedStep>
         ))}
       </Card>
       <AppText variant="caption" color="secondary" align="center">
@@ -76,14 +70,4 @@ const styles = StyleSheet.create({
   },
   kindTile: { position: 'absolute' },
   summary: { maxWidth: 340 },
-  steps: { gap: SPACING.md },
-  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stepNumber: {
-    width: 26,
-    height: 26,
-    borderRadius: 13,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  stepText: { flex: 1 },
 });

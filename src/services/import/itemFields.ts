@@ -103,7 +103,7 @@ function getKindFields(record: ItemRecord): Partial<ItemFields> {
 }
 
 export function getItemFields(record: ItemRecord): ItemFields {
-  const fields = { ...EMPTY_FIELDS, ...getKindFields(record) };
+  const fields = Object.assign({ ...EMPTY_FIELDS }, getKindFields(record));
   fields.subject = toRowText(fields.subject);
   fields.bodyTextSnippet = toRowText(fields.bodyTextSnippet);
   return fields;

@@ -50,8 +50,17 @@ export class ItemWriter {
 
   addRecord({ kind, entryName, range, record, fields, errorCode }: ScannedRecord): void {
     const attachments = getRecordAttachments(record);
+    // Listed one by one, because a spread with further properties is far slower without a JIT.
     const item: NewItem = {
-      ...fields,
+      subject: fields.subject,
+      dateUtc: fields.dateUtc,
+      sortName: fields.sortName,
+      sender: fields.sender,
+      recipients: fields.recipients,
+      bodyTextSnippet: fields.bodyTextSnippet,
+      messageId: fields.messageId,
+      isRead: fields.isRead,
+      isFlagged: fields.isFlagged,
       archiveId: this.archiveId,
       folderId: this.folders.resolveFolderId(FOLDER_KINDS[kind], getDirectoryName(entryName)),
       kind,

@@ -53,7 +53,7 @@ function stageEntry(
   insertStagedEntry(database, archiveId, role, getSortKey(name), { ...entry, name });
 }
 
-/** A null in `entries` ends a batch early. The source is incomplete unless they return true. */
+/** A null in `entries` is only a chance to yield. The source is incomplete unless they return true. */
 async function stageListedEntries(
   database: Database,
   archiveId: number,
@@ -67,22 +67,20 @@ async function stageListedEntries(
     isCompressed: false,
     isIncomplete: true,
   };
-  const stageBatch = (): boolean => {
-    for (let count = 0; count < BATCH_SIZE; count += 1) {
-      const next = entries.next();
-      if (next.done) {
-        summary.isIncomplete = next.value !== true;
-        return false;
-      }
-      if (next.value === null) {
-        break;
-      }
-      stageEntry(database, archiveId, next.value, summary);
+  const batch: ZipEntry[] = [];
+  const flushBatch = (): void =>
+    runInTransaction(database, () => {
+      batch.splice(0).forEach((entry) => stageEntry(database, archiveId, entry, summary));
+    });
+  let next = entries.next();
+  for (; !next.done; next = entries.next()) {
+    if (next.value !== null && batch.push(next.value) === BATCH_SIZE) {
+      flushBatch();
     }
-    return true;
-  };
-  await repeatBatch(task, () => runInTransaction(database, stageBatch));
-  return summary;
+    await task.yieldIfDue();
+  }
+  flushBatch();
+  return { ...summary, isIncomplete: next.value !== true };
 }
 
 export function deleteStagedEntries(

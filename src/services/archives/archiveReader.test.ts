@@ -1,0 +1,40 @@
+import { listItems } from '../../../tests/support/archiveState';
+import { importIntoNewContext } from '../../../tests/support/importContexts';
+import { concatenateBytes } from '../../utils/bytes';
+import { openArchiveReader } from './archiveReader';
+
+const BASE64_LINE_BYTES = 57;
+const CONTENT = Uint8Array.from({ length: 500_000 }, (_, index) => index % 251);
+
+async function readAttachmentChunks(getContent) {
+  const { context, archive } = await importIntoNewContext({
+    mails: [{ attachments: [{ content: CONTENT }] }],
+  });
+  const reader = openArchiveReader(context, archive.id);
+  try {
+    const { record } = await reader.readItem(listItems(context, archive.id)[0]);
+    return [...reader.readAttachment(getContent(record))];
+  } finally {
+    reader.close();
+  }
+}
+
+describe.each([
+  ['in the archive file', (record) => record.attachments[0].content],
+  ['from a raw source', () => ({ type: 'bytes', bytes: CONTENT })],
+])('an attachment %s', (_location, getContent) => {
+  test('keeps its bytes', async () => {
+    expect(concatenateBytes(await readAttachmentChunks(getContent)).join()).toBe(CONTENT.join());
+  });
+
+  test('comes in chunks of whole base64 lines', async () => {
+    const chunks = await readAttachmentChunks(getContent);
+    expect(chunks.slice(0, -1).map((chunk) => chunk.length % BASE64_LINE_BYTES)).toEqual([0, 0]);
+  });
+});
+
+test('a missing attachment cannot be read', async () => {
+  await expect(readAttachmentChunks(() => ({ type: 'missing' }))).rejects.toMatchObject({
+    code: 'attachmentMissing',
+  });
+});

@@ -1,0 +1,42 @@
+import { importArchive } from '../../src/services/import/importArchive';
+import { createSourceFile } from './sourceFiles';
+import { createTestContext } from './testContext';
+
+/** Imports a fixture into a new context, which `contextOptions` configures. */
+export async function importIntoNewContext(descriptionOrBytes, contextOptions = {}) {
+  const context = await createTestContext(contextOptions);
+  const archive = await importArchive(context, createSourceFile(descriptionOrBytes));
+  return { context, archive };
+}
+
+/** Returns a source like the iOS picker's, which the app may move and must remove. */
+export function createTemporaryCopy(descriptionOrBytes, name?) {
+  return { ...createSourceFile(descriptionOrBytes, name), access: 'temporaryCopy' };
+}
+
+export function createContextWithFreeSpace(availableBytes) {
+  return createTestContext({
+    wrapAdapters: ({ fileSystem }) => ({
+      fileSystem: { ...fileSystem, getAvailableBytes: () => availableBytes },
+    }),
+  });
+}
+
+/** Returns a context that calls `onRead(length, path)` before every read from a file. */
+export function createReadObservingContext(onRead) {
+  return createTestContext({
+    wrapAdapters: ({ fileSystem }) => ({
+      fileSystem: {
+        ...fileSystem,
+        openFile(path, mode) {
+          const file = fileSystem.openFile(path, mode);
+          const readBytes = (offset, length) => {
+            onRead(length, path);
+            return file.readBytes(offset, length);
+          };
+          return { ...file, readBytes };
+        },
+      },
+    }),
+  });
+}
