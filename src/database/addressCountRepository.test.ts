@@ -38,7 +38,7 @@ test('deleting the counts of one job keeps those of another', async () => {
     counter.flush();
   }
 
-  deleteAddressCounts(database, 1);
+  deleteAddressCounts(database, 1, 10);
 
   expect(counters.map((counter) => [...counter.listAddresses()].length)).toEqual([0, 1]);
 });

@@ -80,6 +80,11 @@ export function createAddressCounter(database: Database, jobId: number): Buffere
   };
 }
 
-export function deleteAddressCounts(database: Database, jobId: number): void {
-  database.runStatement('DELETE FROM address_counts WHERE job_id = ?', [jobId]);
+/** Deletes up to `limit` rows and returns their number. */
+export function deleteAddressCounts(database: Database, jobId: number, limit: number): number {
+  return database.runStatement(
+    `DELETE FROM address_counts WHERE job_id = ? AND address IN
+       (SELECT address FROM address_counts WHERE job_id = ? LIMIT ?)`,
+    [jobId, jobId, limit],
+  ).changeCount;
 }

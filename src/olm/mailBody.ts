@@ -2,7 +2,7 @@ import type { Body } from '../types/recordParts';
 import { containsHtmlTag, convertHtmlToText, SNIPPET_LENGTH } from '../utils/htmlToText';
 import { parseBoolean } from './values';
 import type { XmlElement } from './xml/xmlElement';
-import { decodeXmlContent, dropControlCharacters } from './xml/xmlText';
+import { decodeXmlText } from './xml/xmlText';
 
 /** The length of escaped text that the first attempt at a snippet decodes. */
 const INITIAL_EXCERPT_LENGTH = 1024;
@@ -59,7 +59,7 @@ export function readMailBodyStart(message: XmlElement): Body {
   const headEnd = Math.max(source.indexOf('&lt;/head&gt;'), 0);
   const start = createBody(message, '<html>').format === 'html' ? headEnd : 0;
   for (let length = INITIAL_EXCERPT_LENGTH; start + length < source.length; length *= 4) {
-    const excerpt = dropControlCharacters(decodeXmlContent(source.slice(start, start + length)));
+    const excerpt = decodeXmlText(source.slice(start, start + length));
     const body = createBody(message, excerpt);
     const text = body.format === 'html' ? convertHtmlToText(excerpt, SNIPPET_LENGTH + 16) : excerpt;
     // The margin covers a character reference that the excerpt cuts.

@@ -4,22 +4,39 @@ import { collapseWhitespace, truncateText } from './text';
 
 export const SNIPPET_LENGTH = 160;
 
-const MARKUP_START = /[a-z/!?]/iy;
+/** What the text from `<` to the next `>` does. A pattern finds the end of hidden content. */
+type TagEffect =
+  | 'none'
+  | 'comment'
+  | 'block'
+  | 'lineBreak'
+  | 'cell'
+  | 'preformattedStart'
+  | 'preformattedEnd'
+  | RegExp;
 
-/** The tags that affect the text. Any other tag is dropped. */
-const SIGNIFICANT_TAG =
-  /(\/?)(p|div|br|td|th|tr|li|h[1-6]|table|blockquote|hr|pre|dt|dd|section|article|header|footer|style|script|title|xml)[\s/>]/iy;
+const MARKUP_START_CHARACTERS = new Set('abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ/!?');
 
-/** The end tags of the elements whose content is not displayed. */
-const HIDDEN_ELEMENT_ENDS: Record<string, RegExp> = {
-  style: /<\/style/gi,
-  script: /<\/script/gi,
-  title: /<\/title/gi,
-  xml: /<\/xml/gi,
-};
+const BLOCK_NAME =
+  /^(?:p|div|tr|li|h[1-6]|table|blockquote|hr|dt|dd|section|article|header|footer)$/;
+
+const HIDDEN_ELEMENT_ENDS = new Map(
+  ['style', 'script', 'title', 'xml'].map((name) => [name, new RegExp(`</${name}`, 'gi')]),
+);
 
 export function containsHtmlTag(text: string): boolean {
   return /<[a-z!]/i.test(text);
+}
+
+/** Native replacements handle the usual cases, which the decoder and the pattern are slow at. */
+function decodeLine(source: string): string {
+  const text = source.replaceAll('&nbsp;', ' ');
+  const line = (text.includes('&') ? decodeHTML(text) : text)
+    .replaceAll('\n', ' ')
+    .replaceAll('\t', ' ')
+    .replaceAll('\u00a0', ' ')
+    .trim();
+  return line.includes('  ') ? line.replace(/ {2,}/g, ' ') : line;
 }
 
 /** Collects displayed text into lines. */
@@ -31,8 +48,7 @@ class LineCollector {
 
   /** Ends the line, even an empty one, but never adds a second blank line in a row. */
   breakLine(): void {
-    const { source } = this;
-    const line = collapseWhitespace(source.includes('&') ? decodeHTML(source) : source);
+    const line = decodeLine(this.source);
     if (line !== '' || this.lines.at(-1)) {
       this.lines.push(line);
       this.length += line.length;
@@ -41,7 +57,7 @@ class LineCollector {
   }
 
   endBlock(): void {
-    if (/\S/.test(this.source)) {
+    if (this.source.trim() !== '') {
       this.breakLine();
     }
     this.source = '';
@@ -57,15 +73,39 @@ class LineCollector {
   }
 }
 
+/** Returns the index of the next `<` that starts markup, or the end of `html`. */
+function findMarkup(html: string, start: number): number {
+  let index = html.indexOf('<', start);
+  while (index >= 0 && !MARKUP_START_CHARACTERS.has(html[index + 1]!)) {
+    index = html.indexOf('<', index + 1);
+  }
+  return index < 0 ? html.length : index;
+}
+
 /** Returns the index after `terminator`, or the end of `html` when it is absent. */
 function skipPast(html: string, terminator: string, start: number): number {
   const index = html.indexOf(terminator, start);
   return index < 0 ? html.length : index + terminator.length;
 }
 
-function matchAt(pattern: RegExp, html: string, index: number): RegExpExecArray | null {
-  pattern.lastIndex = index;
-  return pattern.exec(html);
+/** `tag` is the text between `<` and `>`. */
+function getTagEffect(tag: string): TagEffect {
+  if (tag.startsWith('!--')) {
+    return 'comment';
+  }
+  const isEndTag = tag.startsWith('/');
+  const name = /^\/?([a-z][^\s/]*)/i.exec(tag)?.[1]!.toLowerCase() ?? '';
+  switch (name) {
+    case 'br':
+      return 'lineBreak';
+    case 'td':
+    case 'th':
+      return 'cell';
+    case 'pre':
+      return isEndTag ? 'preformattedEnd' : 'preformattedStart';
+  }
+  const hiddenContentEnd = isEndTag || tag.endsWith('/') ? null : HIDDEN_ELEMENT_ENDS.get(name);
+  return hiddenContentEnd ?? (BLOCK_NAME.test(name) ? 'block' : 'none');
 }
 
 /**
@@ -74,43 +114,49 @@ function matchAt(pattern: RegExp, html: string, index: number): RegExpExecArray 
  */
 export function convertHtmlToText(html: string, sufficientLength = Infinity): string {
   const collector = new LineCollector();
+  // Editors repeat a few tags many times.
+  const effectsByTag = new Map<string, TagEffect>();
   let isPreformatted = false;
   let position = 0;
   while (position < html.length && collector.length < sufficientLength) {
-    const tagStart = html.indexOf('<', position);
-    const text = html.slice(position, tagStart < 0 ? html.length : tagStart);
+    const tagStart = findMarkup(html, position);
     if (isPreformatted) {
-      collector.addPreformattedText(text);
-    } else {
-      collector.source += text;
+      collector.addPreformattedText(html.slice(position, tagStart));
+    } else if (tagStart > position) {
+      collector.source += html.slice(position, tagStart);
     }
-    if (tagStart < 0) {
+    position = html.indexOf('>', tagStart) + 1;
+    if (position === 0) {
       break;
     }
-    if (matchAt(MARKUP_START, html, tagStart + 1) === null) {
-      collector.source += '<';
-      position = tagStart + 1;
-      continue;
+    const tag = html.slice(tagStart + 1, position - 1);
+    let effect = effectsByTag.get(tag);
+    if (effect === undefined) {
+      effectsByTag.set(tag, (effect = getTagEffect(tag)));
     }
-    position = skipPast(html, html.startsWith('<!--', tagStart) ? '-->' : '>', tagStart + 2);
-    const tag = matchAt(SIGNIFICANT_TAG, html, tagStart + 1);
-    if (tag === null) {
-      continue;
-    }
-    const isStartTag = tag[1] === '';
-    const name = tag[2]!.toLowerCase();
-    const hiddenElementEnd = HIDDEN_ELEMENT_ENDS[name];
-    if (hiddenElementEnd) {
-      if (isStartTag && html[position - 2] !== '/') {
-        position = matchAt(hiddenElementEnd, html, position)?.index ?? html.length;
-      }
-    } else if (name === 'br') {
-      collector.breakLine();
-    } else if (name === 'td' || name === 'th') {
-      collector.source += ' ';
-    } else {
-      collector.endBlock();
-      isPreformatted = name === 'pre' ? isStartTag : isPreformatted;
+    switch (effect) {
+      case 'none':
+        break;
+      case 'block':
+        collector.endBlock();
+        break;
+      case 'lineBreak':
+        collector.breakLine();
+        break;
+      case 'cell':
+        collector.source += ' ';
+        break;
+      case 'preformattedStart':
+      case 'preformattedEnd':
+        collector.endBlock();
+        isPreformatted = effect === 'preformattedStart';
+        break;
+      case 'comment':
+        position = skipPast(html, '-->', tagStart + 2);
+        break;
+      default:
+        effect.lastIndex = position;
+        position = effect.exec(html)?.index ?? html.length;
     }
   }
   collector.endBlock();

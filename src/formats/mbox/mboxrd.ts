@@ -5,9 +5,7 @@ import type { LineFormat } from '../mime/writeMessage';
 /** Adds one `>` to each line that a reader could take for a separator, quoted or not. */
 function quoteFromLines(text: string): string {
   // The `m` flag is not used, because it would also start a line after U+2028.
-  const mayNeedQuoting =
-    text.startsWith('From ') || text.includes('\nFrom ') || text.includes('>From ');
-  return mayNeedQuoting ? text.replace(/(^|\n)(>*From )/g, '$1>$2') : text;
+  return text.includes('From ') ? text.replace(/(^|\n)(>*From )/g, '$1>$2') : text;
 }
 
 /** RFC 4155 requires LF. */

@@ -1,7 +1,7 @@
 import type { Body } from '../../types/recordParts';
 import { encodeUtf8 } from '../../utils/bytes';
 import { hasLongLine } from './lines';
-import { BOUNDARY_PREFIX, createTextSegment, type Segment } from './segments';
+import { BOUNDARY_MARKER, createTextSegment, type Segment } from './segments';
 
 const DECLARATION_TAG = /<(?:meta|\?xml)\s[^<>]*>/gi;
 const DECLARED_CHARSET = /((?:charset|encoding)\s{0,9}=\s{0,9}["']?)[\w.:-]+/gi;
@@ -12,7 +12,7 @@ function declareUtf8(html: string): string {
 }
 
 export function canEmbedUnencoded(text: string): boolean {
-  return !hasLongLine(text) && !text.includes(BOUNDARY_PREFIX);
+  return !hasLongLine(text) && !text.includes(BOUNDARY_MARKER);
 }
 
 /**

@@ -27,26 +27,29 @@ function createPlaceholderAddress(mailbox: Mailbox): string {
   return `${words?.join('.') ?? 'unknown'}@unknown.invalid`;
 }
 
-function formatAddress(mailbox: Mailbox): string {
-  if (!isInternetAddress(mailbox.address)) {
-    return `${encodePhrase(getMailboxLabel(mailbox))} <${createPlaceholderAddress(mailbox)}>`;
-  }
-  const { name, address } = mailbox;
-  return name === '' || name === address ? address : `${encodePhrase(name)} <${address}>`;
-}
-
 /** X.500 and other addresses that are not legal in the field are kept in one beside it. */
-function formatAddressFields(name: string, mailboxes: Mailbox[]): string {
-  if (mailboxes.length === 0) {
-    return '';
+function formatAddressFields(fieldName: string, mailboxes: Mailbox[]): string {
+  const entries: string[] = [];
+  const invalidAddresses: string[] = [];
+  for (const mailbox of mailboxes) {
+    const { name, address } = mailbox;
+    if (isInternetAddress(address)) {
+      entries.push(
+        name === '' || name === address ? address : `${encodePhrase(name)} <${address}>`,
+      );
+    } else {
+      entries.push(
+        `${encodePhrase(getMailboxLabel(mailbox))} <${createPlaceholderAddress(mailbox)}>`,
+      );
+      invalidAddresses.push(address);
+    }
   }
-  const invalidAddresses = mailboxes
-    .map((mailbox) => mailbox.address)
-    .filter((address) => address !== '' && !isInternetAddress(address));
-  const field = formatField(name, mailboxes.map(formatAddress).join(', '));
-  return invalidAddresses.length === 0
-    ? field
-    : field + formatField(`X-OLM-${name}`, encodeUnstructured(invalidAddresses.join('; ')));
+  const field = formatField(fieldName, entries.join(', '));
+  if (invalidAddresses.length === 0) {
+    return field;
+  }
+  const originals = invalidAddresses.filter((address) => address !== '').join('; ');
+  return field + formatField(`X-OLM-${fieldName}`, encodeUnstructured(originals));
 }
 
 /** RFC 5322, section 3.6.2: `Sender` is for a sender who is not the one author. */

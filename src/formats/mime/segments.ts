@@ -8,8 +8,8 @@ export type Segment =
   /** Read and encoded while it is written, so that it is never in memory at once. */
   | { type: 'base64'; content: AttachmentContent };
 
-/** No boundary of an attached message can equal ours: text that contains this is base64-encoded. */
-export const BOUNDARY_PREFIX = '=_Mailtrunk_';
+/** Every boundary contains this, and text that does too is base64-encoded, so none can collide. */
+export const BOUNDARY_MARKER = '_Mailtrunk_';
 
 export function createTextSegment(text: string): Segment {
   return { type: 'text', text };
@@ -23,7 +23,7 @@ export function combineParts(
   if (parts.length === 1) {
     return parts[0]!;
   }
-  const boundary = BOUNDARY_PREFIX + subtype;
+  const boundary = `=${BOUNDARY_MARKER}${subtype}`;
   // RFC 2387, section 3.1.
   const rootType = subtype === 'related' ? '; type="text/html"' : '';
   return [

@@ -49,7 +49,7 @@ function readStartTag(xml: string, start: number): StartTag {
   const nameEnd = end - 1 - PRESERVE_ATTRIBUTE.length;
   if (
     nameEnd > start &&
-    xml.startsWith(PRESERVE_ATTRIBUTE, nameEnd) &&
+    xml.slice(nameEnd, end - 1) === PRESERVE_ATTRIBUTE &&
     xml.indexOf(' ', start) === nameEnd
   ) {
     const element = new XmlElement(xml.slice(start + 1, nameEnd).trimEnd(), PRESERVE_ATTRIBUTE);

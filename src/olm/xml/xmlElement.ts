@@ -1,6 +1,6 @@
-import { decodeXmlAttribute, decodeXmlContent, dropControlCharacters } from './xmlText';
+import { decodeXmlAttribute, decodeXmlText } from './xmlText';
 
-const ATTRIBUTE_PATTERN = /\s*([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/y;
+const SPACE = 0x20;
 
 /** An element whose text and attributes are decoded only when they are read. */
 export class XmlElement {
@@ -17,14 +17,13 @@ export class XmlElement {
 
   /** Returns the decoded content with LF line endings and no control characters. Not cached. */
   getText(): string {
-    return dropControlCharacters(decodeXmlContent(this.rawText));
+    return decodeXmlText(this.rawText);
   }
 
   /** Returns an empty string when the attribute is absent. */
   getAttribute(name: string): string {
     this.rawAttributes ??= splitAttributes(this.attributeSource);
-    const source = this.rawAttributes.get(name);
-    return source === undefined ? '' : decodeXmlAttribute(source);
+    return decodeXmlAttribute(this.rawAttributes.get(name) ?? '');
   }
 
   /** Returns the first child called `name`. */
@@ -54,11 +53,21 @@ function indexByName(elements: XmlElement[]): Map<string, XmlElement> {
   return elementsByName;
 }
 
+/** Stops at the first attribute whose value is not quoted. */
 function splitAttributes(source: string): Map<string, string> {
   const attributes = new Map<string, string>();
-  ATTRIBUTE_PATTERN.lastIndex = 0;
-  for (let match; (match = ATTRIBUTE_PATTERN.exec(source));) {
-    attributes.set(match[1]!, match[2] ?? match[3]!);
+  for (let start = 0, equalsIndex; (equalsIndex = source.indexOf('=', start)) >= 0;) {
+    let quoteIndex = equalsIndex + 1;
+    while (source.charCodeAt(quoteIndex) <= SPACE) {
+      quoteIndex++;
+    }
+    const quote = source[quoteIndex];
+    const valueEnd = quote === '"' || quote === "'" ? source.indexOf(quote, quoteIndex + 1) : -1;
+    if (valueEnd < 0) {
+      break;
+    }
+    attributes.set(source.slice(start, equalsIndex).trim(), source.slice(quoteIndex + 1, valueEnd));
+    start = valueEnd + 1;
   }
   return attributes;
 }

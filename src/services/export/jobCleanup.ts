@@ -18,7 +18,7 @@ export async function deleteWorkList(
   const { database } = context;
   await deleteInBatches(task, (limit) => deleteJobItems(database, jobId, limit));
   await deleteInBatches(task, (limit) => deleteMessageIds(database, jobId, limit));
-  deleteAddressCounts(database, jobId);
+  await deleteInBatches(task, (limit) => deleteAddressCounts(database, jobId, limit));
 }
 
 function findOutputDirectory(context: ServiceContext, job: Job): string | null {
