@@ -31,7 +31,6 @@ export function createFakeSystemSearch(): FakeSystemSearch {
         }
       }
     },
-    removeAllEntries: async () => entries.clear(),
     addResultListener(listener) {
       listeners.add(listener);
       deliverPendingResult();

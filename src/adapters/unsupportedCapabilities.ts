@@ -25,7 +25,6 @@ export const UNSUPPORTED_CAPABILITIES: Pick<Adapters, IosCapability> = {
     isSupported: false,
     addEntries: async () => {},
     removeArchiveEntries: async () => {},
-    removeAllEntries: async () => {},
     addResultListener: () => doNothing,
   },
   outputLocations: {

@@ -68,7 +68,6 @@ export interface SystemSearch {
   readonly isSupported: boolean;
   addEntries(entries: SystemSearchEntry[]): Promise<void>;
   removeArchiveEntries(archiveId: number): Promise<void>;
-  removeAllEntries(): Promise<void>;
   /** Reports tapped results, including the one that launched the app. */
   addResultListener(listener: (itemId: number) => void): () => void;
 }

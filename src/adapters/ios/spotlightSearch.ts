@@ -20,7 +20,6 @@ export function createSpotlightSearch(nativeModule: SystemSearchModule): SystemS
     isSupported: true,
     addEntries: (entries) => nativeModule.addEntries(entries.map(convertEntry)),
     removeArchiveEntries: (archiveId) => nativeModule.removeDomain(formatDomain(archiveId)),
-    removeAllEntries: () => nativeModule.removeAllEntries(),
     addResultListener(listener) {
       async function deliverPendingResult(): Promise<void> {
         const identifier = await nativeModule.takePendingResult();

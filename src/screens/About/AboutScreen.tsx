@@ -39,7 +39,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
             caption="Opens .olm archives from Outlook 2011, 2016 and later, and Office 365."
           />
           <Row
-            tileIcon="logo-windows"
+            tileIcon="close-circle"
             tone="neutral"
             title="Windows .pst files are not supported"
             caption="Import the .pst into Outlook for Mac, then export it as an .olm."

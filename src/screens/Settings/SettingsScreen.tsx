@@ -32,7 +32,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           tileIcon={isUnlocked ? 'checkmark-circle' : 'lock-open'}
           tone={isUnlocked ? 'green' : 'blue'}
           title="Mailtrunk Pro"
-          caption={isUnlocked ? 'Unlocked' : 'Read, search and export more'}
+          caption={isUnlocked ? 'Unlocked' : 'Read, search and more'}
           onPress={() => navigation.navigate('Upgrade')}
         />
       </Card>

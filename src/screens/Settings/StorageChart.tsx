@@ -12,7 +12,7 @@ const BAR_HEIGHT = 10;
 const PARTS: { key: keyof StorageUsage; label: string; tone: Tone }[] = [
   { key: 'archiveBytes', label: 'Archives', tone: 'blue' },
   { key: 'exportBytes', label: 'Converted files', tone: 'green' },
-  { key: 'databaseBytes', label: 'Index', tone: 'purple' },
+  { key: 'databaseBytes', label: 'Index and app data', tone: 'purple' },
 ];
 
 export function StorageChart({ usage }: { usage: StorageUsage }): ReactElement {

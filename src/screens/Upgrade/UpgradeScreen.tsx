@@ -18,7 +18,7 @@ const FEATURES: RowProps[] = [
     tileIcon: 'albums',
     tone: 'blue',
     title: 'Read without converting',
-    caption: 'Every email, event, contact and note',
+    caption: 'Mail, events, contacts, notes',
   },
   {
     tileIcon: 'search',
@@ -86,7 +86,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
       footer={renderFooter()}
     >
       <BrandHeading
-        emblem={<BrandTile icon={isOwned ? 'checkmark' : 'lock-open'} size={72} />}
+        emblem={<BrandTile icon={isOwned ? 'checkmark-circle' : 'lock-open'} size={72} />}
         title="Mailtrunk Pro"
         caption={
           isOwned ? 'Everything is unlocked. Thank you.' : 'Pay once. Converting stays free.'
