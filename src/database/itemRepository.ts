@@ -7,7 +7,7 @@ import { READY_ARCHIVE_CONDITION } from './archiveRepository';
 export const ITEM_COLUMNS = `items.id, items.archive_id, items.folder_id, items.kind, items.ordinal,
   items.source_path, items.source_offset, items.source_length, items.subject, items.date_utc,
   items.sender, items.recipients, items.body_text_snippet, items.has_attachments, items.is_read,
-  items.is_flagged, items.error_code`;
+  items.is_flagged, items.error_code, items.repeated_body_offset, items.repeated_body_length`;
 
 export interface ItemRow {
   id: number;
@@ -18,6 +18,8 @@ export interface ItemRow {
   source_path: string;
   source_offset: number;
   source_length: number;
+  repeated_body_offset: number | null;
+  repeated_body_length: number | null;
   subject: string;
   date_utc: number | null;
   sender: string | null;
@@ -37,6 +39,7 @@ export interface NewItem extends Omit<Item, 'id'> {
 }
 
 export function mapItemRow(row: ItemRow): Item {
+  const { repeated_body_offset: offset, repeated_body_length: length } = row;
   return {
     id: row.id,
     archiveId: row.archive_id,
@@ -45,6 +48,7 @@ export function mapItemRow(row: ItemRow): Item {
     ordinal: row.ordinal,
     sourcePath: row.source_path,
     sourceRange: { offset: row.source_offset, length: row.source_length },
+    repeatedBodyRange: offset === null || length === null ? null : { offset, length },
     subject: row.subject,
     dateUtc: row.date_utc,
     sender: row.sender,
@@ -71,8 +75,9 @@ export function insertItem(database: Database, item: NewItem): number {
   return database.runStatement(
     `INSERT INTO items (archive_id, folder_id, kind, ordinal, source_path, source_offset,
        source_length, attachment_bytes, subject, date_utc, sort_name, sender, recipients,
-       body_text_snippet, message_id, has_attachments, is_read, is_flagged, error_code)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+       body_text_snippet, message_id, has_attachments, is_read, is_flagged, error_code,
+       repeated_body_offset, repeated_body_length)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       item.archiveId,
       item.folderId,
@@ -93,6 +98,8 @@ export function insertItem(database: Database, item: NewItem): number {
       Number(item.isRead),
       Number(item.isFlagged),
       item.errorCode,
+      item.repeatedBodyRange?.offset ?? null,
+      item.repeatedBodyRange?.length ?? null,
     ],
   ).lastInsertRowId;
 }

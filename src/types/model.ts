@@ -32,7 +32,7 @@ export interface Archive {
   groupCount: number;
   /** Mails that Outlook exported with a preview and no body. */
   previewOnlyCount: number;
-  /** True when the source was truncated, so that items may be absent. */
+  /** True when the source was truncated or damaged, so that items may be absent. */
   isIncomplete: boolean;
 }
 
@@ -85,6 +85,8 @@ export interface Item {
   sourcePath: string;
   /** The record's XML in the archive file. */
   sourceRange: ByteRange;
+  /** The redundant copy of a mail's body, relative to `sourceRange`, which need not be decoded. */
+  repeatedBodyRange: ByteRange | null;
   /** The subject, summary, display name or title. */
   subject: string;
   dateUtc: Timestamp | null;

@@ -42,6 +42,8 @@ export const CREATE_ARCHIVES = `
     source_path TEXT NOT NULL,
     source_offset INTEGER NOT NULL,
     source_length INTEGER NOT NULL,
+    repeated_body_offset INTEGER,
+    repeated_body_length INTEGER,
     attachment_bytes INTEGER NOT NULL,
     subject TEXT NOT NULL,
     date_utc INTEGER,

@@ -1,8 +1,11 @@
 import type { RecordKind } from '../../types/model';
+import { toBinaryString } from '../../utils/bytes';
 import { XmlElement } from '../xml/xmlElement';
 
 const TITLE_PATTERN =
   /<OPF(?:MessageCopySubject|CalendarEventCopySummary|(?:Contact|Group)CopyDisplayName|NoteCopyTitle|TaskCopyName)(?:\s[^<>]{0,100})?>([^<]{0,500})/;
+
+const ROOT_TAG_SEARCH_LENGTH = 256;
 
 const KINDS_BY_FILE_NAME = new Map<string, RecordKind>([
   ['Calendar.xml', 'event'],
@@ -24,4 +27,10 @@ export function guessCollectionKind(entryName: string): RecordKind | null {
   const isInArchiveTree = /^(?:Local|Accounts)\//.test(entryName);
   const fileName = entryName.slice(entryName.lastIndexOf('/') + 1);
   return isInArchiveTree ? (KINDS_BY_FILE_NAME.get(fileName) ?? null) : null;
+}
+
+/** Returns the `elementCount` of a file's root, or 0. Finding fewer records means that some are lost. */
+export function readStatedRecordCount(firstChunk: Uint8Array): number {
+  const start = toBinaryString(firstChunk.subarray(0, ROOT_TAG_SEARCH_LENGTH));
+  return Number(/\selementCount="(\d+)"/.exec(start)?.[1] ?? 0);
 }

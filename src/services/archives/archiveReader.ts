@@ -1,5 +1,6 @@
 import { listItemAttachments } from '../../database/attachmentRepository';
 import { parseRecord } from '../../olm/parseRecord';
+import { removeRepeatedBody } from '../../olm/repeatedBody';
 import { decodeXmlBytes } from '../../olm/xml/decodeXmlBytes';
 import { AppError } from '../../types/errors';
 import type { EventRecord } from '../../types/eventRecords';
@@ -14,7 +15,7 @@ import { getArchive } from './archiveQueries';
 import { SeriesReader } from './seriesReader';
 
 /** A multiple of 57 bytes, so that every chunk encodes to whole base64 lines. */
-const ATTACHMENT_CHUNK_LENGTH = 57 * 4096;
+const ATTACHMENT_CHUNK_LENGTH = 57 * 1024;
 
 export interface ArchiveReader {
   /**
@@ -40,7 +41,8 @@ export function openArchiveReader(context: ServiceContext, archiveId: number): A
   const file = context.fileSystem.openFile(resolveStoragePath(context, storagePath), 'read');
 
   function parseItem(item: Item): ItemRecord {
-    const xml = decodeXmlBytes(readRange(file, item.sourceRange), context.codecs);
+    const bytes = removeRepeatedBody(readRange(file, item.sourceRange), item.repeatedBodyRange);
+    const xml = decodeXmlBytes(bytes, context.codecs);
     const record = parseRecord(item.kind, xml, {
       resolveAttachment: createAttachmentResolver(context, item),
       fallbackDate: item.dateUtc ?? 0,

@@ -84,6 +84,11 @@ describe('an incomplete archive', () => {
     expect(await importErrorCodes(bytes)).toEqual({ 'Event 0': null, 'Event 1': null });
   });
 
+  test('is recognized by a calendar with fewer records than it states', async () => {
+    const { archive } = await importIntoNewContext({ events: [{}, { xml: '<appointmXnt/>' }] });
+    expect(archive).toMatchObject({ isIncomplete: true, counts: { event: 1 } });
+  });
+
   test('that ends with an attached ZIP file is not mistaken for that file', async () => {
     const content = zipWithDeflate([{ name: 'word/document.xml', content: '<w/>' }]);
     const bytes = buildOlm({ mails: [{}, { attachments: [{ content }] }] });
@@ -141,6 +146,11 @@ describe('an unreadable record', () => {
       code: 'malformedRecord',
     });
     reader.close();
+  });
+
+  test('stands for a message entry without the mail that it states', async () => {
+    const bytes = buildOlm({ mails: [{ xml: 'garbage' }] });
+    expect(await importErrorCodes(bytes)).toEqual({ '': 'malformedRecord' });
   });
 
   test('stands for a whole calendar that is not UTF-8', async () => {

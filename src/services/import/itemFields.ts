@@ -1,3 +1,6 @@
+import { getSeriesEnd } from '../../calendar/occurrences';
+import { formatRecurrenceRule } from '../../calendar/recurrenceRule';
+import type { NewEventDetail } from '../../database/eventRepository';
 import type { NewItem } from '../../database/itemRepository';
 import type { Mailbox, RecordAttachment } from '../../types/recordParts';
 import type { ItemRecord } from '../../types/records';
@@ -9,7 +12,7 @@ import { truncateText } from '../../utils/text';
 const MAX_TEXT_LENGTH = 1000;
 const MAX_RECIPIENT_COUNT = 20;
 
-/** The part of an item's row that comes from its record. */
+/** The part of an item's rows that comes from its record. */
 export type ItemFields = Pick<
   NewItem,
   | 'subject'
@@ -21,7 +24,8 @@ export type ItemFields = Pick<
   | 'messageId'
   | 'isRead'
   | 'isFlagged'
->;
+> &
+  Pick<NewEventDetail, 'rrule' | 'seriesEnd'>;
 
 const EMPTY_FIELDS: ItemFields = {
   subject: '',
@@ -33,6 +37,8 @@ const EMPTY_FIELDS: ItemFields = {
   messageId: null,
   isRead: true,
   isFlagged: false,
+  rrule: null,
+  seriesEnd: null,
 };
 
 /** A decoded MIME header can hold NUL, which the database does not accept. */
@@ -78,6 +84,8 @@ function getKindFields(record: ItemRecord): Partial<ItemFields> {
         sender: getSenderLabel(record.organizer),
         recipients: listRecipientLabels(record.attendees),
         bodyTextSnippet: getBodySnippet({ format: 'text', content: record.descriptionText }),
+        rrule: formatRecurrenceRule(record),
+        seriesEnd: getSeriesEnd(record),
       };
     case 'contact':
       return {

@@ -1,5 +1,3 @@
-import { getSeriesEnd } from '../../calendar/occurrences';
-import { formatRecurrenceRule } from '../../calendar/recurrenceRule';
 import { buildStableUid } from '../../calendar/stableUid';
 import { insertAttachment } from '../../database/attachmentRepository';
 import { insertContactDetail } from '../../database/contactRepository';
@@ -28,17 +26,22 @@ export interface ScannedRecord {
   kind: RecordKind;
   entryName: string;
   range: ByteRange;
+  repeatedBodyRange: ByteRange | null;
   /** Null when the record is unreadable. */
   record: ItemRecord | null;
   fields: ItemFields;
   errorCode: ErrorCode | null;
 }
 
+interface PendingItem extends Pick<ScannedRecord, 'record' | 'fields'> {
+  item: NewItem;
+}
+
 /** Numbers scanned records and writes their rows, a batch to a transaction. */
 export class ItemWriter {
   readonly totals = new ScanTotals();
   private lastOrdinal = 0;
-  private pendingItems: { item: NewItem; record: ItemRecord | null }[] = [];
+  private pendingItems: PendingItem[] = [];
   private pendingBytes = 0;
   private readonly overrideItemIds: number[] = [];
 
@@ -48,7 +51,8 @@ export class ItemWriter {
     private readonly folders: FolderRegistry,
   ) {}
 
-  addRecord({ kind, entryName, range, record, fields, errorCode }: ScannedRecord): void {
+  addRecord(scanned: ScannedRecord): void {
+    const { kind, entryName, range, record, fields, errorCode } = scanned;
     const attachments = getRecordAttachments(record);
     // Listed one by one, because a spread with further properties is far slower without a JIT.
     const item: NewItem = {
@@ -67,6 +71,7 @@ export class ItemWriter {
       ordinal: ++this.lastOrdinal,
       sourcePath: entryName,
       sourceRange: range,
+      repeatedBodyRange: scanned.repeatedBodyRange,
       attachmentBytes: attachments.reduce((sum, part) => sum + getContentLength(part.content), 0),
       hasAttachments: attachments.some((part) => !part.isInline),
       errorCode,
@@ -75,7 +80,7 @@ export class ItemWriter {
       this.folders.countItem(item.folderId);
     }
     this.totals.addItem(item, record);
-    this.pendingItems.push({ item, record });
+    this.pendingItems.push({ item, record, fields });
     this.pendingBytes += range.length;
     if (this.pendingItems.length >= BATCH_SIZE || this.pendingBytes >= MAX_PENDING_BYTES) {
       this.flush();
@@ -97,13 +102,13 @@ export class ItemWriter {
 
   private flush(): void {
     runInTransaction(this.database, () => {
-      this.pendingItems.forEach(({ item, record }) => this.writeItem(item, record));
+      this.pendingItems.forEach((pending) => this.writeItem(pending));
     });
     this.pendingItems = [];
     this.pendingBytes = 0;
   }
 
-  private writeItem(item: NewItem, record: ItemRecord | null): void {
+  private writeItem({ item, record, fields }: PendingItem): void {
     const itemId = insertItem(this.database, item);
     getRecordAttachments(record).forEach((attachment, attachmentIndex) => {
       const owner = { id: itemId, archiveId: item.archiveId, dateUtc: item.dateUtc };
@@ -113,11 +118,16 @@ export class ItemWriter {
     if (record?.kind === 'contact') {
       insertContactDetail(this.database, itemId, record);
     } else if (record?.kind === 'event') {
-      this.writeEvent(itemId, item, record);
+      this.writeEvent(itemId, item, record, fields);
     }
   }
 
-  private writeEvent(itemId: number, { folderId, ordinal }: NewItem, event: EventRecord): void {
+  private writeEvent(
+    itemId: number,
+    { folderId, ordinal }: NewItem,
+    event: EventRecord,
+    { rrule, seriesEnd }: ItemFields,
+  ): void {
     const { sourceUid } = event;
     const isOverride = event.recurrenceId !== null;
     const keepsSourceUid =
@@ -127,8 +137,8 @@ export class ItemWriter {
       folderId,
       event,
       uid: keepsSourceUid ? sourceUid : buildStableUid(ordinal, event.summary, event.start),
-      rrule: formatRecurrenceRule(event),
-      seriesEnd: getSeriesEnd(event),
+      rrule,
+      seriesEnd,
     });
     if (isOverride && sourceUid !== '') {
       this.overrideItemIds.push(itemId);

@@ -1,5 +1,10 @@
-import { guessCollectionKind, salvageTitle } from '../../olm/entries/damagedRecords';
+import {
+  guessCollectionKind,
+  readStatedRecordCount,
+  salvageTitle,
+} from '../../olm/entries/damagedRecords';
 import { parseRecordSummary } from '../../olm/parseRecord';
+import { findRepeatedBody } from '../../olm/repeatedBody';
 import { decodeXmlBytes } from '../../olm/xml/decodeXmlBytes';
 import { MAX_RECORD_BYTES } from '../../olm/xml/limits';
 import { parseXml } from '../../olm/xml/parseXml';
@@ -15,7 +20,12 @@ import type { ItemRecord } from '../../types/records';
 import type { Task } from '../../types/task';
 import type { ZipEntry } from '../../types/zipEntry';
 import type { EntryStore, StoredEntry } from './entryStore';
-import { getItemFields, getRecordAttachments, getUnreadableItemFields } from './itemFields';
+import {
+  getItemFields,
+  getRecordAttachments,
+  getUnreadableItemFields,
+  type ItemFields,
+} from './itemFields';
 import type { ItemWriter } from './itemWriter';
 import type { PayloadResolver } from './payloadResolver';
 
@@ -48,6 +58,8 @@ function findOnlyRecord(kind: RecordKind, root: XmlElement): XmlElement | null {
 
 /** Turns one XML entry into items. An unreadable record becomes an item with an error code. */
 export class RecordScanner {
+  private splitCount = 0;
+
   constructor(
     private readonly dependencies: ScanDependencies,
     private readonly entry: ZipEntry,
@@ -68,30 +80,46 @@ export class RecordScanner {
   async scanCollection(): Promise<boolean> {
     const { entryStore, onSplit } = this.dependencies;
     const splitter = new RecordSplitter();
-    let errorCode: ErrorCode = 'malformedRecord';
+    let statedCount: number | undefined;
     try {
       for (const chunk of entryStore.readChunks(this.stored.range, SPLIT_CHUNK_LENGTH)) {
+        statedCount ??= readStatedRecordCount(chunk);
         await this.scanSplitRecords(splitter, splitter.push(chunk));
         onSplit(chunk.length);
       }
       await this.scanSplitRecords(splitter, splitter.finish());
     } catch (error) {
-      errorCode = getErrorCode(error);
-      if (errorCode !== 'unsupportedEncoding') {
+      if (getErrorCode(error) !== 'unsupportedEncoding') {
         throw error;
       }
+      return this.addUnreadableCollection(null, 'unsupportedEncoding');
     }
-    if (splitter.kind !== null || splitter.rootName === 'categories') {
-      return true;
+    if (splitter.kind === null) {
+      return (
+        splitter.rootName === 'categories' || this.addUnreadableCollection(null, 'malformedRecord')
+      );
     }
-    const expectedKind = guessCollectionKind(this.entry.name);
-    if (expectedKind !== null) {
-      this.addUnreadableRecord(expectedKind, this.stored.range, errorCode, '');
+    const lacksRecords =
+      this.splitCount < (statedCount ?? 0) || this.stored.range.length < this.entry.size;
+    if (lacksRecords && this.splitCount === 0) {
+      this.addUnreadableCollection(splitter.kind, 'malformedRecord');
+    } else if (lacksRecords) {
+      this.dependencies.items.totals.hasLostRecords = true;
     }
-    return expectedKind !== null;
+    return true;
+  }
+
+  /** Adds one item that stands for the entry. Returns false when its kind cannot be told. */
+  private addUnreadableCollection(rootKind: RecordKind | null, errorCode: ErrorCode): boolean {
+    const kind = rootKind ?? guessCollectionKind(this.entry.name);
+    if (kind !== null) {
+      this.addUnreadableRecord(kind, this.stored.range, errorCode, '');
+    }
+    return kind !== null;
   }
 
   private async scanSplitRecords(splitter: RecordSplitter, records: SplitRecord[]): Promise<void> {
+    this.splitCount += records.length;
     for (const { offset, length, bytes } of records) {
       await this.scanRecord(
         splitter.kind!,
@@ -115,6 +143,8 @@ export class RecordScanner {
     }
     let xml = '';
     let record: ItemRecord;
+    let fields: ItemFields;
+    let repeatedBodyRange: ByteRange | null;
     try {
       xml = decodeXmlBytes(bytes, this.dependencies.codecs);
       const element = findOnlyRecord(kind, parseXml(xml));
@@ -123,6 +153,8 @@ export class RecordScanner {
       }
       const options = { resolveAttachment: deferAttachment, fallbackDate: this.entry.modifiedAt };
       record = parseRecordSummary(kind, element, options);
+      fields = getItemFields(record);
+      repeatedBodyRange = findRepeatedBody(bytes, xml, element);
     } catch (error) {
       const errorCode = error instanceof AppError ? error.code : 'malformedRecord';
       this.addUnreadableRecord(kind, range, errorCode, salvageTitle(xml));
@@ -138,8 +170,9 @@ export class RecordScanner {
       kind,
       entryName: this.entry.name,
       range,
+      repeatedBodyRange,
       record,
-      fields: getItemFields(record),
+      fields,
       errorCode: this.stored.condition === 'damaged' ? 'checksumMismatch' : null,
     });
     return true;
@@ -163,6 +196,7 @@ export class RecordScanner {
       kind,
       entryName: this.entry.name,
       range,
+      repeatedBodyRange: null,
       record: null,
       fields: getUnreadableItemFields(title),
       errorCode,

@@ -82,6 +82,6 @@ export async function scanEntries(
   }
   await items.finish(task);
   await recordUnusedEntries(context, archiveId, task);
-  const { outlookVersion, isIncomplete } = staging;
-  return { ...items.totals.getResult(), outlookVersion, isIncomplete };
+  const isIncomplete = staging.isIncomplete || items.totals.hasLostRecords;
+  return { ...items.totals.getResult(), outlookVersion: staging.outlookVersion, isIncomplete };
 }

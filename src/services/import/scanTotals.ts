@@ -10,6 +10,8 @@ function createKindTotals(): Record<RecordKind, number> {
 
 /** Adds up an archive's counts and overview while its items are scanned. */
 export class ScanTotals {
+  /** Set when a collection holds records that could not even be found, and so have no row. */
+  hasLostRecords = false;
   private readonly counts = createKindTotals();
   private readonly recordBytes = createKindTotals();
   private readonly mailCountsByYear = new Map<number, number>();

@@ -1,0 +1,17 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { waitUntilIdle } from './archiveState';
+
+/** Presses a button, and waits for the tasks that it starts and for the renders that follow. */
+export async function pressAndWait(context, name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitUntilIdle(context);
+  });
+}
+
+/** Taps Add archive and answers the picker with `result`: a source, an error or null. */
+export async function addArchiveThroughPicker(context, result) {
+  context.documentPicker.queueResult(result);
+  await pressAndWait(context, 'Add archive');
+}
