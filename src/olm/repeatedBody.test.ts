@@ -34,7 +34,7 @@ test('a record with a BOM is left whole', () => {
 });
 
 test('a record with invalid UTF-8 before the body is left whole', () => {
-  const [head, tail] = buildMailXml({ attachments: [{ name: '|' }] })
+  const [head, tail] = buildMailXml({ attachments: [{ name: '|.pdf' }] })
     .split('|')
     .map(encodeUtf8);
 

@@ -62,6 +62,7 @@ test.each([
   '<a b="1></a>',
   '<a><![CDATA[</a>',
   '<a>1 < 2</a>',
+  '<a><!DOCTYPE a></a>',
 ])('%j is malformed', (xml) => expectErrorCode(() => parseXml(xml), 'malformedRecord'));
 
 test('nesting past the limit is refused', () => {

@@ -33,14 +33,20 @@ function skipPast(xml: string, terminator: string, start: number): number {
 }
 
 /** Returns the index after a comment, CDATA section, processing instruction or DOCTYPE. */
-function skipNonElementMarkup(xml: string, start: number): number {
+function skipNonElementMarkup(xml: string, start: number, isProlog: boolean): number {
   if (xml.startsWith('<!--', start)) {
     return skipPast(xml, '-->', start + 4);
   }
   if (xml.startsWith('<![CDATA[', start)) {
     return skipPast(xml, ']]>', start);
   }
-  return skipPast(xml, xml.startsWith('<?', start) ? '?>' : '>', start);
+  if (xml.startsWith('<?', start)) {
+    return skipPast(xml, '?>', start + 2);
+  }
+  if (!isProlog) {
+    throw createSyntaxError('Declaration inside an element', start);
+  }
+  return skipPast(xml, '>', start);
 }
 
 function readStartTag(xml: string, start: number): StartTag {
@@ -109,7 +115,7 @@ export function parseXml(xml: string): XmlElement {
       }
       current = ancestors.pop()!;
     } else if (marker === EXCLAMATION_MARK || marker === QUESTION_MARK) {
-      position = skipNonElementMarkup(xml, tagStart);
+      position = skipNonElementMarkup(xml, tagStart, current === documentNode);
     } else {
       assertWithinLimits(ancestors.length + 1, ++elementCount);
       const { element, isSelfClosing, end } = readStartTag(xml, tagStart);
