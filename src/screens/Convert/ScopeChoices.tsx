@@ -7,7 +7,7 @@ import { FolderPickerSheet } from '../../components/folders/FolderPickerSheet';
 import { Row } from '../../components/Row';
 import { useServiceContext } from '../../contexts/AppContext';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { getArchiveDetails } from '../../services/archives/.ts';
+import { findArchiveDetails } from '../../services/archives/archiveQueries';
 import type { JobScope } from '../../types/job';
 import type { Folder } from '../../types/model';
 import type { OutputLocation } from '../../types/platform';
@@ -37,10 +37,9 @@ export function ScopeChoices({
 }: ScopeChoicesProps): ReactElement {
   const { archiveId, scopeFolderIds, dateRange = null } = scope;
   const { outputLocations } = useServiceContext();
-  const {
-    folders,
-    overview: { dateSpan },
-  } = useServiceQuery(getArchiveDetails, [archiveId]);
+  const details = useServiceQuery(findArchiveDetails, [archiveId]);
+  const folders = details?.folders ?? [];
+  const dateSpan = details?.overview.dateSpan ?? null;
   const [openSheet, setOpenSheet] = useState<'folders' | 'dates' | null>(null);
   return (
     <>
