@@ -36,10 +36,11 @@ function findCityName(city: string): string | null {
 /** Accepts an IANA name, a Windows key, or an English display name such as "Osaka, Tokyo". */
 export function findZoneName(label: string): string | null {
   const name = label.replace(OFFSET_PREFIX_PATTERN, '').replaceAll('\\', '').trim();
-  const region = REGION_TIME_PATTERN.exec(name)?.[1];
+  const region = REGION_TIME_PATTERN.exec(name)?.[1] ?? '';
   return (
     findIanaName(name) ??
-    findWindowsKeyName(region ? `${region} Standard Time` : name) ??
+    findWindowsKeyName(name) ??
+    findWindowsKeyName(`${region} Standard Time`) ??
     name.split(',').map(findCityName).find(Boolean) ??
     null
   );

@@ -3,9 +3,8 @@ import type { TimeZone } from '../../types/eventRecords';
 import type { ExportFolder, OutputDirectory, OutputFile } from '../../types/exporter';
 import { buildTextProperty, formatContentLines, getMaxOctetCount } from '../contentLines';
 import { buildPartPath } from '../folderPaths';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { formatTimeZoneComponent } from './timeZoneComponent';
-
-export const CALENDAR_DIRECTORY = 'Calendars';
 
 /** Google Calendar refuses a file of 1 MB. */
 const MAX_FILE_BYTES = 900_000;
@@ -60,7 +59,7 @@ export class CalendarFile {
 
   private openPart(): OutputFile {
     return this.output.openFile(
-      buildPartPath(CALENDAR_DIRECTORY, this.folder, '.ics', this.partNumber),
+      buildPartPath(OUTPUT_DIRECTORIES.ics, this.folder, '.ics', this.partNumber),
     );
   }
 

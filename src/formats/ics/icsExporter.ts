@@ -8,8 +8,9 @@ import type {
 } from '../../types/exporter';
 import type { Item } from '../../types/model';
 import { writeAttachmentFile } from '../attachments/attachmentFile';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { SeriesTracker } from '../seriesTracker';
-import { CALENDAR_DIRECTORY, CalendarFile, type CalendarFileState } from './calendarFile';
+import { CalendarFile, type CalendarFileState } from './calendarFile';
 import { describeAttachmentFile, listAttachmentFiles } from './eventAttachments';
 import { buildSeriesComponents } from './seriesComponents';
 import { buildTaskComponent } from './taskComponent';
@@ -38,7 +39,7 @@ function createIcsExporter(context: ExportContext, state: IcsState | null): Expo
     });
     for (const { pathSegments, content } of attachmentFiles) {
       if (content.type !== 'missing') {
-        const path = [CALENDAR_DIRECTORY, ...folder.pathSegments.slice(0, -1), ...pathSegments];
+        const path = [OUTPUT_DIRECTORIES.ics, ...folder.pathSegments.slice(0, -1), ...pathSegments];
         await writeAttachmentFile(context, path, content);
       }
     }

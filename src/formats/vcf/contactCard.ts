@@ -30,7 +30,7 @@ function listLabelledProperties(contact: ContactRecord): LabelledProperty[] {
   return [
     ...mapValues('EMAIL', contact.emails, escapeText).map((email, index) => ({
       ...email,
-      parameters: index === 0 ? ';TYPE=INTERNET,PREF' : ';TYPE=INTERNET',
+      types: index === 0 ? ['INTERNET', 'PREF'] : ['INTERNET'],
     })),
     ...mapValues('TEL', contact.phones, escapeText),
     ...contact.addresses.map(({ label, value: { street, city, region, postalCode, country } }) => ({

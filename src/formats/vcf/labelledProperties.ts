@@ -30,6 +30,8 @@ const PHONE_LABELS: Record<string, LabelSyntax> = {
 
 export interface LabelledProperty {
   name: string;
+  /** TYPE values besides those of the label. */
+  types?: string[];
   /** Each starts with a semicolon. */
   parameters?: string;
   label: string;
@@ -40,10 +42,11 @@ export interface LabelledProperty {
 /** A label that TYPE cannot express goes into a numbered property group, as in Apple's cards. */
 export function buildLabelledProperties(properties: LabelledProperty[]): string[] {
   let groupCount = 0;
-  return properties.flatMap(({ name, parameters = '', label, value }) => {
+  return properties.flatMap(({ name, types: ownTypes = [], parameters = '', label, value }) => {
     const { types, appleName } =
       (name === 'TEL' && PHONE_LABELS[label]) || COMMON_LABELS[label] || {};
-    const line = `${name}${types ? `;TYPE=${types}` : ''}${parameters}:${value}`;
+    const typeList = ownTypes.concat(types ?? []).join(',');
+    const line = `${name}${typeList && `;TYPE=${typeList}`}${parameters}:${value}`;
     if (types && !appleName) {
       return [line];
     }

@@ -11,10 +11,9 @@ import type {
 import type { Item } from '../../types/model';
 import { buildItemFileName } from '../fileNames';
 import { buildFolderPath } from '../folderPaths';
+import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { formatContactCard } from './contactCard';
 import { formatGroupCards } from './groupCards';
-
-const OUTPUT_DIRECTORY = 'Contacts';
 
 /** iCloud allows 224 KB for a photo and 256 KB for its card, in which the photo is base64. */
 const MAX_PHOTO_BASE64_LENGTH = 224_000;
@@ -35,7 +34,7 @@ function createVcfExporter(context: ExportContext, state: VcfState | null): Expo
   let hasOpenFile = state?.hasOpenFile ?? false;
 
   function openAddressBook(folder: ExportFolder): OutputFile {
-    return context.output.openFile(buildFolderPath(OUTPUT_DIRECTORY, folder, '.vcf'));
+    return context.output.openFile(buildFolderPath(OUTPUT_DIRECTORIES.vcf, folder, '.vcf'));
   }
 
   function openItemFile(
@@ -44,7 +43,7 @@ function createVcfExporter(context: ExportContext, state: VcfState | null): Expo
     qualifier: string,
     extension: string,
   ): OutputFile {
-    const directory = buildFolderPath(OUTPUT_DIRECTORY, folder, '', qualifier);
+    const directory = buildFolderPath(OUTPUT_DIRECTORIES.vcf, folder, '', qualifier);
     return context.output.openFile([
       ...directory,
       buildItemFileName({ ...item, dateUtc: null }, extension),

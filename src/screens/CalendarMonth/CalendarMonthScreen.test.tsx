@@ -1,0 +1,78 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { importFixture } from '../../../tests/support/fixtures';
+import { renderApp } from '../../../tests/support/renderApp';
+import { createTestContext } from '../../../tests/support/testContext';
+
+const WEEKLY = {
+  summary: 'Choir',
+  start: new Date(2019, 2, 4, 12).getTime(),
+  recurrence: { count: 6 },
+};
+const OLD = { summary: 'Interview', start: new Date(2005, 5, 14, 12).getTime() };
+
+async function renderMonth(events) {
+  const context = await createTestContext({ unlocked: true });
+  const archive = await importFixture(context, { events, mails: [{}] });
+  await renderApp(context, { name: 'CalendarMonth', params: { archiveId: archive.id } });
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(screen.getByRole('button', { name }));
+}
+
+test('it opens at the event closest to today', async () => {
+  await renderMonth([OLD, WEEKLY]);
+
+  expect(screen.getByText('4 events in March')).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Choir/ })).toBeTruthy();
+});
+
+test('a day without events says so', async () => {
+  await renderMonth([WEEKLY]);
+
+  await pressButton(/^Tuesday, (5 March|March 5)/);
+
+  expect(screen.getByText(/^No events on this day/)).toBeTruthy();
+});
+
+test('the next month shows its first day with events', async () => {
+  await renderMonth([{ ...WEEKLY, start: new Date(2019, 2, 5, 12).getTime() }]);
+
+  await pressButton('Next month');
+
+  expect(screen.getByRole('heading', { name: /^Tuesday, (2 April|April 2)/ })).toBeTruthy();
+});
+
+test('any month of the archive is two taps from the month picker', async () => {
+  await renderMonth([OLD, WEEKLY]);
+
+  await pressButton(/choose a month/);
+  await pressButton('2005');
+  await pressButton('June 2005');
+
+  expect(screen.getByRole('button', { name: /^Interview/ })).toBeTruthy();
+});
+
+test('an empty month leads to one with events', async () => {
+  await renderMonth([OLD]);
+  await pressButton('Next month');
+
+  await pressButton('Go to June 2005');
+
+  expect(screen.getByRole('button', { name: /^Interview/ })).toBeTruthy();
+});
+
+test('an occurrence opens in the viewer with its own date', async () => {
+  await renderMonth([WEEKLY]);
+  await pressButton(/^Monday, (18 March|March 18)/);
+
+  await pressButton(/^Choir/);
+
+  expect(await screen.findByText(/18 Mar\b|Mar 18/)).toBeTruthy();
+});
+
+test('an archive without events has an empty state', async () => {
+  await renderMonth([]);
+
+  expect(screen.getByText('No events here')).toBeTruthy();
+});
