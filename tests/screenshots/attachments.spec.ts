@@ -24,7 +24,7 @@ test('attachments', async ({ page }) => {
 
 test('no attachments', async ({ page }) => {
   await openApp(page, { unlocked: true });
-  await addArchive(page, { mails: [{}] });
+  await addArchive(page, { mails: [{ attachments: [{ content: null }] }] });
   await getButton(page, /^Attachments/).click();
   await captureScreen(page, 'attachments-empty');
 });
