@@ -62,7 +62,7 @@ function ShareChoices({ jobId, onClose }: { jobId: number; onClose: () => void }
     <>
       <KeepAwake />
       <AppText color="secondary">
-        {job.outputPath} · {formatCount(job.fileCount, 'file')} · {formatBytes(job.outputBytes)}
+        {job.archiveName} · {formatCount(job.fileCount, 'file')} · {formatBytes(job.outputBytes)}
       </AppText>
       {zipParts ? (
         <ZipPartList parts={zipParts} isBusy={zipFraction !== null} onSharePart={sharePart} />

@@ -33,7 +33,7 @@ export function PhotoCell({ entry, isChecked, onPress }: CellProps): ReactElemen
     >
       <AttachmentPreview entry={entry} style={styles.photo} />
       {isChecked !== undefined && (
-        <View style={[styles.photoCheckbox, { backgroundColor: theme.card }]}>
+        <View style={[styles.photoCheckbox, { backgroundColor: theme.onPrimary }]}>
           <Checkbox isChecked={isChecked} isRound />
         </View>
       )}
