@@ -53,3 +53,8 @@ export const UTF8_VECTORS = [
   { name: 'an overlong encoding', bytes: [0xc0, 0xaf], expected: '\uFFFD\uFFFD' },
   { name: 'an encoded surrogate', bytes: [0xed, 0xa0, 0x80], expected: '\uFFFD\uFFFD\uFFFD' },
 ];
+
+/** The engine passes views into larger buffers, so a codec that ignores the offset must fail. */
+export function createView(bytes: number[]): Uint8Array {
+  return Uint8Array.from([0xaa, ...bytes, 0xbb]).subarray(1, -1);
+}

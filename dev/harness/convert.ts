@@ -52,7 +52,10 @@ void runCommand(async () => {
       }),
     );
     if (job.state !== 'done') {
-      throw new AppError(job.errorCode ?? 'unexpected', `The job ended in state ${job.state}`);
+      throw new AppError(
+        job.errorCode ?? 'unexpected',
+        job.errorMessage ?? `job.state is ${job.state}`,
+      );
     }
     console.error(`Wrote ${getJobOutputPath(context, job)}`);
     return {

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
+import { checkNativeCodecs } from '../checkNativeCodecs';
 import type { DevControls } from '../devEnvironment';
 import { FAKE_STORE_OUTCOMES } from '../fakeBilling';
 import { PanelSection } from './PanelSection';
@@ -88,6 +89,9 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactNode {
               isActive: isSlowDevice,
               onPress: () => store.setState({ isSlowDevice: !isSlowDevice }),
             },
+            ...(Platform.OS === 'ios'
+              ? [{ label: 'Check native codecs', onPress: checkNativeCodecs }]
+              : []),
           ]}
         />
       </ScrollView>

@@ -2,13 +2,19 @@ import { test as baseTest, expect } from '@playwright/test';
 
 export { expect };
 
+/** FlashList's sticky headers always ask for the native animation driver, which only a phone has. */
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
 /** Playwright's `test`, which also fails on any console warning, console error or exception. */
 export const test = baseTest.extend({
   consoleProblems: [
     async ({ page }, runTest) => {
       const problems = new Set();
       page.on('console', (message) => {
-        if (['warning', 'error'].includes(message.type())) {
+        if (
+          ['warning', 'error'].includes(message.type()) &&
+          !message.text().startsWith(NATIVE_DRIVER_WARNING)
+        ) {
           problems.add(message.text());
         }
       });

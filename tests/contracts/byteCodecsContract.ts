@@ -1,9 +1,4 @@
-import { BASE64_VECTORS, CRC32_VECTORS, UTF8_VECTORS } from '../../dev/codecVectors';
-
-/** Callers pass views into larger buffers, so each vector is surrounded by other bytes. */
-function createView(bytes) {
-  return Uint8Array.from([0xaa, ...bytes, 0xbb]).subarray(1, -1);
-}
+import { BASE64_VECTORS, CRC32_VECTORS, createView, UTF8_VECTORS } from '../../dev/codecVectors';
 
 export function describeByteCodecsContract(name, codecs) {
   describe(`${name} byte codecs`, () => {
