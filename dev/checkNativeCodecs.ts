@@ -1,12 +1,7 @@
 import { Alert } from 'react-native';
 import { requireByteCodecsModule } from '../modules/byte-codecs';
 import type { ByteCodecs } from '../src/types/byteCodecs';
-import { BASE64_VECTORS, CRC32_VECTORS, UTF8_VECTORS } from './codecVectors';
-
-/** The engine passes views into larger buffers, so a codec that ignores the offset must fail. */
-function createView(bytes: number[]): Uint8Array {
-  return Uint8Array.from([0xaa, ...bytes, 0xbb]).subarray(1, -1);
-}
+import { BASE64_VECTORS, CRC32_VECTORS, createView, UTF8_VECTORS } from './codecVectors';
 
 export function listFailedVectors(codecs: ByteCodecs): string[] {
   return [
