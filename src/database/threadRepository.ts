@@ -1,5 +1,8 @@
 import type { Database } from '../types/database';
 
+const THREAD_OF_ITEM = `thread_members AS origin
+  JOIN thread_members AS member USING (archive_id, thread_id) WHERE origin.item_id = ?`;
+
 /**
  * Puts the mail in the thread that shares one of `keys`, merging the threads if there are several.
  * A new thread takes the ID of its first mail.
@@ -45,12 +48,13 @@ export function addMailToThread(
 /** Returns the mails in the thread of `itemId`, itself included; none before it is indexed. */
 export function listThreadItemIds(database: Database, itemId: number): number[] {
   return database
-    .getAllRows<{ item_id: number }>(
-      `SELECT member.item_id FROM thread_members AS origin
-       JOIN thread_members AS member USING (archive_id, thread_id) WHERE origin.item_id = ?`,
-      [itemId],
-    )
+    .getAllRows<{ item_id: number }>(`SELECT member.item_id FROM ${THREAD_OF_ITEM}`, [itemId])
     .map((row) => row.item_id);
+}
+
+export function countThreadMembers(database: Database, itemId: number): number {
+  const sql = `SELECT count(*) AS count FROM ${THREAD_OF_ITEM}`;
+  return database.getFirstRow<{ count: number }>(sql, [itemId])?.count ?? 0;
 }
 
 /** Deletes up to `limit` keys of the archive and returns how many it deleted. */

@@ -129,6 +129,7 @@ export function ItemRow({
             variant={layout === 'conversation' ? 'body' : 'caption'}
             color={layout === 'conversation' ? 'primary' : 'secondary'}
             numberOfLines={layout === 'conversation' ? 3 : lineCount}
+            style={layout === 'conversation' && styles.message}
           >
             <HighlightedText text={preview} terms={terms} />
           </AppText>
@@ -161,6 +162,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
   markers: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  message: { marginVertical: SPACING.xs },
   location: { marginTop: 2 },
   unreadTitle: { fontWeight: '700' },
   unreadSubject: { fontWeight: '600' },

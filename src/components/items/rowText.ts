@@ -50,14 +50,19 @@ export function getRowText(entry: ListEntry, layout: RowLayout): RowText {
 }
 
 function getMailText(item: Item, layout: RowLayout): Partial<RowText> {
-  const sender = item.sender || 'No sender';
-  const subject = item.subject || 'No subject';
+  const sender = item.sender || (item.errorCode ? 'Damaged email' : 'No sender');
+  const subject = item.subject || (item.errorCode ? '' : 'No subject');
   const [firstRecipient] = item.recipients;
   const recipients = `To: ${item.recipients.slice(0, MAX_RECIPIENT_COUNT).join(', ')}`;
   const bySender = { title: sender, subtitle: subject, avatarName: item.sender ?? '' };
   if (layout === 'conversation') {
-    const date = item.dateUtc === null ? '' : formatDate(item.dateUtc);
-    return { ...bySender, subtitle: firstRecipient ? recipients : '', date };
+    const { dateUtc } = item;
+    const details = [dateUtc !== null && formatTime(dateUtc), firstRecipient && recipients];
+    return {
+      ...bySender,
+      subtitle: details.filter(Boolean).join(' · '),
+      date: dateUtc === null ? '' : formatDate(dateUtc),
+    };
   }
   return firstRecipient && (layout === 'outgoing' || !item.sender)
     ? { title: recipients, subtitle: subject, avatarName: firstRecipient }

@@ -57,7 +57,12 @@ export function ConversationScreen({
         getLocation={({ folderId }) => folderLabels.get(folderId)}
         header={
           <>
-            <AppText role="heading" variant="figure" numberOfLines={4} style={styles.text}>
+            <AppText
+              role="heading"
+              variant="figure"
+              numberOfLines={4}
+              style={[styles.text, styles.subject]}
+            >
               {subject || 'No subject'}
             </AppText>
             {isSingle && progress.isComplete && (
@@ -73,5 +78,6 @@ export function ConversationScreen({
 }
 
 const styles = StyleSheet.create({
+  subject: { paddingTop: SPACING.sm },
   text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

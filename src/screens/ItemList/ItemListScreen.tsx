@@ -29,6 +29,13 @@ const FILTERS: { flag?: ItemFlag; label: string; folderKinds: FolderKind[] }[] =
   { flag: 'attachments', label: 'Attachments', folderKinds: ['mail', 'calendar'] },
 ];
 
+/** A calendar's header has one more button, and no room for the order. */
+const ORDER_SUFFIXES: Partial<Record<FolderKind, string>> = {
+  mail: ' · Newest first',
+  notes: ' · Newest first',
+  contacts: ' · By name',
+};
+
 /** The archive does not mark these folders. In any other, a row names the sender. */
 const OUTGOING_FOLDER_NAME = /^(sent( items| mail| messages)?|drafts|outbox)$/i;
 
@@ -50,7 +57,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
   }
   const count = filteredCount ?? folder.itemCount;
   const { noun } = KIND_STYLES[FOLDER_STYLES[folder.kind].itemKind];
-  const order = folder.kind === 'contacts' ? 'By name' : 'Newest first';
+  const subtitle = formatCount(count, noun) + (ORDER_SUFFIXES[folder.kind] ?? '');
   const isListed = folder.itemCount > 0 && folder.kind !== 'tasks';
   const filters = FILTERS.filter(({ folderKinds }) => folderKinds.includes(folder.kind));
 
@@ -78,7 +85,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
     <Screen
       isScrollable={false}
       title={folder.name}
-      subtitle={isListed ? `${formatCount(count, noun)} · ${order}` : undefined}
+      subtitle={isListed ? subtitle : undefined}
       actions={isListed && actions}
       footer={
         selector.state && (

@@ -3,7 +3,7 @@ import { Avatar } from '../../components/Avatar';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Row } from '../../components/Row';
 import type { Person } from '../../types/query';
-import { formatCount } from '../../utils/format';
+import { formatNumber } from '../../utils/format';
 import { getMailboxLabel, isInternetAddress } from '../../utils/mailbox';
 
 interface PersonRowProps {
@@ -16,11 +16,11 @@ interface PersonRowProps {
 export function PersonRow({ person, isChecked, onPress }: PersonRowProps): ReactElement {
   const { name, address, itemCount } = person;
   const title = getMailboxLabel(person);
-  const count = formatCount(itemCount, 'item');
   const rowProps = {
     title,
     titleLineCount: 1,
-    caption: name && isInternetAddress(address) ? `${address} · ${count}` : count,
+    caption: name && isInternetAddress(address) ? address : undefined,
+    value: formatNumber(itemCount),
     leading: <Avatar name={title} />,
   };
   return isChecked === undefined ? (

@@ -50,17 +50,19 @@ export function SearchFilterBar({
     onClose: () => setOpenSheet(null),
   });
 
+  function showSheet(name: SheetName): void {
+    Keyboard.dismiss();
+    setOpenSheet(name);
+  }
+
   function renderPill(name: SheetName, value?: string | null): ReactElement {
     return (
       <Pill
         label={value ?? name}
         accessibilityLabel={value ? `${name}: ${value}` : name}
         isSelected={Boolean(value)}
-        trailingIcon={name === 'People' && people.length > 0 ? 'add' : 'chevron-down'}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpenSheet(name);
-        }}
+        trailingIcon="chevron-down"
+        onPress={() => showSheet(name)}
       />
     );
   }
@@ -78,7 +80,16 @@ export function SearchFilterBar({
             onPress={() => update({ people: togglePerson(people, person) })}
           />
         ))}
-        {renderPill('People')}
+        {people.length === 0 ? (
+          renderPill('People')
+        ) : (
+          <Pill
+            label="Add person"
+            isSelected={false}
+            trailingIcon="add"
+            onPress={() => showSheet('People')}
+          />
+        )}
         {archives.length > 1 &&
           renderPill('Archive', archives.find(({ id }) => id === archiveId)?.displayName)}
         {archiveId !== undefined &&

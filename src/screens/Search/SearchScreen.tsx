@@ -62,7 +62,7 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): Reac
     <Screen
       isScrollable={false}
       title="Search"
-      subtitle={count === null ? scopeName : `${scopeName} · ${formatCount(count, 'result')}`}
+      subtitle={count === null ? scopeName : `${formatCount(count, 'result')} · ${scopeName}`}
       actions={canSelect && <SelectButton selector={selector} />}
       footer={
         canSelect &&
@@ -113,6 +113,6 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): Reac
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: SPACING.lg },
+  field: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   filters: { paddingVertical: SPACING.xs },
 });

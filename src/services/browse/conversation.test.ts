@@ -3,7 +3,7 @@ import {
   getSubjects,
   importAndIndex,
 } from '../../../tests/support/searchFixtures';
-import { getConversation } from './conversation';
+import { countConversationMails, getConversation } from './conversation';
 
 /** Dates the mails in the given order, and names them by their index. */
 function numberMails(mails) {
@@ -71,6 +71,18 @@ test('an equal subject does not link mails that have no Message-ID', async () =>
   const mail = { subject: 'Hello', messageId: null };
 
   expect(await listConversationOfOldest([mail, mail])).toEqual(['Hello']);
+});
+
+test('counts the mails of a conversation', async () => {
+  const { context, listResults } = await createIndexedArchive({
+    mails: numberMails([{}, { messageId: 'a@x' }, { inReplyTo: 'a@x' }]),
+  });
+
+  const counts = (await listResults({})).map(({ item }) =>
+    countConversationMails(context, item.id),
+  );
+
+  expect(counts).toEqual([2, 2, 1]);
 });
 
 test('a conversation stays within its archive', async () => {

@@ -1,6 +1,6 @@
 import { listEntries } from '../../database/itemQueryRepository';
 import { getItem } from '../../database/itemRepository';
-import { listThreadItemIds } from '../../database/threadRepository';
+import { countThreadMembers, listThreadItemIds } from '../../database/threadRepository';
 import { AppError } from '../../types/errors';
 import type { ListEntry } from '../../types/query';
 import { assertUnlocked } from '../entitlement/gate';
@@ -12,6 +12,12 @@ export interface Conversation {
   subject: string;
   /** Oldest first. Mails that the search index has not reached are absent. */
   entries: ListEntry[];
+}
+
+/** Returns the length of `getConversation(context, itemId).entries` without loading them. */
+export function countConversationMails(context: ServiceContext, itemId: number): number {
+  assertUnlocked(context);
+  return Math.max(1, countThreadMembers(context.database, itemId));
 }
 
 /** Returns the whole thread of the mail `itemId`, across the folders of its archive. */

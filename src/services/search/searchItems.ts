@@ -33,9 +33,9 @@ async function addSnippets(
 ): Promise<ListEntry[]> {
   const readers = new Map<number, ArchiveReader>();
 
-  async function findSnippet({ item, snippet }: ListEntry): Promise<string> {
-    // The row already shows its subject and sender, so the snippet is for the other terms.
-    const heading = `${item.subject} ${item.sender ?? ''}`;
+  async function findSnippet({ item, snippet, event }: ListEntry): Promise<string> {
+    // The row already shows its subject, sender and location, so the snippet is for the other terms.
+    const heading = `${item.subject} ${event?.location ?? item.sender ?? ''}`;
     const remainingTerms = terms.filter((term) => findHighlights(heading, [term]).length === 0);
     if (remainingTerms.length === 0) {
       return snippet;

@@ -5,6 +5,7 @@ import type { Item } from '../../types/model';
 import type { Mailbox, RecordAttachment } from '../../types/recordParts';
 import type { ItemRecord } from '../../types/records';
 import { getBodyText } from '../../utils/htmlToText';
+import { formatMailbox } from '../../utils/mailbox';
 import { listThreadKeys } from './threadKeys';
 import { hasUnspacedCharacter } from './tokens';
 
@@ -95,8 +96,9 @@ function listContactFields(contact: ContactRecord): string[] {
 }
 
 /** An X.500 address is left out, because its fixed parts would match every internal mail. */
-function listMailboxFields({ name, address }: Mailbox): string[] {
-  return [address.startsWith('/') ? name : `${name} ${address}`, ...listJoinedName(name)];
+function listMailboxFields(mailbox: Mailbox): string[] {
+  const { name, address } = mailbox;
+  return [address.startsWith('/') ? name : formatMailbox(mailbox), ...listJoinedName(name)];
 }
 
 /** A name stored as 山田 太郎 is typed as 山田太郎. */

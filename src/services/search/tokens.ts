@@ -46,44 +46,56 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTER = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
-/** In Latin text nearly every run is one of a few accented letters, quotes and dashes. */
-const MAX_CACHED_RUN_LENGTH = 2;
-const MAX_CACHED_RUN_COUNT = 4096;
-const foldedShortRuns = new Map<string, string>();
+/**
+ * Anything but the commonest characters that folding leaves unchanged: kana, Han, Hangul and
+ * lower-case Cyrillic. Without a JIT, `SEPARATORS` takes ten times longer per character than this.
+ */
+const FOLDABLE_RUN =
+  /[^\n \u0430-\u0438\u043A-\u044F\u3041-\u3096\u30A1-\u30FA\u4E00-\u9FFF\uAC00-\uD7A3]+/g;
 
 const TOKEN = /[a-z\d\u0080-\uFFFF]+/g;
+
+const MAX_CACHED_RUN_LENGTH = 2;
+const MAX_CACHED_RUN_COUNT = 4096;
+
+/** Nearly every run is one of a few accented letters and punctuation marks. */
+function cacheShortRuns(fold: (run: string) => string): (run: string) => string {
+  const foldedRuns = new Map<string, string>();
+  return (run) => {
+    if (run.length > MAX_CACHED_RUN_LENGTH) {
+      return fold(run);
+    }
+    if (foldedRuns.size >= MAX_CACHED_RUN_COUNT) {
+      foldedRuns.clear();
+    }
+    const folded = foldedRuns.get(run) ?? fold(run);
+    foldedRuns.set(run, folded);
+    return folded;
+  };
+}
+
+const foldCharacters = cacheShortRuns((run) =>
+  run
+    .replace(SEPARATORS, ' ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(FOLDED_LETTER, (letter) => LETTER_FOLDS[letter] ?? letter),
+);
+
+const foldNonAsciiRun = cacheShortRuns((run) =>
+  run
+    .replace(FOLDABLE_RUN, foldCharacters)
+    .normalize('NFC')
+    .replace(UNSPACED_RUN, splitUnspacedRun),
+);
 
 /**
  * Removes accents and character width and puts spaces around the characters of unspaced scripts.
  * ASCII is left as it is, because the index's tokenizer folds its case and splits it.
  */
 export function foldText(text: string): string {
-  return text.replace(NON_ASCII_RUN, (run) =>
-    run.length <= MAX_CACHED_RUN_LENGTH ? foldShortRun(run) : foldNonAsciiRun(run),
-  );
-}
-
-function foldShortRun(run: string): string {
-  let folded = foldedShortRuns.get(run);
-  if (folded === undefined) {
-    if (foldedShortRuns.size >= MAX_CACHED_RUN_COUNT) {
-      foldedShortRuns.clear();
-    }
-    folded = foldNonAsciiRun(run);
-    foldedShortRuns.set(run, folded);
-  }
-  return folded;
-}
-
-function foldNonAsciiRun(run: string): string {
-  return run
-    .replace(SEPARATORS, ' ')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(FOLDED_LETTER, (letter) => LETTER_FOLDS[letter] ?? letter)
-    .normalize('NFC')
-    .replace(UNSPACED_RUN, splitUnspacedRun);
+  return text.replace(NON_ASCII_RUN, foldNonAsciiRun);
 }
 
 /** A run continues over one line break, because plain-text mail is wrapped inside words. */
