@@ -48,6 +48,7 @@ export function Screen({
         </View>
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
