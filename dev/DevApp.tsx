@@ -3,7 +3,6 @@ import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { createBrowserAdapters } from './browser/browserAdapters';
 import { createDevEnvironment, type DevEnvironment } from './devEnvironment';
-import { createFakeDragSource } from './fakeDragSource';
 import { DevPanel } from './panel/DevPanel';
 
 async function loadEnvironment(): Promise<DevEnvironment> {
@@ -14,11 +13,8 @@ async function loadEnvironment(): Promise<DevEnvironment> {
     return environment;
   }
   // Imported on demand, because Expo's native modules cannot load in a browser.
-  const { createExpoAdapters } = await import('../src/adapters/expoAdapters');
-  return createDevEnvironment({
-    ...createExpoAdapters(),
-    DragSource: createFakeDragSource().DragSource,
-  });
+  const { createPhoneAdapters } = await import('./phoneAdapters');
+  return createDevEnvironment(createPhoneAdapters());
 }
 
 const environmentPromise = loadEnvironment();
