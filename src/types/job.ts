@@ -128,6 +128,8 @@ export type JobLogEntry = {
   itemKind: RecordKind;
   folderId: number;
   subject: string;
+  /** The ZIP entry, which identifies an item that is too damaged to have a subject. */
+  sourcePath: string;
   date: Timestamp | null;
 } & (
   | {

@@ -38,7 +38,7 @@ test('convert, free', async ({ page }) => {
   await captureScreen(page, 'convert-destination-missing');
   await page.evaluate(() => devControls.outputLocations.setConnected(true));
   await setDevState(page, { isLowOnSpace: true });
-  await getButton(page, 'Check again').click();
+  await getButton(page, 'Retry').click();
   await captureScreen(page, 'convert-low-space');
 });
 
@@ -55,7 +55,6 @@ test('convert, unlocked', async ({ page }) => {
   await getButton(page, 'Done').click();
   await getButton(page, /^Dates/).click();
   await page.getByRole('radio', { name: 'Past 5 years' }).click();
-  await getButton(page, /^Apply/).click();
   await page.getByRole('checkbox', { name: /^Attachments/ }).click();
   await page.getByRole('checkbox', { name: /^Email addresses/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'convert-unlocked');
@@ -117,7 +116,7 @@ test('a summary with losses, its report and its log', async ({ page }) => {
   await getButton(page, 'All skipped items').click();
   await captureScreen(page, 'job-log');
   await getButton(page, 'Retry skipped').click();
-  await waitForHeading(page, '0 items converted');
+  await waitForHeading(page, 'Every item was skipped');
   await captureScreen(page, 'job-retry');
 });
 

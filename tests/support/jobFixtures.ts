@@ -58,6 +58,18 @@ export function actAtRecord(hooks, text, action) {
   };
 }
 
+/** Makes the next print wait. Resolves, once it has started, to the function that lets it finish. */
+export function holdNextPrint({ printer }) {
+  const { printToFile } = printer;
+  return new Promise((resolveStarted) => {
+    printer.printToFile = (html) =>
+      new Promise((resolvePrint) => {
+        printer.printToFile = printToFile;
+        resolveStarted(() => resolvePrint(printToFile(html)));
+      });
+  });
+}
+
 export function getOutputReader(context, job) {
   return createDirectoryReader(getJobOutputPath(context, job));
 }

@@ -45,7 +45,7 @@ const NATIVE_LABELS: Record<ItemKind, Omit<SelectionFormat, 'outputs'>> = {
 const OTHER_FORMATS: SelectionFormat[] = [
   {
     title: 'Mailbox (MBOX)',
-    caption: 'The emails of each folder in one file, for Apple Mail',
+    caption: 'One file per folder, for Apple Mail',
     icon: 'file-tray-full-outline',
     outputs: ['mbox'],
   },

@@ -79,10 +79,10 @@ export function ConvertFooter({
           }
           detail={
             freeBytes === null
-              ? 'Reconnect its drive, or save somewhere else.'
-              : `This needs up to ${formatBytes(estimate!.outputBytes)}, and ${formatBytes(freeBytes)} is free. Convert less at a time, or free up space.`
+              ? 'Reconnect its drive.'
+              : `It needs up to ${formatBytes(estimate!.outputBytes)}, and ${formatBytes(freeBytes)} is free.`
           }
-          action={{ label: 'Check again', onPress: refreshFreeBytes }}
+          action={{ label: 'Retry', onPress: refreshFreeBytes }}
         />
         {outputLocations.isSupported && (
           <Button label="Save somewhere else" onPress={() => setIsChoosingLocation(true)} />

@@ -9,7 +9,7 @@ import { KIND_STYLES } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
 import type { RecordCounts } from '../../types/job';
 import type { ItemKind, RecordKind } from '../../types/model';
-import { formatCount, formatList } from '../../utils/format';
+import { formatCount } from '../../utils/format';
 import { bindOption, bindOutput, replaceOutputs, type ChoicesProps } from './convertChoices';
 
 const MAIL_OUTPUTS = ['mbox', 'eml'] as const;
@@ -32,10 +32,10 @@ function getTypeRowProps(counts: RecordCounts, kind: ItemKind, formatName?: stri
   const companionKind = COMPANION_KINDS[kind];
   const amounts = [kind, ...(companionKind ? [companionKind] : [])]
     .filter((other) => counts[other] > 0)
-    .map((other) => formatCount(counts[other], KIND_STYLES[other].noun));
+    .map((other) => formatCount(counts[other], other === kind ? noun : other));
   const caption =
     amounts.length > 0
-      ? [formatList(amounts), formatName].filter(Boolean).join(' · ')
+      ? [amounts.join(', '), formatName].filter(Boolean).join(' · ')
       : `No ${noun}s`;
   return { tileIcon: icon, tone, title: typeLabel, caption };
 }

@@ -10,10 +10,12 @@ import { formatBytes, formatCount, formatDuration } from '../../utils/format';
 import { JobDetailsCard } from './JobDetailsCard';
 import { JobHeadline } from './JobHeadline';
 import { KindTotalsCard } from './KindTotalsCard';
-import { SummaryNotices } from './SummaryNotices';
+import { SkippedNotice, WarningNotices } from './SummaryNotices';
 
 export function describeConvertedItems({ processed, skipped }: Job): string {
-  return `${formatCount(processed - skipped, 'item')} converted`;
+  return processed > 0 && skipped === processed
+    ? 'Every item was skipped'
+    : `${formatCount(processed - skipped, 'item')} converted`;
 }
 
 export function JobSummary({ job, onDelete }: { job: Job; onDelete: () => void }): ReactElement {
@@ -36,8 +38,9 @@ export function JobSummary({ job, onDelete }: { job: Job; onDelete: () => void }
         title={describeConvertedItems(job)}
         detail={`${formatBytes(job.outputBytes)} in ${formatDuration(job.elapsedMs)}`}
       />
+      <SkippedNotice job={job} />
       <KindTotalsCard job={job} processed={job.processed} />
-      <SummaryNotices job={job} />
+      <WarningNotices job={job} />
       <ImportStepsSection job={job} />
       <JobDetailsCard job={job} onDelete={onDelete} />
       <ShareOutputSheet jobId={isSharing ? job.id : null} onClose={() => setIsSharing(false)} />

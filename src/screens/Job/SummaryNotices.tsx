@@ -6,29 +6,36 @@ import { hasSkippedWarning } from '../../services/export/jobQueries';
 import type { Job } from '../../types/job';
 import { formatCount } from '../../utils/format';
 
-/** Says everything that the output lacks. */
-export function SummaryNotices({ job }: { job: Job }): ReactElement {
+function useReportAction(jobId: number): { label: string; onPress: () => void } {
   const navigation = useAppNavigation();
-  const { skipped, lostAttachmentCount, previewOnlyCount } = job;
-  const otherWarningCount = job.warningCount - lostAttachmentCount - previewOnlyCount;
-  const action = {
-    label: 'Details',
-    onPress: () => navigation.navigate('JobReport', { jobId: job.id }),
-  };
+  return { label: 'Details', onPress: () => navigation.navigate('JobReport', { jobId }) };
+}
+
+export function SkippedNotice({ job }: { job: Job }): ReactElement | null {
+  const action = useReportAction(job.id);
+  if (job.skipped === 0) {
+    return null;
+  }
+  const title = `${formatCount(job.skipped, 'item was', 'items were')} skipped`;
+  return hasSkippedWarning(job) ? (
+    <Notice
+      severity="error"
+      title={title}
+      detail="That is more than 5%. Check why before you delete anything from Outlook."
+      action={action}
+    />
+  ) : (
+    <Notice severity="warning" title={title} action={action} />
+  );
+}
+
+/** Says what the converted items lack. */
+export function WarningNotices({ job }: { job: Job }): ReactElement {
+  const action = useReportAction(job.id);
+  const { lostAttachmentCount, previewOnlyCount, warningCount } = job;
+  const otherCount = warningCount - lostAttachmentCount - previewOnlyCount;
   return (
     <>
-      {skipped > 0 && (
-        <Notice
-          severity={hasSkippedWarning(job) ? 'error' : 'warning'}
-          title={`${formatCount(skipped, 'item was', 'items were')} skipped`}
-          detail={
-            hasSkippedWarning(job)
-              ? 'That is more than 5%. Keep your Outlook data until you have checked why.'
-              : undefined
-          }
-          action={action}
-        />
-      )}
       {job.isArchiveIncomplete && <IncompleteNotice />}
       {lostAttachmentCount > 0 && (
         <Notice
@@ -45,10 +52,10 @@ export function SummaryNotices({ job }: { job: Job }): ReactElement {
           action={action}
         />
       )}
-      {otherWarningCount > 0 && (
+      {otherCount > 0 && (
         <Notice
-          severity="info"
-          title={`${formatCount(otherWarningCount, 'detail')} may differ from Outlook`}
+          severity="warning"
+          title={`${formatCount(otherCount, otherCount < warningCount ? 'other warning' : 'warning')} to check`}
           action={action}
         />
       )}

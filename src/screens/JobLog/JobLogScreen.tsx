@@ -18,7 +18,7 @@ import { LogList } from './LogList';
 function describeEnd({ state, errorCode, fileCount, processed, skipped }: Job): string {
   return state === 'failed' && errorCode
     ? getCodeMessage(errorCode).title
-    : `${formatCount(processed - skipped, 'item')} written, ${formatCount(fileCount, 'file')} finished`;
+    : `${formatCount(processed - skipped, 'item')} in ${formatCount(fileCount, 'file')}`;
 }
 
 function Timeline({ job }: { job: Job }): ReactElement {
@@ -28,15 +28,15 @@ function Timeline({ job }: { job: Job }): ReactElement {
     <Card>
       <Row
         icon="play-circle-outline"
-        title={`Started ${formatDateTime(job.startedAt)}`}
-        caption={`${formatCount(job.total, 'item')} to ${formats}`}
+        title="Started"
+        caption={`${formatDateTime(job.startedAt)}\n${formatCount(job.total, 'item')} to ${formats}`}
       />
       {job.finishedAt !== null && (
         <Row
           icon={isDone ? 'checkmark-circle-outline' : 'stop-circle-outline'}
           tone={isDone ? 'green' : 'amber'}
-          title={`${isDone ? 'Finished' : 'Stopped'} ${formatDateTime(job.finishedAt)}`}
-          caption={describeEnd(job)}
+          title={isDone ? 'Finished' : 'Stopped'}
+          caption={`${formatDateTime(job.finishedAt)}\n${describeEnd(job)}`}
         />
       )}
     </Card>

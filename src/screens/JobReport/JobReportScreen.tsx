@@ -26,6 +26,8 @@ import type { Job, JobFolder } from '../../types/job';
 import { formatCount, formatNumber } from '../../utils/format';
 import { LogExcerpt } from './LogExcerpt';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function describeFolderCounts(folder: JobFolder): string {
   const { archiveCount, selectedCount, processed, skipped, repeatedMessageIdCount } = folder;
   return [
@@ -35,7 +37,8 @@ function describeFolderCounts(folder: JobFolder): string {
     skipped > 0 && `${formatNumber(skipped)} skipped`,
     repeatedMessageIdCount > 0 && formatCount(repeatedMessageIdCount, 'repeat'),
   ]
-    .filter(Boolean)
+    .filter((part) => part !== false)
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }
 

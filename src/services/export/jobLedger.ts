@@ -64,12 +64,13 @@ export class JobLedger {
 
 function describeItem(
   item: Item,
-): Pick<JobLogEntry, 'itemId' | 'itemKind' | 'folderId' | 'subject' | 'date'> {
+): Pick<JobLogEntry, 'itemId' | 'itemKind' | 'folderId' | 'subject' | 'sourcePath' | 'date'> {
   return {
     itemId: item.id,
     itemKind: item.kind,
     folderId: item.folderId,
     subject: item.subject,
+    sourcePath: item.sourcePath,
     date: item.dateUtc,
   };
 }

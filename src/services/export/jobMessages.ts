@@ -32,10 +32,11 @@ const WARNING_MESSAGES: Record<ItemWarning['code'], string> = {
 };
 
 export const REPEATED_MESSAGE_ID_NOTE =
-  'Repeats have the same Message-ID as another email in their folder. All were written, but Apple Mail keeps only one of each, so its count will be lower.';
+  'A repeat has the Message-ID of another email in its folder. Repeats are written, but Apple Mail drops them, so its count will be lower.';
 
-export function getEntryTitle(entry: JobLogEntry): string {
-  return entry.subject || (entry.itemKind === 'mail' ? '(No subject)' : '(No name)');
+export function getEntryTitle({ subject, itemKind, sourcePath }: JobLogEntry): string {
+  const fileName = sourcePath.slice(sourcePath.lastIndexOf('/') + 1);
+  return subject || `No ${itemKind === 'mail' ? 'subject' : 'name'} (${fileName})`;
 }
 
 export function getEntryReason(entry: JobLogEntry): string {

@@ -1,22 +1,10 @@
 import fs from 'node:fs';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
 import { importFixture } from '../../../tests/support/fixtures';
-import { importJobFixture } from '../../../tests/support/jobFixtures';
+import { holdNextPrint, importJobFixture } from '../../../tests/support/jobFixtures';
 import { exportItemToTemporaryFile } from './exportItem';
 import { PRINT_TIMEOUT_MS } from './pdfPrinting';
 import { cancelJob, runJob } from './startJob';
-
-/** Makes the next print wait. `started` resolves to the function that lets it finish. */
-function holdNextPrint({ printer }) {
-  const { printToFile } = printer;
-  return new Promise((resolveStarted) => {
-    printer.printToFile = (html) =>
-      new Promise((resolvePrint) => {
-        printer.printToFile = printToFile;
-        resolveStarted(() => resolvePrint(printToFile(html)));
-      });
-  });
-}
 
 afterEach(() => jest.useRealTimers());
 
