@@ -3,12 +3,24 @@ import { encodeUtf8 } from '../../utils/bytes';
 import { hasLongLine } from './lines';
 import { BOUNDARY_MARKER, createTextSegment, type Segment } from './segments';
 
-const DECLARATION_TAG = /<(?:meta|\?xml)\s[^<>]*>/gi;
+/** A native search per spelling is several times faster than one case-insensitive pattern. */
+const DECLARATION_STARTS = ['<meta', '<META', '<Meta', '<?xml'];
 const DECLARED_CHARSET = /((?:charset|encoding)\s{0,9}=\s{0,9}["']?)[\w.:-]+/gi;
+
+function declareUtf8InTags(html: string, tagStart: string): string {
+  const [head, ...sections] = html.split(tagStart);
+  let result = head!;
+  for (const section of sections) {
+    const tagEnd = section.indexOf('>') + 1;
+    const attributes = section.slice(0, tagEnd).replace(DECLARED_CHARSET, '$1utf-8');
+    result += tagStart + attributes + section.slice(tagEnd);
+  }
+  return result;
+}
 
 /** Outlook converted the body to Unicode, but left the declaration of its former charset. */
 function declareUtf8(html: string): string {
-  return html.replace(DECLARATION_TAG, (tag) => tag.replace(DECLARED_CHARSET, '$1utf-8'));
+  return DECLARATION_STARTS.reduce(declareUtf8InTags, html);
 }
 
 export function canEmbedUnencoded(text: string): boolean {
