@@ -2,7 +2,7 @@ import type { Database } from '../types/database';
 import { runInTransaction } from './transaction';
 
 // Each batch is a few milliseconds of work, since secure_delete overwrites what it removes.
-const ITEM_BATCH_SIZE = 200;
+const ITEM_BATCH_SIZE = 100;
 const ROW_BATCH_SIZE = 1000;
 const PAGE_BATCH_SIZE = 256;
 

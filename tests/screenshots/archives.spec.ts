@@ -10,6 +10,7 @@ import {
   setDevState,
   waitForApp,
 } from '../browser/app';
+import { swipeLeft } from '../browser/gestures';
 import { captureScreen } from './capture';
 
 const LONG_NAME =
@@ -95,14 +96,19 @@ test('irregular archives and the list', async ({ page }) => {
   await getButton(page, /^Back$/).click();
   await captureScreen(page, 'archives-list');
 
-  const card = await getButton(page, /^Everything/).boundingBox();
-  await page.mouse.move(card.x + 220, card.y + 40);
-  await page.mouse.down();
-  await page.mouse.move(card.x + 60, card.y + 40, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(page, getButton(page, /^Everything/));
   await captureScreen(page, 'archives-swiped');
   await getButton(page, /^Delete$/).click();
   await captureScreen(page, 'archives-delete');
+});
+
+test('search index in progress', async ({ page }) => {
+  await openApp(page);
+  await setDevState(page, { isSlowDevice: true });
+  await addArchive(page, { mails: createRecords(400) }, 'Work 2012–2024.olm');
+  await getButton(page, /^Back$/).click();
+  await expect(page.getByText('Preparing search')).toBeVisible();
+  await captureScreen(page, 'archives-indexing');
 });
 
 test('empty archive', async ({ page }) => {

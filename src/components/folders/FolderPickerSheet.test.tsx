@@ -7,6 +7,7 @@ async function openPicker() {
   const mails = ['Inbox', 'Inbox/Clients', 'Sent Items'].map((folder) => ({ folder }));
   const { context, archive } = await importIntoNewContext({ mails });
   await renderApp(context, { name: 'Convert', params: { archiveId: archive.id } });
+  await screen.findByRole('button', { name: /^Convert 3 items/ });
   await pressAndWait(context, /^Folders/);
   return context;
 }

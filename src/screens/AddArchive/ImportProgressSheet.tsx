@@ -21,12 +21,10 @@ function describeRemainingTime(remainingMs: number): string {
     : formatCount(Math.ceil(seconds / 60), 'minute');
 }
 
-function describeProgress({ processedBytes, totalBytes, remainingMs }: ImportProgress): string {
-  if (processedBytes === 0) {
-    return `Opening ${formatBytes(totalBytes)}`;
-  }
-  const amount = `${formatBytes(processedBytes)} of ${formatBytes(totalBytes)}`;
-  return remainingMs === null ? amount : `${amount} · ${describeRemainingTime(remainingMs)} left`;
+function describeAmount({ processedBytes, totalBytes }: ImportProgress): string {
+  return processedBytes === 0
+    ? `Opening ${formatBytes(totalBytes)}`
+    : `${formatBytes(processedBytes)} of ${formatBytes(totalBytes)}`;
 }
 
 /** Closing the sheet only moves the import to the activity bar. */
@@ -73,12 +71,19 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
             {title}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {describeProgress(progress)}
+            {describeAmount(progress)}
           </AppText>
         </View>
         <AppText variant="figure">{formatPercent(fraction)}</AppText>
       </View>
-      <ProgressBar fraction={fraction} label={title} />
+      <View style={styles.bar}>
+        <ProgressBar fraction={fraction} label={title} />
+        <AppText variant="caption" color="secondary">
+          {progress.remainingMs === null
+            ? 'Keep Mailtrunk open'
+            : `About ${describeRemainingTime(progress.remainingMs)} left`}
+        </AppText>
+      </View>
       <CountCards counts={progress.counts} />
     </Sheet>
   );
@@ -86,6 +91,7 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xs },
+  bar: { gap: SPACING.xs },
   flexible: { flex: 1 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -17,8 +17,8 @@ export function InterruptedImports(): ReactElement {
         <Notice
           key={id}
           severity="warning"
-          title={title}
-          detail={`${displayName}: ${advice}`}
+          title={`“${displayName}” was not added`}
+          detail={`${title}. ${advice}`}
           action={{ label: 'Dismiss', onPress: () => deleteArchive(context, id) }}
         />
       ))}

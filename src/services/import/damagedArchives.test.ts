@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildOlm, createRecords } from '../../../dev/fixtures/olmBuilder';
 import { buildZip } from '../../../dev/fixtures/zipWriter';
 import { listItems, listStoredData, readAllItems } from '../../../tests/support/archiveState';

@@ -1,10 +1,10 @@
+import { buildMailXml } from '../../../dev/fixtures/mailXml';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
 import { STANDARD_ARCHIVE } from '../../../dev/fixtures/standardArchive';
 import { describeFolders, listItems, readAllItems } from '../../../tests/support/archiveState';
 import { importIntoNewContext } from '../../../tests/support/importContexts';
 import { createSourceFile } from '../../../tests/support/sourceFiles';
 import { createTestContext } from '../../../tests/support/testContext';
-import { buildMailXml } from '../../../dev/fixtures/mailXml';
 import { listUnrecognizedEntries } from '../../database/archiveRepository';
 import { encodeUtf8 } from '../../utils/bytes';
 import { findArchiveDetails } from '../archives/archiveQueries';

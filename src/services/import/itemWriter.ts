@@ -18,7 +18,7 @@ import type { FolderRegistry } from './folderRegistry';
 import { getRecordAttachments, toRowText, type ItemFields } from './itemFields';
 import { ScanTotals } from './scanTotals';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 /** A pending record keeps its whole XML in memory. */
 const MAX_PENDING_BYTES = 2 * 1024 * 1024;
 

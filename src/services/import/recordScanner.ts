@@ -160,12 +160,7 @@ export class RecordScanner {
       this.addUnreadableRecord(kind, range, errorCode, salvageTitle(xml));
       return true;
     }
-    for (const attachment of getRecordAttachments(record)) {
-      if (attachment.entryName !== '') {
-        const { payloads } = this.dependencies;
-        attachment.content = await payloads.resolvePayload(attachment.entryName, this.entry);
-      }
-    }
+    await this.resolveAttachments(record);
     this.dependencies.items.addRecord({
       kind,
       entryName: this.entry.name,
@@ -176,6 +171,16 @@ export class RecordScanner {
       errorCode: this.stored.condition === 'damaged' ? 'checksumMismatch' : null,
     });
     return true;
+  }
+
+  private async resolveAttachments(record: ItemRecord): Promise<void> {
+    const { payloads, task } = this.dependencies;
+    for (const attachment of getRecordAttachments(record)) {
+      if (attachment.entryName !== '') {
+        attachment.content = await payloads.resolvePayload(attachment.entryName, this.entry);
+        await task.yieldIfDue();
+      }
+    }
   }
 
   private addUnreadableRecord(
