@@ -1,11 +1,14 @@
 import { listFolders } from '../../database/folderRepository';
 import { getItem } from '../../database/itemRepository';
-import { listSeriesRelativeIds } from '../../database/jobScopeRepository';
+import { emlExporter } from '../../formats/eml/emlExporter';
 import { buildFileName } from '../../formats/fileNames';
+import { noteHtmlExporter } from '../../formats/html/noteHtmlExporter';
 import { standaloneHtmlExporter } from '../../formats/html/standaloneHtmlExporter';
+import { standaloneIcsExporter } from '../../formats/ics/icsExporter';
+import { pdfExporter } from '../../formats/pdf/pdfExporter';
+import { standaloneVcfExporter } from '../../formats/vcf/vcfExporter';
 import { AppError } from '../../types/errors';
-import type { ExporterDefinition, OutputDirectory } from '../../types/exporter';
-import type { OutputFormat } from '../../types/job';
+import type { ExporterDefinition } from '../../types/exporter';
 import type { Item, RecordKind } from '../../types/model';
 import type { ShareAnchor } from '../../types/platform';
 import type { Task } from '../../types/task';
@@ -14,24 +17,44 @@ import { assertUnlocked } from '../entitlement/gate';
 import type { ServiceContext } from '../serviceContext';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { createExportContext, getExportOptions } from './exportContext';
-import { getExporterDefinition } from './exporterRegistry';
 import { listExportFolders } from './exportFolders';
-import { StagedOutput } from './stagedOutput';
+import { getStagingDirectory, StagedOutput } from './stagedOutput';
 import { withResources } from './withResources';
 
 export type ItemExportFormat = 'native' | 'html' | 'pdf';
 
 interface FileType {
-  output: OutputFormat;
+  /** Writes exactly one file for one item, with its attachments inside where it has any. */
+  definition: ExporterDefinition;
   extension: string;
   mimeType: string;
 }
 
-const EML_TYPE: FileType = { output: 'eml', extension: '.eml', mimeType: 'message/rfc822' };
-const ICS_TYPE: FileType = { output: 'ics', extension: '.ics', mimeType: 'text/calendar' };
-const VCF_TYPE: FileType = { output: 'vcf', extension: '.vcf', mimeType: 'text/vcard' };
-const HTML_TYPE: FileType = { output: 'html', extension: '.html', mimeType: 'text/html' };
-const PDF_TYPE: FileType = { output: 'pdf', extension: '.pdf', mimeType: 'application/pdf' };
+const EML_TYPE: FileType = {
+  definition: emlExporter,
+  extension: '.eml',
+  mimeType: 'message/rfc822',
+};
+const ICS_TYPE: FileType = {
+  definition: standaloneIcsExporter,
+  extension: '.ics',
+  mimeType: 'text/calendar',
+};
+const VCF_TYPE: FileType = {
+  definition: standaloneVcfExporter,
+  extension: '.vcf',
+  mimeType: 'text/vcard',
+};
+const HTML_TYPE: FileType = {
+  definition: standaloneHtmlExporter,
+  extension: '.html',
+  mimeType: 'text/html',
+};
+const PDF_TYPE: FileType = {
+  definition: pdfExporter,
+  extension: '.pdf',
+  mimeType: 'application/pdf',
+};
 
 const NATIVE_TYPES: Record<RecordKind, FileType> = {
   mail: EML_TYPE,
@@ -39,7 +62,7 @@ const NATIVE_TYPES: Record<RecordKind, FileType> = {
   task: ICS_TYPE,
   contact: VCF_TYPE,
   group: VCF_TYPE,
-  note: { ...HTML_TYPE, output: 'notesHtml' },
+  note: { ...HTML_TYPE, definition: noteHtmlExporter },
 };
 
 /** Writes one item as one file that is named after it. It needs no job, so it works during one. */
@@ -49,28 +72,21 @@ export async function exportItemToTemporaryFile(
   format: ItemExportFormat,
 ): Promise<{ path: string; mimeType: string }> {
   assertUnlocked(context);
-  const { database, fileSystem } = context;
-  const item = getItem(database, itemId);
+  const item = getItem(context.database, itemId);
   if (!item) {
     throw new AppError('itemNotFound', `No item has itemId ${itemId}`);
   }
-  const fileType = { native: NATIVE_TYPES[item.kind], html: HTML_TYPE, pdf: PDF_TYPE }[format];
-  const definition =
-    format === 'html' ? standaloneHtmlExporter : getExporterDefinition(fileType.output);
-  // A calendar app needs a series together with its modified occurrences.
-  const seriesIds = fileType === ICS_TYPE ? listSeriesRelativeIds(database, [itemId]) : [];
-  const items = seriesIds.length > 0 ? seriesIds.map((id) => getItem(database, id)!) : [item];
+  const fileTypes = { native: NATIVE_TYPES[item.kind], html: HTML_TYPE, pdf: PDF_TYPE };
+  const { definition, extension, mimeType } = fileTypes[format];
+  const fileName = buildFileName(item.subject, extension);
 
-  return context.tasks.runTask({ kind: 'share', archiveId: item.archiveId }, async (task) => {
+  return context.tasks.runTask({ kind: 'read', archiveId: item.archiveId }, async (task) => {
     const directory = createTemporaryDirectory(context);
-    const workDirectory = `${directory}/work`;
     try {
-      const files = await writeItems(context, task, definition, items, workDirectory);
-      const path = `${directory}/${buildFileName(item.subject, fileType.extension)}`;
-      fileSystem.movePath(`${workDirectory}/${getMainFile(files, fileType.extension)}`, path);
-      return { path, mimeType: fileType.mimeType };
+      await writeItemFile(context, task, definition, item, directory, fileName);
+      return { path: `${directory}/${fileName}`, mimeType };
     } finally {
-      await fileSystem.deleteDirectory(workDirectory);
+      await context.fileSystem.deleteDirectory(getStagingDirectory(directory));
     }
   });
 }
@@ -85,30 +101,22 @@ export async function shareItem(
   await context.sharing.sharePath(path, { mimeType, anchor });
 }
 
-/** Returns the path segments of every file that the exporter wrote. */
-function writeItems(
+function writeItemFile(
   context: ServiceContext,
   task: Task,
   definition: ExporterDefinition,
-  items: Item[],
+  item: Item,
   directory: string,
-): Promise<(readonly string[])[]> {
-  const { archiveId, folderId } = items[0]!;
-  const folder = listExportFolders(listFolders(context.database, archiveId)).find(
-    (exportFolder) => exportFolder.folder.id === folderId,
+  fileName: string,
+): Promise<void> {
+  const folder = listExportFolders(listFolders(context.database, item.archiveId)).find(
+    (exportFolder) => exportFolder.folder.id === item.folderId,
   )!;
   return withResources(async (addResource) => {
-    const reader = addResource(openArchiveReader(context, archiveId));
+    const reader = addResource(openArchiveReader(context, item.archiveId));
     const stagedOutput = addResource(new StagedOutput(context.fileSystem, directory));
     await stagedOutput.open();
-    const files: (readonly string[])[] = [];
-    const output: OutputDirectory = {
-      openFile(segments) {
-        files.push(segments);
-        return stagedOutput.openFile(segments);
-      },
-    };
-    const exportContext = createExportContext(context, archiveId, {
+    const exportContext = createExportContext(context, item.archiveId, {
       options: getExportOptions(context),
       startedAt: Date.now(),
       dateRange: null,
@@ -116,27 +124,13 @@ function writeItems(
       // No single-item format counts addresses, and the viewer shows the item's warnings.
       addressCounter: { addAddress: () => undefined, listAddresses: () => [] },
       logWarning: () => undefined,
-      output,
+      output: { openFile: () => stagedOutput.openFile([fileName]) },
       task,
     });
     const exporter = definition.createExporter(exportContext, null);
     exporter.openFolder?.(folder);
-    for (const item of items) {
-      await exporter.writeItem(await reader.readItem(item), folder);
-    }
+    await exporter.writeItem(await reader.readItem(item), folder);
     exporter.closeFolder?.(folder);
     await exporter.finish?.();
-    return files;
   });
-}
-
-/** Attachments and photos lie in directories below the item's own file. */
-function getMainFile(files: (readonly string[])[], extension: string): string {
-  const [segments] = files
-    .filter((file) => file.at(-1)?.endsWith(extension))
-    .sort((first, second) => first.length - second.length);
-  if (!segments) {
-    throw new AppError('unexpected', `The exporter wrote no ${extension} file`);
-  }
-  return segments.join('/');
 }
