@@ -2,7 +2,7 @@ import { addMonths, format } from 'date-fns';
 import type { MailDescription } from '../fixtures/descriptions';
 import { createRecords } from '../fixtures/olmBuilder';
 import { parseTime } from '../fixtures/xmlValues';
-import { drawInterior, drawLandscape, drawTiles, PALETTES } from './drawings/scenes';
+import { ARTICLES, NOTICES, ORDERS, SITE_REPORTS } from './automatedTexts';
 import { createFile, createInlineImage } from './files';
 import {
   buildBrandedDocument,
@@ -27,109 +27,8 @@ const SHOP = { name: 'Paper & Rule', address: 'orders@paperandrule.example', col
 const NEWSLETTER = { name: 'Room Review', address: 'letter@roomreview.example', color: '#33335c' };
 const SERVICE_DESK = { name: 'IT Service Desk', address: 'help@harborpine.example' };
 
-const ORDERS = [
-  ['Tracing paper, 6 rolls', 54],
-  ['Brass scale ruler', 38],
-  ['Basswood sheets', 72.5],
-  ['Laser measure', 129],
-  ['Cutting mat, A1', 46],
-  ['Linen sample binders', 88],
-  ['Fineliners, box of 24', 41.75],
-  ['Daylight desk lamp', 164],
-  ['Model trees, 1:50', 23.4],
-  ['Plotter ink', 212],
-  ['Cork pinboard', 67],
-  ['Dot grid notebooks', 58.8],
-  ['Moisture meter', 94],
-  ['Watercolour half pans', 36.2],
-  ['Archive boxes', 49.9],
-  ['Folding rule', 18.5],
-] as const;
-
-const ARTICLES = [
-  [
-    'The case for the window seat',
-    'It takes two feet of floor and becomes the place where everybody wants to be. Five architects explain how deep, how high and which way to face.',
-  ],
-  [
-    'Lime plaster is back',
-    'It breathes, it heals its own cracks and it forgives an uneven wall. We spent a week with the last crew in town that mixes it by hand.',
-  ],
-  [
-    'One tile, forty floors',
-    'A quarter circle on a square is all it takes. A short history of the pattern that mathematicians and masons both claim.',
-  ],
-  [
-    'Why restaurants got so loud',
-    'Hard surfaces photograph well and sound terrible. An acoustician suggests three fixes that cost less than a new menu.',
-  ],
-  [
-    'A cabin for one winter',
-    'Nineteen square metres, one stove and no road. Its builder tells us what she would change, and it is only the door.',
-  ],
-  [
-    'Colours that survive north light',
-    'Grey turns blue and white turns grey. These eight warm shades hold their nerve on the darkest afternoon.',
-  ],
-  [
-    'The second life of a gym floor',
-    'Salvage yards are selling maple with the court lines still on it. We follow one floor from a school to a bookshop.',
-  ],
-  [
-    'In praise of the corridor',
-    'Open plans removed the pause between rooms. A new generation of houses is putting it back.',
-  ],
-  [
-    'Gardens the size of a table',
-    'The courtyards of Kyoto bring light, air and rain into the middle of a narrow house. Here is how they work.',
-  ],
-] as const;
-
-const SITE_REPORTS = [
-  'Fencing is up and the last books have gone into storage.',
-  'The false ceiling is out. The trusses look even better than we hoped.',
-  'Rain cost us two days, so we stripped the radiators indoors instead.',
-  'The mosaic is boarded over and safe. The conservator starts next month.',
-  'The steel tie is in, and Farid has signed it off.',
-  'We cut the opening for the skylight. Half the street came to watch.',
-  'The glass arrived with one pane cracked. A replacement is ten days away.',
-  'Rewiring is finished on the ground floor and passed inspection.',
-  'The first coat of plaster is on. Please keep the windows open.',
-  'The new ramp is poured, and we have only one paw print to fill.',
-  'Jonas has fitted the first window seat. The crew eats lunch in it.',
-  'Floors are sanded and oiled. Socks only until Thursday.',
-  'The shelving is complete, apart from the corner by the returns desk.',
-  'Lights are working and the clock is back above the door.',
-  'Cleaning is done and the books return on Monday. It has been a pleasure.',
-];
-
-const NOTICES = [
-  [
-    '2024-10-02',
-    'Your mailbox is almost full',
-    'You are using 48.2 GB of 50 GB. Consider exporting older mail to an archive.',
-  ],
-  [
-    '2024-02-19',
-    'New scanner by the kitchen',
-    'It takes sheets up to A0 and sends them straight to the project folder.',
-  ],
-  [
-    '2023-07-07',
-    'File server maintenance on Saturday',
-    'Drawings will be unavailable from 8 until noon. Please close them before you leave.',
-  ],
-  [
-    '2022-11-15',
-    'Your new laptop is ready',
-    'Everything has been copied across. Bring the old one when you collect it.',
-  ],
-  [
-    '2021-05-03',
-    'Two-step sign-in starts next week',
-    'Setting it up takes five minutes, and Sam can help.',
-  ],
-] as const;
+const SHIPPING_TEXT = 'Thank you, Nora. Your parcel should arrive within three working days.';
+const CHECK_IN_TEXT = 'Check-in opens 24 hours before departure. One checked bag is included.';
 
 function buildInvoice(index: number): MailDescription {
   const date = addMonths(new Date('2024-11-04T17:00Z'), -index);
@@ -148,7 +47,7 @@ function buildInvoice(index: number): MailDescription {
     subject,
     from: BILLING,
     sentTime: date.getTime(),
-    html: buildBrandedDocument(BILLING, subject, buildParagraphs(text) + table),
+    html: buildBrandedDocument(BILLING, subject, buildParagraphs(text) + table, text),
     attachments: [createFile(`Invoice ${format(date, 'yyyy-MM')}.pdf`, pdfMarkup)],
   };
 }
@@ -162,11 +61,12 @@ function listOrderMails(): MailDescription[] {
     html: buildBrandedDocument(
       SHOP,
       `Order ${5120 + index * 311} has shipped`,
-      buildParagraphs('Thank you, Nora. Your parcel should arrive within three working days.') +
+      buildParagraphs(SHIPPING_TEXT) +
         buildTable([
           [product, formatDollars(price)],
           ['Shipping', 'Free'],
         ]),
+      SHIPPING_TEXT,
     ),
   }));
 }
@@ -181,26 +81,20 @@ function listItineraryMails(): MailDescription[] {
     html: buildBrandedDocument(
       AIRLINE,
       `Portland to ${city}`,
-      buildParagraphs('Check-in opens 24 hours before departure. One checked bag is included.') +
+      buildParagraphs(CHECK_IN_TEXT) +
         buildTable([
           ['Date', format(`${date}T12:00`, 'EEEE, MMMM d, yyyy')],
           ['Flight', `SL ${204 + index * 41}`],
           ['Seat', `${11 + index}A, window`],
         ]),
+      CHECK_IN_TEXT,
     ),
   }));
 }
 
 function listNewsletterMails(): MailDescription[] {
-  const palettes = Object.values(PALETTES);
-  return ARTICLES.map(([headline, summary], index) => {
-    const palette = palettes[index % palettes.length] ?? PALETTES.clay;
-    const covers = [
-      drawInterior(palette, index),
-      drawLandscape(palette, index),
-      drawTiles(palette),
-    ];
-    const cover = createInlineImage(`Cover ${41 + index}.jpg`, covers[index % 3] ?? '');
+  return ARTICLES.map(([headline, summary, coverSvg], index) => {
+    const cover = createInlineImage(`Cover ${41 + index}.jpg`, coverSvg);
     const link = `<p><a href="https://roomreview.example/issues/${41 + index}">Read the full story</a></p>`;
     return {
       folder: 'Newsletters',
@@ -212,6 +106,7 @@ function listNewsletterMails(): MailDescription[] {
         NEWSLETTER,
         headline,
         buildInlineImage(cover) + buildParagraphs(summary) + link,
+        summary,
       ),
       attachments: [cover],
     };

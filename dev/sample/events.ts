@@ -33,7 +33,10 @@ function createAllDayEvent(summary: string, date: string, dayCount = 1): EventDe
 }
 
 function listParticipants(organizer: PersonKey, ...attendees: PersonKey[]): EventDescription {
-  return { organizer: PEOPLE[organizer].address, attendees: attendees.map((key) => PEOPLE[key]) };
+  return {
+    organizer: PEOPLE[organizer].address,
+    attendees: [organizer, ...attendees].map((key) => PEOPLE[key]),
+  };
 }
 
 const SERIES: EventDescription[] = [

@@ -31,14 +31,19 @@ export function buildHtmlDocument(content: string): string {
   return `<html><head><meta charset="utf-8"></head><body style="${FONT_STYLE}">${content}</body></html>`;
 }
 
-/** A company's layout: a coloured band with its name, a headline and the content. */
+/**
+ * A company's layout: a coloured band with its name, a headline and the content. The hidden
+ * `preheader` is what a list shows as the mail's preview.
+ */
 export function buildBrandedDocument(
   brand: { name: string; color: string },
   headline: string,
   content: string,
+  preheader = '',
 ): string {
   return buildHtmlDocument(
-    `<div style="max-width:600px;margin:auto;background:#fff;color:#1f2937;border:1px solid #e5e7eb;border-radius:12px;overflow:hidden">` +
+    `<div style="display:none">${escapeText(preheader)}</div>` +
+      `<div style="max-width:600px;margin:auto;background:#fff;color:#1f2937;border:1px solid #e5e7eb;border-radius:12px;overflow:hidden">` +
       `<div style="background:${brand.color};color:#fff;padding:16px 20px;font-weight:700">${escapeText(brand.name)}</div>` +
       `<div style="padding:20px"><h1 style="font-size:22px;line-height:1.25;margin:0 0 12px">${escapeText(headline)}</h1>${content}</div></div>`,
   );

@@ -2,7 +2,7 @@ import { createFloorPlanPdf, createStudioPdf } from '../files';
 import type { Thread } from './thread';
 
 const STUDIO_FOLDER = 'Inbox/Studio';
-const EARLY_YEARS = 'Archive/2014–2018';
+const EARLY_YEARS = 'Early years';
 
 export const STUDIO_THREADS: Thread[] = [
   {
