@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { TOAST_SHADOW } from '../constants/colors';
-import { RADIUS, SPACING } from '../constants/layout';
+import { RADIUS } from '../constants/layout';
 import { Notice } from './Notice';
+
+/** Keeps a toast above a screen's primary action. */
+const FOOTER_CLEARANCE = 88;
 
 const TOAST_CONFIG: ToastConfig = Object.fromEntries(
   (['success', 'info', 'error'] as const).map((severity) => [
@@ -19,7 +22,13 @@ const TOAST_CONFIG: ToastConfig = Object.fromEntries(
 );
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
