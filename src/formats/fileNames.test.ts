@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildItemFileName, sanitizeFileName, UniqueNameAllocator } from './fileNames';
 
 const OPTIONS = { seed: 1, numRuns: 500 };

@@ -1,4 +1,5 @@
 import type { AttachmentResolver, Body, ItemWarning, RecordAttachment } from '../types/recordParts';
+import { decodeAsciiEscapes } from '../utils/text';
 import type { XmlElement } from './xml/xmlElement';
 
 export const MEETING_FILE_NAME = 'invite.ics';
@@ -15,15 +16,30 @@ export function normalizeId(text: string): string | null {
   return text.trim().replace(/^<|>$/g, '') || null;
 }
 
-/** Outlook stores no disposition, and gives content IDs to parts that no body shows. */
-export function isReferencedByBody(contentId: string | null, body: Body): boolean {
-  if (contentId === null || body.format !== 'html') {
-    return false;
+/** Returns the IDs of the `cid:` URLs, both as written and with their escapes decoded (RFC 2392). */
+function listReferencedIds(html: string): Set<string> {
+  const ids = new Set<string>();
+  const sections = html.replaceAll('CID:', 'cid:').split('cid:').slice(1);
+  for (const section of sections) {
+    // An ID can contain spaces inside quotes, and ends at the first space without them.
+    const quotedId = /^[^"'<>]*/.exec(section)![0].replaceAll('&amp;', '&');
+    for (const id of [quotedId, /^[^\s)&]*/.exec(quotedId)![0]]) {
+      ids.add(id).add(decodeAsciiEscapes(id));
+    }
   }
-  // RFC 2392: a `cid:` URL can percent-encode the ID.
-  return [contentId, contentId.replaceAll('@', '%40').replaceAll(' ', '%20')].some(
-    (id) => body.content.includes(`cid:${id}`) || body.content.includes(`CID:${id}`),
-  );
+  return ids;
+}
+
+/**
+ * Returns the test of whether a content ID is inline. Outlook stores no disposition, and gives IDs
+ * to parts that no body shows.
+ */
+export function createInlineTest(body: Body): (contentId: string | null) => boolean {
+  let ids: Set<string> | undefined;
+  return (contentId) =>
+    contentId !== null &&
+    body.format === 'html' &&
+    (ids ??= listReferencedIds(body.content)).has(contentId);
 }
 
 export function getDefaultAttachmentName(attachmentIndex: number, mimeType: string): string {
@@ -37,6 +53,7 @@ export function readAttachments(
   body: Body,
   resolveAttachment: AttachmentResolver,
 ): RecordAttachment[] {
+  const isInline = createInlineTest(body);
   return record.getListItems(listName).map((element, attachmentIndex) => {
     const entryName = element.getAttribute('OPFAttachmentURL');
     const mimeType = normalizeMimeType(element.getAttribute('OPFAttachmentContentType'));
@@ -47,7 +64,7 @@ export function readAttachments(
         getDefaultAttachmentName(attachmentIndex, mimeType),
       mimeType,
       contentId,
-      isInline: isReferencedByBody(contentId, body),
+      isInline: isInline(contentId),
       isMeetingData: false,
       entryName,
       content: resolveAttachment(entryName, attachmentIndex),

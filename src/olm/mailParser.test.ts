@@ -105,6 +105,16 @@ test.each([
   expect(warnings).toEqual([{ code, detail: 'a.pdf' }]);
 });
 
+test.each([
+  ['<img src="cid:a@b">', 'a@b', true],
+  ['<img src=CID:a%40b alt=x>', 'a@b', true],
+  ["<img src='cid:my logo'>", 'my logo', true],
+  ['<td style="background:url(cid:a)">', 'a', true],
+  ['<img src="cid:part10">', 'part1', false],
+])('in %s, the content ID %s has isInline %s', (html, contentId, expected) => {
+  expect(parseMail({ html, attachments: [{ contentId }] }).attachments[0].isInline).toBe(expected);
+});
+
 test('meeting data follows the listed attachments', () => {
   const { attachments } = parseMail({ attachments: [{}], meetingData: 'BEGIN:VCALENDAR' });
 

@@ -16,3 +16,10 @@ export function collapseWhitespace(text: string): string {
 export function normalizeLineEndings(text: string): string {
   return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
 }
+
+/** Decodes the percent escapes of printable ASCII. Unlike `decodeURIComponent`, it cannot fail. */
+export function decodeAsciiEscapes(url: string): string {
+  return url.replace(/%([2-7][\da-f])/gi, (_escape, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+}

@@ -1,5 +1,6 @@
 import type { Body } from '../../types/recordParts';
 import { getBodyText } from '../../utils/htmlToText';
+import { decodeAsciiEscapes } from '../../utils/text';
 
 /** Matched at each `@`, with bounded repeats, so that the time is linear in the text's length. */
 const ADDRESS_AT_SIGN =
@@ -49,17 +50,10 @@ export function findAddressesInText(text: string): string[] {
   return addresses;
 }
 
-/** Decodes the ASCII escapes only, which cannot fail as `decodeURIComponent` can. */
-function decodeLinkTarget(target: string): string {
-  return target.replace(/%([2-7][\da-f])/gi, (_escape, hex: string) =>
-    String.fromCharCode(parseInt(hex, 16)),
-  );
-}
-
 /** Returns the addresses in the body's visible text and `mailto:` links, with repeats. */
 export function findAddressesInBody(body: Body): string[] {
   const linkTargets = [...body.content.matchAll(MAILTO_LINK)].map((link) =>
-    decodeLinkTarget(link[1]!),
+    decodeAsciiEscapes(link[1]!),
   );
   // Links are read above; left in plain text, their escapes would look like part of an address.
   const text = getBodyText(body).replace(MAILTO_LINK, ' ');

@@ -30,7 +30,7 @@ test('commas, quotes and line breaks are quoted', () => {
   expect(writeCsv(['a,"b"\nc']).text).toContain('"a,""b""\nc"\r\n');
 });
 
-test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\tx', '\rx', ' =1+1'])('%j stays text', (value) => {
+test.each(['=1+1', '+1+1', '-1', '@SUM(A1)', '\tx', '\rx', ' =1+1'])('%j stays text', (value) => {
   expect(writeCsv([value]).cells).toEqual([`'${value}`]);
 });
 
@@ -42,6 +42,17 @@ test('a phone number keeps its plus', () => {
   expect(writeCsv(['+81 3 1234 5678'], { isPhoneNumber: true }).cells).toEqual([
     ' +81 3 1234 5678',
   ]);
+});
+
+test.each(['+15551234567', '01234', '(12)', '1234567890123456'])(
+  'the digits %s stay text',
+  (value) => {
+    expect(writeCsv([value]).text).toContain(`"\t${value}"`);
+  },
+);
+
+test('a cell with a semicolon is quoted', () => {
+  expect(writeCsv(['a;=1+1']).text).toContain('"a;=1+1"');
 });
 
 test('a formula in a phone column stays text', () => {

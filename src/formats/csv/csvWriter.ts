@@ -12,6 +12,8 @@ const SHORTENED_MARKER = '… [shortened]';
 
 /** Spreadsheets evaluate a cell that starts like this, even when it is quoted. */
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@])/;
+/** Digits that lose a `+`, a leading zero or precision when a spreadsheet reads them as a number. */
+const NUMBER_LOOKALIKE = /^(?:[+0]\d[\d.]*|\(\d+\)|\d{12,})$/;
 const PHONE_NUMBER = /^\+?[\d ().-]+$/;
 
 export interface CsvColumn<Row> {
@@ -33,8 +35,13 @@ export function formatCsvDateTime(instant: Timestamp, offsetMinutes = 0): string
   return new Date(instant + offsetMinutes * 60_000).toISOString().slice(0, 19).replace('T', ' ');
 }
 
+/** LibreOffice also splits at tabs and semicolons by default. */
+function hasOtherDelimiter(cell: unknown): boolean {
+  return typeof cell === 'string' && (cell.includes('\t') || cell.includes(';'));
+}
+
 function formatLine(cells: (string | number | null)[]): string {
-  return `${Papa.unparse([cells])}\r\n`;
+  return `${Papa.unparse([cells], { quotes: hasOtherDelimiter })}\r\n`;
 }
 
 /** Writes one RFC 4180 file at the root of the output, and continues it after a resume. */
@@ -62,7 +69,10 @@ export function createCsvWriter<Row>(
       value = truncateText(value, MAX_CELL_LENGTH - SHORTENED_MARKER.length) + SHORTENED_MARKER;
       context.logWarning({ code: 'cellShortened', detail: column.header });
     }
-    // Contact importers trim a space, but would keep an apostrophe as part of the number.
+    // Contact importers trim a tab or a space, but would keep an apostrophe as part of the number.
+    if (NUMBER_LOOKALIKE.test(value)) {
+      return `\t${value}`;
+    }
     if (column.isPhoneNumber && PHONE_NUMBER.test(value)) {
       return ` ${value}`;
     }

@@ -51,7 +51,7 @@ const COLUMNS: CsvColumn<MailRow>[] = [
     getValue: ({ mail }) => mail.attachments.map(({ fileName }) => fileName).join('; '),
   },
   { header: 'Message ID', getValue: ({ mail }) => mail.messageId },
-  { header: 'Body', getValue: ({ mail }) => getBodyText(mail.body, MAX_CELL_LENGTH + 1) },
+  { header: 'Body', getValue: ({ mail }) => getBodyText(mail.body, MAX_CELL_LENGTH + 1).trim() },
 ];
 
 /** Writes one row per message. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { exportFixture } from '../../../tests/support/fixtures';
 import { parseMessage, splitMbox } from '../../../tests/support/mailOutput';
 

@@ -1,4 +1,5 @@
 import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { dropControlCharacters } from '../xml/xmlText';
 
 /** Labels that mail programs write and the Encoding Standard does not list. */
 const LABEL_ALIASES = new Map([
@@ -17,12 +18,15 @@ export function findEncoding(label: string): string | null {
 /**
  * Decodes any charset of the Encoding Standard; the phone's own `TextDecoder` reads only UTF-8.
  * Text with an unknown or empty label is UTF-8 if that is valid, and Windows-1252 otherwise.
+ * Control characters are dropped, as they are from XML text.
  */
 export function decodeCharset(bytes: Uint8Array, label: string): string {
   const encoding = findEncoding(label);
   if (encoding !== null) {
-    return new TextDecoder(encoding).decode(bytes);
+    return dropControlCharacters(new TextDecoder(encoding).decode(bytes));
   }
   const text = new TextDecoder().decode(bytes);
-  return text.includes('\ufffd') ? new TextDecoder('windows-1252').decode(bytes) : text;
+  return text.includes('\ufffd')
+    ? decodeCharset(bytes, 'windows-1252')
+    : dropControlCharacters(text);
 }

@@ -30,3 +30,7 @@ test('adjacent ISO-2022-JP words have no replacement character between them', ()
 test.each(['=?unknown?Q?a?=', '=?utf-8?X?a?=', 'x =? y ?='])('%s stays as it is', (text) => {
   expect(decodeEncodedWords(text)).toBe(text);
 });
+
+test('a control character in a word is dropped', () => {
+  expect(decodeEncodedWords('=?utf-8?Q?a=00b?=')).toBe('ab');
+});

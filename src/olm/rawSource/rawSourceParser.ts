@@ -3,8 +3,8 @@ import type { MailRecord } from '../../types/mailRecords';
 import type { Body, Mailbox, RecordAttachment } from '../../types/recordParts';
 import { isAscii } from '../../utils/bytes';
 import {
+  createInlineTest,
   getDefaultAttachmentName,
-  isReferencedByBody,
   MEETING_FILE_NAME,
   normalizeId,
 } from '../attachmentList';
@@ -45,7 +45,11 @@ function readBody(leaves: LeafPart[]): Body {
   return { format: 'html', content: fragments.join('\n') };
 }
 
-function readAttachment(part: MimePart, attachmentIndex: number, body: Body): RecordAttachment {
+function readAttachment(
+  part: MimePart,
+  attachmentIndex: number,
+  isInline: (contentId: string | null) => boolean,
+): RecordAttachment {
   const contentId = normalizeId(part.getField('content-id'));
   const isMeetingData = part.mimeType === 'text/calendar' && getFileName(part) === '';
   let bytes: Uint8Array | null = null;
@@ -57,7 +61,7 @@ function readAttachment(part: MimePart, attachmentIndex: number, body: Body): Re
         : getDefaultAttachmentName(attachmentIndex, part.mimeType)),
     mimeType: part.mimeType,
     contentId,
-    isInline: isReferencedByBody(contentId, body),
+    isInline: isInline(contentId),
     isMeetingData,
     entryName: '',
     content: {
@@ -94,6 +98,7 @@ export function applyRawSource(record: MailRecord, source: string): MailRecord {
 
   const leaves = listLeafParts(root);
   const body = readBody(leaves.filter(isBodyPart));
+  const isInline = createInlineTest(body);
   return {
     ...record,
     subject: decodeEncodedWords(root.getField('subject')) || record.subject,
@@ -111,7 +116,7 @@ export function applyRawSource(record: MailRecord, source: string): MailRecord {
     alternativeText: null,
     attachments: leaves
       .filter((leaf) => !isBodyPart(leaf))
-      .map(({ part }, attachmentIndex) => readAttachment(part, attachmentIndex, body)),
+      .map(({ part }, attachmentIndex) => readAttachment(part, attachmentIndex, isInline)),
     rawSource,
     warnings: isAscii(rawSource) ? [] : [{ code: 'nonAsciiSource', detail: '' }],
   };

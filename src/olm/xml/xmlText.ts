@@ -35,7 +35,7 @@ function decodeReference(reference: string, decimal?: string, hexadecimal?: stri
   return codePoint <= 0x10ffff ? String.fromCodePoint(codePoint) : '\ufffd';
 }
 
-function dropControlCharacters(text: string): string {
+export function dropControlCharacters(text: string): string {
   const isClean =
     text.length >= LONG_TEXT_LENGTH &&
     !FORBIDDEN_CHARACTERS.some((character) => text.includes(character));
