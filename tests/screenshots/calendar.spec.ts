@@ -3,7 +3,8 @@ import { createRecords } from '../../dev/fixtures/olmBuilder';
 import { addArchive, addSampleArchive, getButton, openApp } from '../browser/app';
 import { captureScreen } from './capture';
 
-const getLocalTime = (day, hour) => new Date(2024, 10, day, hour).getTime();
+/** The browser runs in Pacific time. */
+const getLocalTime = (day, hour) => Date.UTC(2024, 10, day, hour + 8);
 
 const TWENTY_YEARS = {
   mails: [...createRecords(20, (index) => ({ sentTime: Date.UTC(2005 + index, 5, 1) }))],
@@ -74,8 +75,8 @@ test('date range', async ({ page }) => {
   await getButton(page, /^2018$/).click();
   await captureScreen(page, 'dates-years');
   await page.getByRole('radio', { name: 'Exact days' }).click();
-  await getButton(page, /^Tuesday, (10 January|January 10)/).click();
-  await getButton(page, /^Thursday, (19 January|January 19)/).click();
+  await getButton(page, /^Tuesday, (10 Jan|Jan 10)/).click();
+  await getButton(page, /^Thursday, (19 Jan|Jan 19)/).click();
   await captureScreen(page, 'dates-days');
   await getButton(page, /choose a month/).click();
   await captureScreen(page, 'dates-month-picker');

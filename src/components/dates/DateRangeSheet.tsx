@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import type { DateRange } from '../../types/time';
 import { Button } from '../Button';
@@ -16,6 +16,9 @@ const UNITS = [
   { value: 'years', label: 'Whole years' },
   { value: 'days', label: 'Exact days' },
 ] as const;
+
+/** In a lower window, the presets give their space to the month. */
+const MIN_PRESETS_WINDOW_HEIGHT = 720;
 
 interface DateRangeSheetProps {
   isVisible: boolean;
@@ -44,6 +47,7 @@ function OpenDateRangeSheet({
     isPreset || findWholeYears(days) ? 'years' : 'days',
   );
   const range = convertToDateRange(days);
+  const isWindowTall = useWindowDimensions().height >= MIN_PRESETS_WINDOW_HEIGHT;
   const Picker = unit === 'years' ? YearRangePicker : DayRangePicker;
 
   function applyRange(nextRange: DateRange | null): void {
@@ -63,18 +67,20 @@ function OpenDateRangeSheet({
         />
       }
     >
-      <View role="radiogroup" aria-label="Presets" style={styles.presets}>
-        <PillBar>
-          {presets.map((preset) => (
-            <Pill
-              key={preset.label}
-              label={preset.label}
-              isSelected={isSameRange(preset.range, range)}
-              onPress={() => applyRange(preset.range)}
-            />
-          ))}
-        </PillBar>
-      </View>
+      {(isWindowTall || unit === 'years') && (
+        <View role="radiogroup" aria-label="Presets" style={styles.presets}>
+          <PillBar>
+            {presets.map((preset) => (
+              <Pill
+                key={preset.label}
+                label={preset.label}
+                isSelected={isSameRange(preset.range, range)}
+                onPress={() => applyRange(preset.range)}
+              />
+            ))}
+          </PillBar>
+        </View>
+      )}
       <SegmentedControl label="Choose by" options={UNITS} value={unit} onChange={setUnit} />
       <Picker range={days} span={span} onChange={setDays} />
     </Sheet>

@@ -86,7 +86,7 @@ export function DayRangePicker({ range, span, onChange }: DayRangePickerProps): 
       <GridCell
         isRound
         text={String(day.getDate())}
-        label={formatPattern(day, 'PPPP')}
+        label={formatPattern(day, 'EEEE, PP')}
         position={getRangePosition(
           day.getTime(),
           range.first?.getTime() ?? null,

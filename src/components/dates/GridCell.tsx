@@ -6,7 +6,7 @@ import { playSelectionHaptic } from '../../hooks/feedback';
 import { AppText, type TextColor } from '../AppText';
 import { Touchable } from '../Touchable';
 
-const MARK_HEIGHT = 36;
+const MARK_HEIGHT = 40;
 
 /** Where a cell lies in the selected range. */
 export type RangePosition = 'outside' | 'only' | 'first' | 'inside' | 'last';
@@ -38,7 +38,7 @@ interface GridCellProps {
   isRound?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
-  /** Drawn below the text. */
+  /** Drawn over the cell. */
   children?: ReactNode;
 }
 

@@ -10,6 +10,12 @@ test('a phone number keeps its plus without becoming a formula', async () => {
   );
 });
 
+test('digits that a spreadsheet would read as a number stay text', async () => {
+  const row = await exportContact({ mobilePhone: '+15551234567', homeAddress: { zip: '01234' } });
+
+  expect(row).toMatchObject({ 'Mobile phone': '\t+15551234567', 'Home postal code': '\t01234' });
+});
+
 test('numbers without a column of their own are listed with their labels', async () => {
   const elements = { OPFContactCopyBusinessPhone2: '222', OPFContactCopyPager: '333' };
 

@@ -4,6 +4,7 @@ import type { Timestamp } from '../../types/time';
 import { isInternetAddress } from '../../utils/mailbox';
 import { buildCategoriesProperty, buildTextProperty, quoteParameter } from '../contentLines';
 import { buildAlarmComponent, buildIdentityProperties } from './commonProperties';
+import type { AttachmentEntry } from './eventAttachments';
 import { buildEventDescription, type EventPeople } from './eventDescription';
 
 const ROLE_PARAMETERS: Record<Attendee['role'], string> = {
@@ -22,8 +23,7 @@ const BUSY_STATUSES: Record<EventRecord['availability'], string> = {
 export interface EventOptions {
   keepsInvitees: boolean;
   exportedAt: Timestamp;
-  /** Returns the lines that name the event's attachments in its description. */
-  getAttachmentLines(event: EventRecord): string[];
+  attachmentsByEvent: ReadonlyMap<EventRecord, AttachmentEntry[]>;
 }
 
 /** SCHEDULE-AGENT asks a CalDAV server not to send invitations (RFC 6638, section 7.1). */
@@ -70,10 +70,11 @@ export function buildEventComponent(
   options: EventOptions,
 ): string[] {
   const { properties, describedPeople } = splitPeople(event, options.keepsInvitees);
+  const attachments = options.attachmentsByEvent.get(event) ?? [];
   const description = buildEventDescription(
     event,
     describedPeople,
-    options.getAttachmentLines(event),
+    attachments.map(({ descriptionLine }) => descriptionLine),
   );
   return [
     'BEGIN:VEVENT',
@@ -87,6 +88,7 @@ export function buildEventComponent(
     `TRANSP:${event.availability === 'free' ? 'TRANSPARENT' : 'OPAQUE'}`,
     `X-MICROSOFT-CDO-BUSYSTATUS:${BUSY_STATUSES[event.availability]}`,
     ...properties,
+    ...attachments.flatMap(({ property }) => property ?? []),
     ...(event.reminderSeconds === null
       ? []
       : buildAlarmComponent(buildTrigger(event.reminderSeconds))),

@@ -7,11 +7,14 @@ import type {
   ExportFolder,
 } from '../../types/exporter';
 import type { Item } from '../../types/model';
-import { writeAttachmentFile } from '../attachments/attachmentFile';
-import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { SeriesTracker } from '../seriesTracker';
 import { CalendarFile, type CalendarFileState } from './calendarFile';
-import { describeAttachmentFile, listAttachmentFiles } from './eventAttachments';
+import {
+  type AttachmentStoreFactory,
+  createDirectoryStore,
+  createEmbeddingStore,
+  storeAttachments,
+} from './eventAttachments';
 import { buildSeriesComponents } from './seriesComponents';
 import { buildTaskComponent } from './taskComponent';
 
@@ -21,28 +24,22 @@ interface IcsState {
   seriesUids: string[];
 }
 
-function createIcsExporter(context: ExportContext, state: IcsState | null): Exporter<IcsState> {
+function createIcsExporter(
+  context: ExportContext,
+  state: IcsState | null,
+  createStore: AttachmentStoreFactory,
+): Exporter<IcsState> {
   const seriesTracker = new SeriesTracker(state?.seriesUids);
   let resumedFileState = state?.file ?? null;
   let file: CalendarFile | null = null;
 
   async function writeSeries(master: EventRecord, item: Item, folder: ExportFolder): Promise<void> {
     const events = [master, ...master.series.overrides];
-    const attachmentFiles = listAttachmentFiles(events, item);
     const lines = buildSeriesComponents(master, {
       keepsInvitees: context.options.keepsInvitees,
       exportedAt: context.startedAt,
-      getAttachmentLines: (event) =>
-        attachmentFiles
-          .filter((attachment) => attachment.event === event)
-          .map(describeAttachmentFile),
+      attachmentsByEvent: await storeAttachments(events, createStore(context, item, folder)),
     });
-    for (const { pathSegments, content } of attachmentFiles) {
-      if (content.type !== 'missing') {
-        const path = [OUTPUT_DIRECTORIES.ics, ...folder.pathSegments.slice(0, -1), ...pathSegments];
-        await writeAttachmentFile(context, path, content);
-      }
-    }
     const timeZones = events.filter((event) => !event.allDayDates).map((event) => event.timeZone);
     file!.writeComponents(lines, timeZones);
     seriesTracker.markWritten(master);
@@ -79,5 +76,11 @@ function createIcsExporter(context: ExportContext, state: IcsState | null): Expo
 export const icsExporter: ExporterDefinition<IcsState> = {
   kinds: ['event', 'task'],
   estimateBytes: (size) => size.recordBytes + size.attachmentBytes,
-  createExporter: createIcsExporter,
+  createExporter: (context, state) => createIcsExporter(context, state, createDirectoryStore),
+};
+
+/** Puts the attachments inside the file, for sharing a single event. */
+export const standaloneIcsExporter: ExporterDefinition<IcsState> = {
+  ...icsExporter,
+  createExporter: (context, state) => createIcsExporter(context, state, createEmbeddingStore),
 };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { convertLocalTime } from '../../../dev/fixtures/timeZoneXml';
 import { createEvent } from '../../../tests/support/calendarRecords';
 import { expandStarts, formatTime, parseCalendar } from '../../../tests/support/icalendar';
@@ -9,7 +9,7 @@ import { buildSeriesComponents } from './seriesComponents';
 import { formatTimeZoneComponent } from './timeZoneComponent';
 
 const SEED = 20_240_407;
-const OPTIONS = { keepsInvitees: true, exportedAt: 0, getAttachmentLines: () => [] };
+const OPTIONS = { keepsInvitees: true, exportedAt: 0, attachmentsByEvent: new Map() };
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const ALL_TIME = { start: null, end: null };
 

@@ -51,7 +51,8 @@ function listLabelledProperties(contact: ContactRecord): LabelledProperty[] {
 }
 
 function buildPhotoProperty({ mimeType, base64 }: ContactPhoto): string {
-  return `PHOTO;ENCODING=b;TYPE=${mimeType.replace('image/', '').toUpperCase()}:${base64}`;
+  const format = /^image\/(.+)/.exec(mimeType)?.[1];
+  return `PHOTO;ENCODING=b${format ? `;TYPE=${format.toUpperCase()}` : ''}:${base64}`;
 }
 
 /** Contacts shows N and ignores FN, so a display name alone becomes the given name. */

@@ -1,6 +1,8 @@
+import fs from 'node:fs';
 import { fromByteArray } from 'base64-js';
 import { exportFixture } from '../../../tests/support/fixtures';
 import { listLines, parseCards } from '../../../tests/support/icalendar';
+import { exportItemToTemporaryFile } from '../../services/export/exportItem';
 
 const readValue = (card, name) => card.getFirstPropertyValue(name);
 
@@ -110,6 +112,14 @@ test('a photo above the limit of iCloud is saved as a file and reported', async 
     fromByteArray(photo),
   );
   expect(readText('Conversion report.txt')).toContain('photo');
+});
+
+test('a single exported contact keeps a large photo in its card', async () => {
+  const { context } = await exportContact({ photo: createJpeg(230_000) });
+
+  const { path } = await exportItemToTemporaryFile(context, 1, 'native');
+
+  expect(parseCards(fs.readFileSync(path, 'utf8'))[0].hasProperty('photo')).toBe(true);
 });
 
 describe('a group', () => {

@@ -30,7 +30,15 @@ function isImage(photo: ContactPhoto): boolean {
   return photo.mimeType.startsWith('image/');
 }
 
-function createVcfExporter(context: ExportContext, state: VcfState | null): Exporter<VcfState> {
+function isImportablePhoto(photo: ContactPhoto): boolean {
+  return isImage(photo) && photo.base64.length <= MAX_PHOTO_BASE64_LENGTH;
+}
+
+function createVcfExporter(
+  context: ExportContext,
+  state: VcfState | null,
+  isPhotoInline: (photo: ContactPhoto) => boolean,
+): Exporter<VcfState> {
   let hasOpenFile = state?.hasOpenFile ?? false;
 
   function openAddressBook(folder: ExportFolder): OutputFile {
@@ -60,8 +68,7 @@ function createVcfExporter(context: ExportContext, state: VcfState | null): Expo
 
   function writeContact(contact: ContactRecord, item: Item, folder: ExportFolder): void {
     const { photo } = contact;
-    const isPhotoSeparate =
-      photo !== null && (!isImage(photo) || photo.base64.length > MAX_PHOTO_BASE64_LENGTH);
+    const isPhotoSeparate = photo !== null && !isPhotoInline(photo);
     const uid = buildStableUid(item.ordinal, contact.displayName, contact.modifiedAt);
     const card = formatContactCard(isPhotoSeparate ? { ...contact, photo: null } : contact, uid);
     if (isPhotoSeparate) {
@@ -102,5 +109,11 @@ export const vcfExporter: ExporterDefinition<VcfState> = {
   // Folding adds 4% to a photo.
   estimateBytes: (size, kind) =>
     Math.ceil(size.recordBytes * (kind === 'group' ? GROUP_GROWTH_FACTOR : 1.05)),
-  createExporter: createVcfExporter,
+  createExporter: (context, state) => createVcfExporter(context, state, isImportablePhoto),
+};
+
+/** Keeps any photo in the card, for sharing a single contact. */
+export const standaloneVcfExporter: ExporterDefinition<VcfState> = {
+  ...vcfExporter,
+  createExporter: (context, state) => createVcfExporter(context, state, () => true),
 };

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + 2,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  times: { minWidth: 66 },
+  times: { minWidth: 68 },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   text: { flex: 1 },
 });

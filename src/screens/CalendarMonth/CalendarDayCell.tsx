@@ -5,7 +5,7 @@ import { GridCell } from '../../components/dates/GridCell';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatCount, formatPattern } from '../../utils/format';
 
-const DOT_SIZE = 5;
+const DOT_SIZE = 4;
 const MAX_DOT_COUNT = 3;
 
 interface CalendarDayCellProps {
@@ -21,13 +21,17 @@ export function CalendarDayCell({
   isSelected,
   onPress,
 }: CalendarDayCellProps): ReactElement {
-  const dotStyle = [styles.dot, { backgroundColor: useTheme().tones.amber.icon }];
+  const theme = useTheme();
+  const dotStyle = [
+    styles.dot,
+    { backgroundColor: isSelected ? theme.onPrimary : theme.tones.amber.icon },
+  ];
   const plainColor = eventCount > 0 ? 'primary' : 'secondary';
   return (
     <GridCell
       isRound
       text={String(day.getDate())}
-      label={`${formatPattern(day, 'PPPP')}, ${eventCount === 0 ? 'no events' : formatCount(eventCount, 'event')}`}
+      label={`${formatPattern(day, 'EEEE, PP')}, ${eventCount === 0 ? 'no events' : formatCount(eventCount, 'event')}`}
       position={isSelected ? 'only' : 'outside'}
       color={isToday(day) ? 'blue' : plainColor}
       onPress={onPress}
@@ -42,6 +46,6 @@ export function CalendarDayCell({
 }
 
 const styles = StyleSheet.create({
-  dots: { height: 11, flexDirection: 'row', justifyContent: 'center', gap: 2, paddingTop: 2 },
+  dots: { position: 'absolute', bottom: 7, alignSelf: 'center', flexDirection: 'row', gap: 2 },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

@@ -30,7 +30,7 @@ test('it opens at the event closest to today', async () => {
 test('a day without events says so', async () => {
   await renderMonth([WEEKLY]);
 
-  await pressButton(/^Tuesday, (5 March|March 5)/);
+  await pressButton(/^Tuesday, (5 Mar|Mar 5)/);
 
   expect(screen.getByText(/^No events on this day/)).toBeTruthy();
 });
@@ -40,7 +40,7 @@ test('the next month shows its first day with events', async () => {
 
   await pressButton('Next month');
 
-  expect(screen.getByRole('heading', { name: /^Tuesday, (2 April|April 2)/ })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: /^Tuesday, (2 Apr|Apr 2)/ })).toBeTruthy();
 });
 
 test('any month of the archive is two taps from the month picker', async () => {
@@ -64,7 +64,7 @@ test('an empty month leads to one with events', async () => {
 
 test('an occurrence opens in the viewer with its own date', async () => {
   await renderMonth([WEEKLY]);
-  await pressButton(/^Monday, (18 March|March 18)/);
+  await pressButton(/^Monday, (18 Mar|Mar 18)/);
 
   await pressButton(/^Choir/);
 

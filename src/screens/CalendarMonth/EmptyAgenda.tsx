@@ -26,9 +26,7 @@ export function EmptyAgenda({
   return (
     <View style={styles.content}>
       <AppText color="secondary" align="center">
-        {isMonthEmpty
-          ? 'No events this month.'
-          : 'No events on this day. Days with a dot have some.'}
+        {isMonthEmpty ? 'No events this month.' : 'No events on this day.'}
       </AppText>
       {nearestDate && (
         <Button

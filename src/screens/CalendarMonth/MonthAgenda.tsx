@@ -84,7 +84,7 @@ export function MonthAgenda({ scope, initialDate }: MonthAgendaProps): ReactElem
         color="neutral"
         style={[styles.dayHeading, { backgroundColor: theme.controlFill }]}
       >
-        {formatPattern(date, 'PPPP')}
+        {formatPattern(date, 'EEEE, PP')}
       </AppText>
     </>
   );
@@ -139,6 +139,6 @@ export function MonthAgenda({ scope, initialDate }: MonthAgendaProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  month: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  month: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
   dayHeading: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });
