@@ -24,5 +24,5 @@ export async function renderApp(context, route = null, views = {}) {
       />
     </GestureHandlerRootView>,
   );
-  await act(async () => {});
+  await act(() => context.tasks.waitForTasks({ kind: 'read' }));
 }
