@@ -28,6 +28,8 @@ export interface ExportFolder {
   folder: Folder;
   /** The folder's relative path, with the account first where needed. Safe and unique per kind. */
   pathSegments: string[];
+  /** The same path with the names as the user knows them, such as `Inbox › Clients`. */
+  displayPath: string;
 }
 
 /** Yields the bytes in chunks; all but the last have a length that is a multiple of 57. */

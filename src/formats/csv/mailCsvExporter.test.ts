@@ -24,7 +24,7 @@ test('a row has the fields of its message', async () => {
     {
       Date: '2012-01-02 15:04:05',
       'Time zone': 'UTC',
-      Folder: 'Inbox/Clients',
+      Folder: 'Inbox › Clients',
       Subject: '明日の会議',
       'From name': 'Alice Sender',
       'From address': 'alice@example.com',

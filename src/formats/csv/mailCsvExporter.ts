@@ -64,7 +64,7 @@ export const mailCsvExporter: ExporterDefinition = {
     return {
       async writeItem({ record }, folder) {
         if (record.kind === 'mail') {
-          writer.writeRow({ mail: record, folderPath: folder.pathSegments.join('/') });
+          writer.writeRow({ mail: record, folderPath: folder.displayPath });
         }
       },
       finish: async () => writer.commit(),

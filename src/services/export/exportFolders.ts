@@ -14,17 +14,13 @@ const OUTPUT_EXTENSION_PATTERN = /\.(mbox|eml|ics|vcf|html|pdf|csv)$/i;
 
 const KIND_ORDER: readonly FolderKind[] = ['mail', 'calendar', 'tasks', 'contacts', 'notes'];
 
-export interface NamedExportFolder extends ExportFolder {
-  displayPath: string;
-}
-
 /** Tasks are written beside the calendars, so they share their names. */
 function getNamespace(folder: Folder): FolderKind {
   return folder.kind === 'tasks' ? 'calendar' : folder.kind;
 }
 
 /** Returns an archive's folders in the order of processing, each with its output path. */
-export function listExportFolders(folders: readonly Folder[]): NamedExportFolder[] {
+export function listExportFolders(folders: readonly Folder[]): ExportFolder[] {
   const sortedFolders = KIND_ORDER.flatMap((kind) =>
     flattenFolderTree(buildFolderTree(folders.filter((folder) => folder.kind === kind))),
   );
@@ -34,7 +30,7 @@ export function listExportFolders(folders: readonly Folder[]): NamedExportFolder
 }
 
 /** Each of `folders` comes after its parent. */
-function assignPaths(folders: readonly Folder[]): NamedExportFolder[] {
+function assignPaths(folders: readonly Folder[]): ExportFolder[] {
   const allocators = new Map<string, UniqueNameAllocator>();
   const appendSegment = (parentSegments: string[], name: string): string[] => {
     const parentPath = parentSegments.join('/');
@@ -47,7 +43,7 @@ function assignPaths(folders: readonly Folder[]): NamedExportFolder[] {
     return [...parentSegments, allocator.allocateName(stem, '')];
   };
 
-  type Parent = Omit<NamedExportFolder, 'folder'>;
+  type Parent = Omit<ExportFolder, 'folder'>;
   const accountNames = new Set(folders.map((folder) => folder.accountName));
   const accounts = new Map<string, Parent>();
   if (accountNames.size > 1) {
@@ -57,7 +53,7 @@ function assignPaths(folders: readonly Folder[]): NamedExportFolder[] {
     }
   }
 
-  const foldersById = new Map<number | null, NamedExportFolder>();
+  const foldersById = new Map<number | null, ExportFolder>();
   for (const folder of folders) {
     const parent = foldersById.get(folder.parentId) ?? accounts.get(folder.accountName);
     foldersById.set(folder.id, {
