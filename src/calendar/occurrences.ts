@@ -5,7 +5,7 @@ import { DAY_MS, type DayNumber } from './localDays';
 import { createSeries, type Series } from './series';
 
 /** A daily series reaches this after 136 years. */
-export const MAX_OCCURRENCE_COUNT = 50_000;
+const MAX_OCCURRENCE_COUNT = 50_000;
 
 /** Covers the difference between a UTC day and a day in any zone. */
 const ZONE_MARGIN_DAYS = 2;

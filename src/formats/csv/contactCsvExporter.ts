@@ -111,7 +111,7 @@ export const contactCsvExporter: ExporterDefinition = {
     return {
       async writeItem({ record }, folder) {
         if (record.kind === 'contact') {
-          writer.writeRow({ ...record, folderPath: folder.pathSegments.join('/') });
+          writer.writeRow({ ...record, folderPath: folder.displayPath });
         }
       },
       finish: async () => writer.commit(),

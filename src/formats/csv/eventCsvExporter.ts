@@ -48,7 +48,7 @@ function createEventCsvExporter(
       if (record.kind !== 'event') {
         return;
       }
-      const folderPath = folder.pathSegments.join('/');
+      const folderPath = folder.displayPath;
       if (!expandRecurrence) {
         const { start, end, allDayDates } = record;
         writer.writeRow({ event: record, start, end, allDayDates, folderPath });
