@@ -93,7 +93,7 @@ const IMPORT_GUIDES: ImportGuide[] = [
       'In Calendar, choose File › Import.',
       `Choose an .ics file in “${OUTPUT_DIRECTORIES.ics}”, and add it to a new calendar.`,
     ],
-    tip: 'A new calendar is easy to remove again. If it is in iCloud, it appears on your iPhone too.',
+    tip: 'A large calendar comes in numbered parts. Add them all to the same calendar.',
   },
   {
     destination: 'contacts',
