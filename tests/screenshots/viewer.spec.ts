@@ -1,12 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { TRANSITION_TIMEOUT_MS } from '../browser/accessibility';
 import { addArchive, getButton, openApp } from '../browser/app';
+import { openViewerItem, VIEWER_ARCHIVE, VIEWER_ITEM_NAMES } from '../browser/viewerArchive';
 import { captureScreen } from './capture';
-import { VIEWER_ARCHIVE, VIEWER_ITEM_NAMES } from './viewerArchive';
-
-function openItem(page, itemName) {
-  const itemId = VIEWER_ITEM_NAMES.indexOf(itemName) + 1;
-  return page.evaluate((id) => devControls.systemSearch.openResult(id), itemId);
-}
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { unlocked: true });
@@ -15,7 +11,7 @@ test.beforeEach(async ({ page }) => {
 
 test('each kind and state of item', async ({ page }) => {
   for (const itemName of VIEWER_ITEM_NAMES) {
-    await openItem(page, itemName);
+    await openViewerItem(page, itemName);
     await captureScreen(page, `viewer-${itemName}`);
   }
 });
@@ -37,15 +33,28 @@ test('a mail from its list, with its headers, scrolled and exported', async ({ p
   await captureScreen(page, 'viewer-export');
 });
 
+test('a mail in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  await openViewerItem(page, 'mail');
+  await expect(page.locator('iframe')).toBeVisible();
+  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await page.screenshot({ path: 'screenshots/viewer-landscape.png' });
+
+  await page.mouse.move(280, 310);
+  await page.mouse.wheel(0, 300);
+  await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await page.screenshot({ path: 'screenshots/viewer-landscape-scrolled.png' });
+});
+
 test('link destination', async ({ page }) => {
-  await openItem(page, 'newsletter');
+  await openViewerItem(page, 'newsletter');
   await page.frameLocator('iframe').getByRole('link').click();
   await expect(page.getByText('Open this link?')).toBeVisible();
   await captureScreen(page, 'viewer-link');
 });
 
 test('locked after a refund', async ({ page }) => {
-  await openItem(page, 'mail');
+  await openViewerItem(page, 'mail');
   await page.evaluate(() => devControls.billing.refundPurchase());
   await captureScreen(page, 'viewer-locked');
 });

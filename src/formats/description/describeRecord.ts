@@ -59,6 +59,16 @@ function createTimeField(label: string, instant: Timestamp | null): Field {
   return createField(label, instant === null ? null : formatTimeWithOffset(instant));
 }
 
+/** Leaves out the later time when it reads the same as the earlier one. */
+function createTimeFieldPair(
+  earlierField: Field,
+  label: string,
+  instant: Timestamp | null,
+): Field[] {
+  const laterField = createTimeField(label, instant);
+  return laterField.value === earlierField.value ? [earlierField] : [earlierField, laterField];
+}
+
 function createDateField(label: string, date: LocalDate | null): Field {
   return createField(label, date && formatDay(parseLocalDate(date)));
 }
@@ -84,8 +94,7 @@ export function listAddressHeaders(mail: MailRecord): { label: string; people: M
 /** Returns the headers of `mail` other than its addresses, the empty ones included. */
 export function listMailDetails(mail: MailRecord): Field[] {
   return [
-    createTimeField('Date', mail.date),
-    createTimeField('Received', mail.receivedAt === mail.date ? null : mail.receivedAt),
+    ...createTimeFieldPair(createTimeField('Date', mail.date), 'Received', mail.receivedAt),
     createField('Priority', PRIORITY_LABELS[mail.priority]),
     createField('Flag', mail.isFlagged ? 'Flagged for follow-up' : null),
     createCategoryField(mail),
@@ -149,8 +158,7 @@ function describeNote(note: NoteRecord): Partial<RecordDescription> {
   return {
     title: note.title || 'Untitled note',
     fields: [
-      createTimeField('Created', note.createdAt),
-      createTimeField('Edited', note.modifiedAt === note.createdAt ? null : note.modifiedAt),
+      ...createTimeFieldPair(createTimeField('Created', note.createdAt), 'Edited', note.modifiedAt),
       createCategoryField(note),
     ],
     body: note.body,

@@ -40,9 +40,9 @@ function formatDayAndTime(instant: Timestamp, timeZone: TimeZone): string {
   return `${formatDay(getLocalDay(instant, timeZone))}, ${formatClockTime(instant, timeZone)}`;
 }
 
-/** Returns "UTC+09:00". */
+/** Returns "UTC+09:00". A line can break after a hyphen, so the sign is a true minus. */
 export function formatUtcOffset(instant: Timestamp, timeZone: TimeZone): string {
-  return `UTC${formatOffset(timeZone.getOffsetMinutes(instant))}`;
+  return `UTC${formatOffset(timeZone.getOffsetMinutes(instant)).replace('-', '−')}`;
 }
 
 /** Uses the device's zone and names its offset, so the time is exact wherever it is read. */

@@ -14,6 +14,9 @@ export interface CssContext {
 /** A wider box becomes fluid, so that mail designed for a desktop reflows on a phone. */
 export const MAX_FIXED_WIDTH_PX = 240;
 
+/** Followed by the original width. Unlike 100%, `fill-available` leaves room for margins. */
+export const FLUID_WIDTH_PREFIX = 'width:100%;width:-webkit-fill-available;max-width:';
+
 const MAX_VALUE_LENGTH = 1000;
 
 /** `position`, `transform`, `content` and custom properties are absent on purpose. */
@@ -26,6 +29,7 @@ const ALLOWED_FUNCTION_START = /\b(?:rgba?|hsla?|calc|(?:linear|radial)-gradient
 /** A backslash could spell `url` as an escape; the others could end the declaration or element. */
 const FORBIDDEN_SYNTAX = /[\\<>{}[\]@]|\/\*/;
 const ABSOLUTE_LENGTH = /^(\d+(?:\.\d+)?)(px|pt|in|cm|mm|)(?: ?!important)?$/i;
+const FIXED_HEIGHT = /(?:^|[;\s])height ?: ?\d/i;
 const NEGATIVE_NUMBER = /-[\d.]/;
 
 const PIXELS_PER_UNIT: Record<string, number> = { pt: 4 / 3, in: 96, cm: 37.8, mm: 3.78 };
@@ -56,14 +60,15 @@ function isSafeValue(value: string): boolean {
 }
 
 /** Rewrites a declaration that would push text off the page or over the item's headers. */
-function fitToPage({ property, value }: CssDeclaration): string {
+function fitToPage({ property, value }: CssDeclaration, hasFixedHeight: boolean): string {
   if (property === 'width' || property === 'min-width') {
     const pixels = convertToPixels(value) ?? 0;
     if (pixels > MAX_FIXED_WIDTH_PX) {
-      return property === 'width' ? `width:100%;max-width:${pixels}px;` : '';
+      return property === 'width' ? `${FLUID_WIDTH_PREFIX}${pixels}px;` : '';
     }
   }
-  if (property === 'white-space') {
+  // In a box of fixed height, such as a button, a second line would overlap what follows.
+  if (property === 'white-space' && !hasFixedHeight) {
     return /^pre(?!-)/i.test(value)
       ? 'white-space:pre-wrap;'
       : `white-space:${value.replace(/nowrap/i, 'normal')};`;
@@ -77,6 +82,7 @@ function fitToPage({ property, value }: CssDeclaration): string {
  * split, so a disagreement with a browser's parser can lose a style but cannot let a URL through.
  */
 export function sanitizeDeclarations(declarationList: string, context: CssContext): string {
+  const hasFixedHeight = FIXED_HEIGHT.test(declarationList);
   let result = '';
   for (const declaration of declarationList.split(';')) {
     const colonIndex = declaration.indexOf(':');
@@ -87,7 +93,10 @@ export function sanitizeDeclarations(declarationList: string, context: CssContex
         .replace(/\s+/g, ' ')
         .trim();
       if (isSafeValue(value)) {
-        result += fitToPage({ property, value: context.mapValue({ property, value }) });
+        result += fitToPage(
+          { property, value: context.mapValue({ property, value }) },
+          hasFixedHeight,
+        );
       }
     }
   }

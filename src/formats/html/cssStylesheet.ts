@@ -1,5 +1,7 @@
 import { removeCommentsAndUrls, sanitizeDeclarations, type CssContext } from './cssDeclarations';
 
+/** Rules past this length are ignored, which bounds the time spent without yielding. */
+const MAX_STYLESHEET_LENGTH = 200_000;
 const MAX_PRELUDE_LENGTH = 200;
 
 const ATTRIBUTE_SELECTOR = /\[[\w-]+(?:[~|^$*]?=(?:"[\w .:-]*"|'[\w .:-]*'|[\w-]+))?\]/g;
@@ -41,7 +43,7 @@ function extractPrelude(text: string): string {
 
 /** Keeps the style rules of `css`, at the top level or in one width query, limited to `scope`. */
 export function sanitizeStylesheet(css: string, scope: string, context: CssContext): string {
-  const source = removeCommentsAndUrls(css, context);
+  const source = removeCommentsAndUrls(css.slice(0, MAX_STYLESHEET_LENGTH), context);
   const openPreludes: string[] = [];
   let result = '';
   let textStart = 0;

@@ -1,6 +1,7 @@
 import { escapeAttribute } from 'entities';
 import {
   convertToPixels,
+  FLUID_WIDTH_PREFIX,
   MAX_FIXED_WIDTH_PX,
   removeCommentsAndUrls,
   sanitizeDeclarations,
@@ -75,7 +76,7 @@ function formatAttributes(name: string, attributes: Attributes, context: CssCont
   }
   if (name === 'td' || name === 'th') {
     // A cell already shrinks with its table, and at 100% it would squeeze its neighbours.
-    style = style.replaceAll('width:100%;max-width:', 'width:');
+    style = style.replaceAll(FLUID_WIDTH_PREFIX, 'width:');
   }
   return result + formatAttribute('style', style);
 }

@@ -64,7 +64,7 @@ describe('item pages', () => {
     expect(text).toContain(
       'From Bo Chen <bo@example.com>\nSent by list@example.com\nTo ada@example.com\nCc cc@example.com\nBcc bcc@example.com',
     );
-    expect(text).toMatch(/\nDate .*\(UTC[+-]\d\d:\d\d\)\n/);
+    expect(text).toMatch(/\nDate .*\(UTC[+−]\d\d:\d\d\)\n/);
   });
 
   test('an event shows its time in its own zone and its recurrence in words', async () => {
@@ -157,6 +157,16 @@ describe('index', () => {
 
     expect(listReachableFiles(result)).toEqual(listPageFiles(result));
     expect(result.listFiles().filter((file) => /_\d+\.html$/.test(file))).toHaveLength(6);
+  });
+
+  test('a folder of several pages links to the first page of each year', async () => {
+    const mails = createRecords(INDEX_PAGE_SIZE + 1, (index) => ({
+      sentTime: `${index < INDEX_PAGE_SIZE ? 2011 : 2012}-06-01T00:00:00`,
+    }));
+
+    const { readText } = await exportFixture({ mails }, ['html']);
+
+    expect(readText(ROOT_PAGE)).toContain('<a href="Email/Inbox/index-2.html">2012</a>');
   });
 
   test.each([

@@ -50,7 +50,7 @@ export const htmlExporter: ExporterDefinition<IndexedFolder[]> = {
       },
       closeFolder: (folder) => index.closeFolder(folder),
       finish: async () => index.writeRootPage(),
-      getState: () => index.folders.map((folder) => ({ ...folder })),
+      getState: () => index.folders,
     };
   },
 };

@@ -18,8 +18,11 @@ export interface IndexedFolder {
   folderId: number;
   kind: FolderKind;
   title: string;
-  url: string;
+  /** Relative to the root page. */
+  directoryUrl: string;
   itemCount: number;
+  /** The index of the first page of each year, for mail, which arrives in date order. */
+  pageIndexByYear: Record<number, number>;
 }
 
 export function buildRelativeUrl(segments: readonly string[]): string {
@@ -59,6 +62,23 @@ function renderItemRow({ item, record }: ArchiveItem, title: string, fileName: s
   return renderRow(url, title, marker + date, joinParts(item.sender, item.bodyTextSnippet));
 }
 
+/** A folder of several pages gets a link to each year. */
+function renderFolderRow({
+  directoryUrl,
+  title,
+  itemCount,
+  pageIndexByYear,
+}: IndexedFolder): string {
+  const getPageUrl = (pageIndex: number): string => `${directoryUrl}/${getPageName(pageIndex)}`;
+  const row = renderRow(getPageUrl(0), title, formatCount(itemCount, 'item'));
+  const yearLinks = Object.entries(pageIndexByYear).map(([year, pageIndex]) =>
+    renderLink(getPageUrl(pageIndex), year),
+  );
+  return itemCount > INDEX_PAGE_SIZE && yearLinks.length > 1
+    ? `${row}<nav>${yearLinks.join('')}</nav>`
+    : row;
+}
+
 /** Writes the index pages row by row, so that memory does not grow with a folder. */
 export class HtmlIndex {
   constructor(
@@ -86,6 +106,9 @@ export class HtmlIndex {
     }
     this.openPage(folder, pageIndex).writeText(row);
     indexedFolder.itemCount++;
+    if (archiveItem.record.kind === 'mail') {
+      indexedFolder.pageIndexByYear[new Date(archiveItem.record.date).getFullYear()] ??= pageIndex;
+    }
   }
 
   closeFolder(folder: ExportFolder): void {
@@ -97,9 +120,7 @@ export class HtmlIndex {
 
   writeRootPage(): void {
     const sections = Object.entries(KIND_DIRECTORIES).map(([kind, directory]) => {
-      const rows = this.folders
-        .filter((folder) => folder.kind === kind)
-        .map(({ url, title, itemCount }) => renderRow(url, title, formatCount(itemCount, 'item')));
+      const rows = this.folders.filter((folder) => folder.kind === kind).map(renderFolderRow);
       return rows.length === 0
         ? ''
         : `<section data-kind="${kind}"><h2>${directory}</h2>${rows.join('')}</section>`;
@@ -125,8 +146,9 @@ export class HtmlIndex {
       folderId: folder.folder.id,
       kind: folder.folder.kind,
       title: formatFolderPath(folder),
-      url: buildRelativeUrl([...getFolderSegments(folder).slice(1), getPageName(0)]),
+      directoryUrl: buildRelativeUrl(getFolderSegments(folder).slice(1)),
       itemCount: 0,
+      pageIndexByYear: {},
     };
     this.folders.push(indexedFolder);
     return indexedFolder;

@@ -13,7 +13,8 @@ nav{display:flex;flex-wrap:wrap;gap:8px;margin:12px 4px;font-size:14px;color:#66
 nav a,header a{text-decoration:none}
 nav a:hover,header a:hover{text-decoration:underline}
 section{margin:16px 0;padding:clamp(16px,4vw,32px);border:1px solid #e5e7eb;border-radius:12px;background:#fff}
-section>article{margin-top:20px;padding-top:20px;border-top:1px solid #e5e7eb;overflow-x:auto}
+section>article{overflow-x:auto}
+section>header:not(:last-child){margin-bottom:18px;padding-bottom:16px;border-bottom:1px solid #e5e7eb}
 header{display:flow-root}
 header>small{color:#666;font-size:13px}
 header mark{margin-inline-end:8px;padding:3px 10px;border-radius:20px;background:var(--tint);color:var(--accent);font-size:12px;font-weight:600}
@@ -33,7 +34,7 @@ main{max-width:none;padding:0}
 nav{display:none}
 section{margin:0;padding:0;border:0;border-radius:0}
 section+section{margin-top:28px;padding-top:24px;border-top:2px solid #11181c}
-section>article{margin-top:14px;padding-top:16px;overflow:visible}
+section>article{overflow:visible}
 header h1{font-size:21px;break-after:avoid}
 header table{font-size:12.5px}
 header tr,article img{break-inside:avoid}
@@ -48,7 +49,8 @@ main>header{margin:20px 4px}
 main>header h1{font-size:28px}
 section>h2{margin:0;padding:10px 20px;background:var(--tint);color:var(--accent);font-size:14px}
 section>a[href]{display:grid;grid-template-columns:minmax(0,1fr) auto;gap:0 16px;padding:11px 20px;color:inherit;text-decoration:none}
-section>a+a{border-top:1px solid #e5e7eb}
+section>nav{gap:4px 14px;margin:0 20px 12px}
+section>a+a,section>nav+a{border-top:1px solid #e5e7eb}
 section>a:hover{background:#f8f9fa}
 section b{font-weight:600}
 section small{color:#666;font-size:13px}

@@ -7,8 +7,6 @@ import { splitTextAtLinks } from './links';
 import { sanitizeHtml } from './sanitizeHtml';
 
 const REMOTE_URL = /^[\s"']*(?:https?:)?\/\//i;
-/** In sanitized markup, `>` occurs only at the end of a tag. */
-const VISIBLE_CONTENT = /<img|<span role="img"|>(?:\s|&nbsp;)*(?!&nbsp;)[^\s<]/;
 
 export interface BodyOptions {
   /** Tells the bodies of one document apart, so that each has only its own style rules. */
@@ -56,7 +54,7 @@ export async function renderBody(
   const { resolveContentId, embeddedAttachments } = await loadInlineImages(attachments, context);
   const blockedUrls = new Set<string>();
   const scopeAttribute = `data-body="${bodyId}"`;
-  const { markup, stylesheet } = await sanitizeHtml(
+  const { markup, stylesheet, isEmpty } = await sanitizeHtml(
     body.content,
     {
       scope: `[${scopeAttribute}]`,
@@ -71,7 +69,7 @@ export async function renderBody(
   const styleElement = stylesheet && `<style>${stylesheet}</style>`;
   return {
     html: `${styleElement}<article dir="auto" ${scopeAttribute}${plainAttribute}>${markup}</article>`,
-    isEmpty: !VISIBLE_CONTENT.test(`>${markup}`),
+    isEmpty,
     blockedImageCount: blockedUrls.size,
     embeddedAttachments,
   };

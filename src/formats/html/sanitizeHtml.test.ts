@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { ALLOWED_ELEMENTS } from './htmlAllowlist';
 import { MAX_ELEMENT_DEPTH, sanitizeHtml } from './sanitizeHtml';
@@ -97,6 +97,10 @@ describe('text', () => {
     expect(await getMarkup('&lt;script&gt; &amp;amp;')).toBe('&lt;script&gt; &amp;amp;');
   });
 
+  test('a long word can break between its characters', async () => {
+    expect(await getMarkup('a'.repeat(33))).toBe(`${'a'.repeat(32)}<wbr>a`);
+  });
+
   test('a body of many chunks keeps every character', async () => {
     const html = '<p>会議😀 &amp; notes</p>'.repeat(5000);
 
@@ -143,8 +147,15 @@ describe('inline styles', () => {
 
   test('a table with a desktop width becomes fluid', async () => {
     expect(await getMarkup('<table width="600" style="min-width:600px"></table>')).toBe(
-      '<table width="600" style="width:100%;max-width:600px;"></table>',
+      '<table width="600" style="width:100%;width:-webkit-fill-available;max-width:600px;"></table>',
     );
+  });
+
+  test.each([
+    ['white-space:nowrap;', 'white-space:normal;'],
+    ['white-space:nowrap;height:42px;', 'white-space:nowrap;height:42px;'],
+  ])('lines wrap unless the height is fixed: %s', async (style, expectedStyle) => {
+    expect(await getMarkup(`<p style="${style}"></p>`)).toBe(`<p style="${expectedStyle}"></p>`);
   });
 
   test('a legacy colour without its hash becomes CSS', async () => {

@@ -20,6 +20,8 @@ const CHUNK_LENGTH = 16_384;
 /** `<ada@example.com>` and `<https://example.com>` are text that the sender did not escape. */
 const UNESCAPED_TEXT_TAG = /@|^(?:https?|mailto):/;
 
+const LONG_WORD = /([!-~]{32})/;
+
 export interface SanitizerOptions extends AttributeContext {
   /** The selector of the element that will contain the markup. Style rules are limited to it. */
   scope: string;
@@ -28,6 +30,19 @@ export interface SanitizerOptions extends AttributeContext {
 export interface SanitizedHtml {
   markup: string;
   stylesheet: string;
+  /** True when `markup` has neither text nor an image. */
+  isEmpty: boolean;
+}
+
+/** An unbroken run of characters would widen its table past the edge of the screen or paper. */
+function escapeBreakableText(text: string): string {
+  if (!LONG_WORD.test(text)) {
+    return escapeText(text);
+  }
+  return text
+    .split(LONG_WORD)
+    .map((part, index) => escapeText(part) + (index % 2 === 1 ? '<wbr>' : ''))
+    .join('');
 }
 
 function getOutputName(elementName: string): string | null {
@@ -51,8 +66,30 @@ export async function sanitizeHtml(
   const cssParts: string[] = [];
   /** One entry per element that is open in the parser; empty when it was not written. */
   const endTags: string[] = [];
+  const startTagCache = new Map<string, string>();
   let outputDepth = 0;
+  let isEmpty = true;
   let hiddenElement: { name: string; depth: number } | null = null;
+
+  function getTagSource(): string {
+    return source.slice(parser.startIndex, parser.endIndex + 1);
+  }
+
+  /** Word repeats a few styled tags throughout a body. Each image must be resolved, and counted. */
+  function getStartTag(outputName: string, attributes: Attributes): string {
+    if (attributes.style === undefined || outputName === 'img') {
+      return buildStartTag(outputName, attributes, options);
+    }
+    const tagSource = getTagSource();
+    const startTag = startTagCache.get(tagSource) ?? buildStartTag(outputName, attributes, options);
+    startTagCache.set(tagSource, startTag);
+    return startTag;
+  }
+
+  function writeText(text: string): void {
+    markupParts.push(escapeBreakableText(text));
+    isEmpty &&= text.trim() === '';
+  }
 
   function openElement(elementName: string, attributes: Attributes): string {
     if (hiddenElement) {
@@ -63,7 +100,7 @@ export async function sanitizeHtml(
       if (HIDDEN_ELEMENTS.has(elementName)) {
         hiddenElement = { name: elementName, depth: endTags.length };
       } else if (UNESCAPED_TEXT_TAG.test(elementName)) {
-        markupParts.push(escapeText(source.slice(parser.startIndex, parser.endIndex + 1)));
+        writeText(getTagSource());
       }
       return '';
     }
@@ -72,7 +109,9 @@ export async function sanitizeHtml(
       markupParts.push(outputName === 'div' || outputName === 'p' ? '<br>' : ' ');
       return '';
     }
-    markupParts.push(buildStartTag(outputName, attributes, options));
+    const startTag = getStartTag(outputName, attributes);
+    markupParts.push(startTag);
+    isEmpty &&= outputName !== 'img' || startTag === '';
     if (isVoid) {
       return '';
     }
@@ -97,7 +136,7 @@ export async function sanitizeHtml(
       },
       ontext(text) {
         if (!hiddenElement) {
-          markupParts.push(escapeText(text));
+          writeText(text);
         } else if (hiddenElement.name === 'style') {
           cssParts.push(text);
         }
@@ -116,5 +155,6 @@ export async function sanitizeHtml(
   return {
     markup: markupParts.join(''),
     stylesheet: sanitizeStylesheet(cssParts.join(''), options.scope, options),
+    isEmpty,
   };
 }

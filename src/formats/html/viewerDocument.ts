@@ -40,11 +40,14 @@ export function buildViewerDocument(title: string, body: ViewerBody, style: View
     : 'color-scheme:light;';
   // A body with backgrounds of its own brings its own margins too.
   const sidePadding = body.darkDeclarations === null ? 10 : 16;
+  // A logo or drawing often has dark lines on a transparent ground.
+  const imageRule = style.isDark ? 'article img{background:#fff}' : '';
   const styles = `
 html{${scheme}background:${style.backgroundColor};color:${style.textColor}}
 body{padding:16px ${sidePadding}px ${BOTTOM_PADDING_PX}px;font-size:16px}
 article{zoom:${style.fontScale}}
 a:where([href]){color:${style.linkColor}}
+${imageRule}
 `;
   return buildDocument(title, styles, body.html);
 }

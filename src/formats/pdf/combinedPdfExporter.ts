@@ -52,6 +52,6 @@ export function createCombinedPdfExporter(
       pendingSections.push({ date: item.dateUtc ?? 0, title, html });
     },
     finish: () => printPart(true),
-    getState: () => ({ printedPartCount, pendingSections: [...pendingSections] }),
+    getState: () => ({ printedPartCount, pendingSections }),
   };
 }

@@ -7,22 +7,22 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { useAppNavigation } from '../../navigation/routes';
-import { getConversation } from '../../services/browse/conversation';
+import { countConversationMails } from '../../services/browse/conversation';
 import { formatCount } from '../../utils/format';
 
 /** Appears once the search index knows of another email in the thread. */
 export function ConversationButton({ itemId }: { itemId: number }): ReactElement | null {
   const navigation = useAppNavigation();
   const { fill, text } = useTheme().tones.blue;
-  const { entries } = useServiceQuery(getConversation, [itemId], ['index']);
-  if (entries.length < 2) {
+  const mailCount = useServiceQuery(countConversationMails, [itemId], ['index']);
+  if (mailCount < 2) {
     return null;
   }
-  const countText = formatCount(entries.length, 'email');
+  const countText = formatCount(mailCount, 'email');
   return (
     <Touchable
       aria-label={`Conversation, ${countText}`}
-      onPress={() => navigation.navigate('Conversation', { itemId }, { pop: true })}
+      onPress={() => navigation.navigate('Conversation', { itemId })}
       style={styles.target}
     >
       <View style={[styles.pill, { backgroundColor: fill }]}>

@@ -72,6 +72,7 @@ export function ItemLayout({ body, bodyLabel, children }: ItemLayoutProps): Reac
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       bounces={!body}
       showsVerticalScrollIndicator={!body}
       scrollEventThrottle={100}

@@ -36,7 +36,6 @@ function PersonRow({ person, headerLabel, roleLabel }: PersonEntry): ReactElemen
       caption={roleLabel ?? getAddressCaption(person)}
       value={headerLabel}
       trailing={headerLabel ? null : undefined}
-      titleLineCount={name.includes(' ') ? 2 : 1}
       leading={<Avatar name={name} size={34} />}
       accessibilityHint="Shows their emails and events"
       accessibilityActions={[{ name: 'copy', label: 'Copy address' }]}

@@ -7,26 +7,25 @@ import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { MailRecord } from '../../types/mailRecords';
-import { formatDate, formatTime } from '../../utils/format';
+import { formatDate, formatDateTime, formatTime } from '../../utils/format';
 import { getMailboxLabel } from '../../utils/mailbox';
 import { getAddressCaption } from './PeopleCard';
 import { useViewerActions } from './viewerActions';
 
-function SenderName({ name, caption }: { name: string; caption: string }): ReactElement {
+function SentTime({ mail, isStacked }: { mail: MailRecord; isStacked: boolean }): ReactElement {
   return (
-    <>
-      <Avatar name={name} size={44} />
-      <View style={styles.fill}>
-        <AppText variant="strong" numberOfLines={caption ? 2 : 1}>
-          {name || 'No sender'}
+    <View style={!isStacked && styles.date}>
+      <AppText variant="caption" color="secondary">
+        {formatDate(mail.date)}
+      </AppText>
+      <View style={styles.time}>
+        {mail.priority === 'high' && <Icon name="alert-circle" tone="red" size={13} />}
+        {mail.isFlagged && <Icon name="flag" tone="amber" size={13} />}
+        <AppText variant="caption" color="secondary">
+          {formatTime(mail.date)}
         </AppText>
-        {caption !== '' && (
-          <AppText variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-            {caption}
-          </AppText>
-        )}
       </View>
-    </>
+    </View>
   );
 }
 
@@ -34,36 +33,44 @@ export function SenderRow({ mail }: { mail: MailRecord }): ReactElement {
   const { searchPeople } = useViewerActions();
   const hasLargeText = useHasLargeText();
   const author = mail.from[0] ?? mail.sender;
-  const senderStyle = [styles.row, !hasLargeText && styles.fill];
-  return (
-    <View style={!hasLargeText && styles.row}>
-      {author ? (
-        <Touchable
-          aria-label={`From ${getMailboxLabel(author)}`}
-          accessibilityHint="Shows their emails and events"
-          onPress={() => searchPeople([author])}
-          style={senderStyle}
-        >
-          <SenderName name={getMailboxLabel(author)} caption={getAddressCaption(author)} />
-        </Touchable>
-      ) : (
-        <View style={senderStyle}>
-          <SenderName name="" caption="" />
-        </View>
-      )}
-      <View style={hasLargeText ? styles.row : styles.date}>
-        <AppText variant="caption" color="secondary">
-          {formatDate(mail.date)}
+  const name = author ? getMailboxLabel(author) : '';
+  const address = author ? getAddressCaption(author) : '';
+  const content = (
+    <>
+      <Avatar name={name} size={44} />
+      <View style={styles.fill}>
+        <AppText variant="strong" numberOfLines={address ? 2 : 1}>
+          {name || 'No sender'}
         </AppText>
-        <View style={styles.time}>
-          {mail.priority === 'high' && <Icon name="alert-circle" tone="red" size={13} />}
-          {mail.isFlagged && <Icon name="flag" tone="amber" size={13} />}
-          <AppText variant="caption" color="secondary">
-            {formatTime(mail.date)}
+        {address !== '' && (
+          <AppText variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+            {address}
           </AppText>
-        </View>
+        )}
+        {hasLargeText && <SentTime mail={mail} isStacked />}
       </View>
-    </View>
+      {!hasLargeText && <SentTime mail={mail} isStacked={false} />}
+    </>
+  );
+  if (!author) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  const labelParts = [
+    `From ${name}`,
+    address,
+    formatDateTime(mail.date),
+    mail.isFlagged && 'flagged',
+    mail.priority === 'high' && 'high priority',
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint="Shows their emails and events"
+      onPress={() => searchPeople([author])}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
   );
 }
 
