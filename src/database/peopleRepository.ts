@@ -31,7 +31,7 @@ export function listPersonIds(database: Database, archiveId: number, keys: strin
     .map((row) => row.id);
 }
 
-/** Returns the most frequent people whose `searchText` contains every one of `fragments`. */
+/** Returns the most frequent people whose `searchText` in any archive has all `fragments`. */
 export function listPeopleByText(
   database: Database,
   archiveIds: number[],
@@ -41,8 +41,8 @@ export function listPeopleByText(
   const conditions = fragments.map(() => 'AND instr(search_text, ?)').join(' ');
   return database.getAllRows<Person>(
     `SELECT key, max(name) AS name, address, sum(item_count) AS itemCount FROM people
-     WHERE archive_id IN (SELECT value FROM json_each(?)) ${conditions}
-     GROUP BY key ORDER BY itemCount DESC, key LIMIT ?`,
+     WHERE archive_id IN (SELECT value FROM json_each(?))
+     GROUP BY key HAVING max(true ${conditions}) ORDER BY itemCount DESC, key LIMIT ?`,
     [JSON.stringify(archiveIds), ...fragments, limit],
   );
 }

@@ -23,11 +23,13 @@ function formatTerm({ tokens, isPrefix }: SearchTerm): string {
   return `"${tokens.join(' ')}"${isPrefix ? '*' : ''}`;
 }
 
+function formatTermGroup(terms: SearchTerm[]): string {
+  return `(${terms.map(formatTerm).join(' OR ')})`;
+}
+
 /** Returns the text after FROM that selects a partition's matches. */
 function buildMatchSource(partitionId: number, { termGroups, filter }: IndexQuery): SqlCondition {
-  const expression = termGroups
-    .map((terms) => `(${terms.map(formatTerm).join(' OR ')})`)
-    .join(' AND ');
+  const expression = termGroups.map(formatTermGroup).join(' AND ');
   const { sql, parameters } = buildFilterCondition(filter, 'search_entries.item_id');
   return {
     sql: `${getPartitionTable(partitionId)}(?) AS matches
@@ -64,12 +66,30 @@ export function findNextPartitionId(
   return row?.id ?? null;
 }
 
+/**
+ * FTS5 expands every prefix of a query before it compares them. Trying the longest term alone,
+ * which tends to be the rarest, saves that in the partitions that lack it.
+ */
+function lacksLongestTerm(database: Database, partitionId: number, query: IndexQuery): boolean {
+  const [longestGroup, ...otherGroups] = query.termGroups
+    .map(formatTermGroup)
+    .sort((first, second) => second.length - first.length);
+  if (longestGroup === undefined || otherGroups.length === 0) {
+    return false;
+  }
+  const sql = `SELECT 1 FROM ${getPartitionTable(partitionId)}(?) LIMIT 1`;
+  return database.getFirstRow(sql, [longestGroup]) === null;
+}
+
 export function listMatchingKeys(
   database: Database,
   partitionId: number,
   query: IndexQuery,
   window: ItemWindow,
 ): ItemKey[] {
+  if (lacksLongestTerm(database, partitionId, query)) {
+    return [];
+  }
   const { sql, parameters } = joinConditions([
     buildMatchSource(partitionId, query),
     buildKeysetCondition(window, 'item_id'),
@@ -82,6 +102,9 @@ export function listMatchingKeys(
 }
 
 export function countMatches(database: Database, partitionId: number, query: IndexQuery): number {
+  if (lacksLongestTerm(database, partitionId, query)) {
+    return 0;
+  }
   const { sql, parameters } = buildMatchSource(partitionId, query);
   const countSql = `SELECT count(*) AS count FROM ${sql}`;
   return database.getFirstRow<{ count: number }>(countSql, parameters)?.count ?? 0;

@@ -20,11 +20,10 @@ export function PersonRow({ person, isChecked, onPress }: PersonRowProps): React
     title,
     titleLineCount: 1,
     caption: name && isInternetAddress(address) ? address : undefined,
-    value: formatNumber(itemCount),
     leading: <Avatar name={title} />,
   };
   return isChecked === undefined ? (
-    <Row {...rowProps} onPress={onPress} />
+    <Row {...rowProps} value={formatNumber(itemCount)} onPress={onPress} />
   ) : (
     <ChoiceRow {...rowProps} control="checkbox" isChecked={isChecked} onChange={onPress} />
   );
