@@ -13,7 +13,7 @@ export interface ZipSource {
 }
 
 export const METHOD_STORED = 0;
-export const METHOD_DEFLATE = 8;
+const METHOD_DEFLATE = 8;
 
 /** A 32-bit field with this value is in the Zip64 extra field instead. */
 export const ZIP64_MARKER = 0xffffffff;

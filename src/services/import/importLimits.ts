@@ -4,8 +4,8 @@ import type { ServiceContext } from '../serviceContext';
 /** An archive needs its own size, and a tenth more for its rows and search index. */
 const SPACE_FACTOR = 1.1;
 
-/** A re-zipped mailbox expands about 5 times and a large calendar about 100 times. */
-export const MAX_EXPANSION_RATIO = 500;
+/** Deflate can reach about 1,000 on one repeated byte; mail and calendars stay far below this. */
+const MAX_EXPANSION_RATIO = 500;
 /** Up to this size, any ratio is accepted. */
 export const EXPANSION_ALLOWANCE_BYTES = 64 * 1024 * 1024;
 
