@@ -16,6 +16,11 @@ export interface BufferedAddressCounter extends AddressCounter {
   flush(): void;
 }
 
+/** A substring can keep its whole record in memory, which a copy does not. */
+function copyText(text: string): string {
+  return text.split('').join('');
+}
+
 /** Two range queries, because the index orders its columns in opposite directions. */
 function listNextPage(
   database: Database,
@@ -62,10 +67,13 @@ export function createAddressCounter(database: Database, jobId: number): Buffere
 
   return {
     addAddress(address, displayName) {
-      const pending = pendingCounts.get(address) ?? { address, displayName, count: 0 };
+      let pending = pendingCounts.get(address);
+      if (!pending) {
+        pending = { address: copyText(address), displayName: '', count: 0 };
+        pendingCounts.set(pending.address, pending);
+      }
       pending.count++;
-      pending.displayName ||= displayName;
-      pendingCounts.set(address, pending);
+      pending.displayName ||= copyText(displayName);
     },
     *listAddresses() {
       flush();
