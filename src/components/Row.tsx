@@ -107,7 +107,11 @@ export function Row({
   }
 
   if (!onPress) {
-    return <View style={styles.row}>{renderContent(false)}</View>;
+    return (
+      <View accessible style={styles.row}>
+        {renderContent(false)}
+      </View>
+    );
   }
   const label = [title, caption, value, isLocked && 'needs Mailtrunk Pro']
     .filter(Boolean)

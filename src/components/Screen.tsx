@@ -65,15 +65,18 @@ export function Screen({
         )}
         {isFooterOverContent && <Separator />}
         {Boolean(footer) && (
-          <View
-            style={[
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footerViewport}
+            contentContainerStyle={[
               styles.column,
               styles.footer,
               { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
             ]}
           >
             {footer}
-          </View>
+          </ScrollView>
         )}
       </View>
     </KeyboardAvoidingView>
@@ -84,5 +87,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  // With large text or in landscape, a footer can be as tall as the screen.
+  footerViewport: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

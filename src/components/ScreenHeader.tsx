@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useAppNavigation } from '../navigation/routes';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -22,6 +23,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const theme = useTheme();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.header, hasBackButton && styles.withBackButton]}>
       {hasBackButton && (
@@ -38,9 +40,7 @@ export function ScreenHeader({
           <AppText
             role="heading"
             variant="title"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.75}
+            numberOfLines={hasLargeText ? 2 : 1}
             maxFontSizeMultiplier={1.4}
           >
             {title}

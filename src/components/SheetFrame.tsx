@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
 import { useBackAction } from '../hooks/useBackAction';
+import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 
 const MAX_SHEET_WIDTH = 560;
 const MAX_SHEET_HEIGHT = 760;
@@ -44,6 +45,7 @@ export function SheetFrame({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const sheetRef = useScreenReaderFocus(label, SLIDE_TIMING.duration);
   const offset = useSharedValue(windowHeight / 2);
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - (2 * offset.get()) / windowHeight }));
@@ -87,6 +89,7 @@ export function SheetFrame({
         />
       </Animated.View>
       <Animated.View
+        ref={sheetRef}
         role="dialog"
         aria-modal
         aria-label={label}
