@@ -17,6 +17,10 @@ test('scripts, link previews and file access are off', () => {
   });
 });
 
+test('Android does not scale the text of the document again', () => {
+  expect(renderWebView().props.textZoom).toBe(100);
+});
+
 test('every URL reaches the navigation handler instead of another app', () => {
   expect(renderWebView().props.originWhitelist).toEqual(['*']);
 });

@@ -1,12 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { WebView, type WebViewNavigation } from 'react-native-webview';
+import { WebView, type WebViewNavigation, type WebViewProps } from 'react-native-webview';
 import type { HtmlViewProps } from '../../contexts/viewAdapters';
 
 const DOCUMENT_URL = 'about:blank';
 
 /** A URL outside this list is opened in another app without a call to the navigation handler. */
 const ALL_ORIGINS = ['*'];
+
+/** The web view warns when it receives another array. */
+const NO_DATA_DETECTORS: WebViewProps['dataDetectorTypes'] = ['none'];
+
+/** The document applies the system's text size, which Android would apply a second time. */
+const TEXT_ZOOM_PERCENT = 100;
+
+/**
+ * On Android the web view keeps every drag from the scroll view around it, which then moves only
+ * through `onScroll`. So a document that fits must be scrollable too.
+ */
+const ANDROID_STYLES = '<style>html{min-height:calc(100vh + 2px)}</style>';
 
 export function HtmlWebView({
   html,
@@ -32,7 +44,7 @@ export function HtmlWebView({
   return (
     <WebView
       key={instanceKey}
-      source={{ html }}
+      source={{ html: Platform.OS === 'android' ? html + ANDROID_STYLES : html }}
       accessibilityLabel={accessibilityLabel}
       style={styles.webView}
       originWhitelist={ALL_ORIGINS}
@@ -45,7 +57,8 @@ export function HtmlWebView({
       allowsLinkPreview={false}
       allowFileAccess={false}
       setSupportMultipleWindows={false}
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DATA_DETECTORS}
+      textZoom={TEXT_ZOOM_PERCENT}
       fraudulentWebsiteWarningEnabled={false}
       decelerationRate={0.998}
       bounces={false}
