@@ -53,7 +53,10 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
       outputLocation: location,
     });
     updateSettings(context, { convertChoices: choices }).catch(showErrorToast);
-    navigation.replace('Job', { jobId: job.id });
+    // Listing a very large archive takes seconds, in which the user can leave.
+    if (navigation.isFocused()) {
+      navigation.replace('Job', { jobId: job.id });
+    }
   }
 
   return (

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
+import { useProgressAnnouncements } from '../../hooks/useProgressAnnouncements';
 import { getStoredProgress } from '../../services/export/jobProgress';
 import { cancelJob } from '../../services/export/startJob';
 import { useJobProgress } from '../../stores/serviceStore';
@@ -20,6 +21,7 @@ export function RunningJob({ job }: { job: Job }): ReactElement {
   const context = useServiceContext();
   const progress = useJobProgress(job.id) ?? getStoredProgress(job);
   const { processed, total, skipped, elapsedMs, folderPath } = progress;
+  useProgressAnnouncements(total > 0 ? processed / total : 0);
   return (
     <Screen
       title="Converting"
