@@ -21,7 +21,7 @@ import { writeReportFile } from './reportFile';
 import type { StagedOutput } from './stagedOutput';
 
 export const CHECKPOINT_INTERVAL_MS = 2000;
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 const CRASHED_RESULT: ItemResult = {
   failures: [{ code: 'repeatedCrash', output: null }],

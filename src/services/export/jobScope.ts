@@ -17,7 +17,7 @@ import { listSelectionItemIds } from '../browse/selection';
 import type { ServiceContext } from '../serviceContext';
 import { isItemError } from './itemErrors';
 
-const PAGE_SIZE = 1000;
+const PAGE_SIZE = 500;
 
 /** True when the scope names items, and not whole folders. */
 export function isSelectionScope(scope: JobScope): boolean {

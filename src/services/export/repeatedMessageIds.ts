@@ -4,7 +4,7 @@ import type { ItemCursor, JobFolder } from '../../types/job';
 import type { Task } from '../../types/task';
 import { deleteInBatches } from './deleteInBatches';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 200;
 
 /** Counts the folder's mails that repeat a Message-ID, in the database so that memory stays flat. */
 export async function countRepeatedMessageIds(
