@@ -5,7 +5,7 @@ import type { LineFormat } from '../mime/writeMessage';
 /** Adds one `>` to each line that a reader could take for a separator, quoted or not. */
 function quoteFromLines(text: string): string {
   // The `m` flag is not used, because it would also start a line after U+2028.
-  return text.includes('From ') ? text.replace(/(^|\n)(>*From )/g, '$1>$2') : text;
+  return text.includes('From ') ? `\n${text}`.replace(/\n(?=>*From )/g, '\n>').slice(1) : text;
 }
 
 /** RFC 4155 requires LF. */

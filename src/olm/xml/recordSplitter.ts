@@ -13,7 +13,11 @@ const SECTION_TERMINATORS: Record<string, string> = {
   '<![CDATA[': ']]>',
   '<?': '?>',
 };
-const SECTION_START = '<!--|<!\\[CDATA\\[|<\\?';
+
+/** Hermes skips ahead to the first character only when it is outside the alternatives. */
+function createTokenPattern(...tagPatterns: string[]): RegExp {
+  return new RegExp(`<(?:${['!--', '!\\[CDATA\\[', '\\?', ...tagPatterns].join('|')})`, 'g');
+}
 
 /** `offset` is relative to the start of the file. */
 export interface SplitRecord extends ByteRange {
@@ -31,7 +35,7 @@ export class RecordSplitter {
   /** Null while the root is unknown, and for a root that holds no records. */
   kind: RecordKind | null = null;
 
-  private tokenPattern = new RegExp(`${SECTION_START}|<([A-Za-z][\\w:.-]{0,99})[\\s/>]`, 'g');
+  private tokenPattern = createTokenPattern('([A-Za-z][\\w:.-]{0,99})[\\s/>]');
   private sectionTerminator: string | null = null;
   /** The bytes that are not scanned yet, as a binary string, and the offset of the first. */
   private pendingText = '';
@@ -109,8 +113,8 @@ export class RecordSplitter {
     this.rootName = rootName;
     this.kind = findRecordKind(rootName);
     const name = this.kind && RECORD_ELEMENT_NAMES[this.kind];
-    const recordTags = name ? `|<${name}[\\s/>]|</${name}\\s{0,200}>` : '';
-    this.tokenPattern = new RegExp(SECTION_START + recordTags, 'g');
+    const recordTags = name ? [`${name}[\\s/>]`, `/${name}\\s{0,200}>`] : [];
+    this.tokenPattern = createTokenPattern(...recordTags);
   }
 
   private closeRecord(endOffset: number, records: SplitRecord[]): void {

@@ -5,7 +5,7 @@ const FORBIDDEN_CHARACTERS = String.fromCharCode(...Array(0x20).keys()).match(FO
 /** From this length, one native search per character is faster than an interpreted pattern. */
 const LONG_TEXT_LENGTH = 1000;
 
-const NON_TEXT_MARKUP = /<!\[CDATA\[([^]*?)]]>|<!--[^]*?-->|<\?[^]*?\?>/;
+const NON_TEXT_MARKUP = /<(?:!\[CDATA\[([^]*?)]]>|!--[^]*?-->|\?[^]*?\?>)/;
 
 /** Decodes character references in one pass. A stray `&` and a custom entity stay as text. */
 function decodeReferences(source: string): string {
