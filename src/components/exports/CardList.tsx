@@ -33,6 +33,7 @@ export function CardList<Value>({
   const paddingBottom = SPACING.lg + (hasBottomInset ? insets.bottom : 0);
   return (
     <FlashList
+      tabIndex={0}
       data={rows}
       keyExtractor={(row) => String(getKey(row))}
       renderItem={({ item, index }) => (
