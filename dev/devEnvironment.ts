@@ -7,6 +7,7 @@ import { createFakeOutputLocations, type FakeOutputLocations } from './fakeOutpu
 import { createFakeSystemSearch, type FakeSystemSearch } from './fakeSystemSearch';
 import {
   type SimulatedConditions,
+  simulateDatabaseFailure,
   simulateLowSpace,
   simulateSlowDevice,
 } from './simulatedConditions';
@@ -41,6 +42,7 @@ export function createDevEnvironment(base: BaseAdapters): DevEnvironment {
     isPanelEnabled: true,
     isLowOnSpace: false,
     isSlowDevice: false,
+    failingSqlPattern: null,
   }));
   const externalDirectory = `${base.fileSystem.directories.exports}/External Drive`;
   base.fileSystem.createDirectory(externalDirectory);
@@ -57,6 +59,7 @@ export function createDevEnvironment(base: BaseAdapters): DevEnvironment {
       ...fakes,
       backgroundTime: createFakeBackgroundTime(),
       fileSystem: simulateLowSpace(base.fileSystem, store.getState),
+      database: simulateDatabaseFailure(base.database, store.getState),
       codecs: simulateSlowDevice(base.codecs, store.getState),
       documentPicker: {
         ...base.documentPicker,

@@ -1,9 +1,13 @@
 import type { ByteCodecs } from '../src/types/byteCodecs';
+import type { Database } from '../src/types/database';
+import { AppError } from '../src/types/errors';
 import type { FileSystem } from '../src/types/fileSystem';
 
 export interface SimulatedConditions {
   isLowOnSpace: boolean;
   isSlowDevice: boolean;
+  /** A regular expression. Every statement whose SQL matches it fails. */
+  failingSqlPattern: string | null;
 }
 
 const LOW_SPACE_BYTES = 2_000;
@@ -37,5 +41,25 @@ export function simulateSlowDevice(
       }
       return codecs.decodeUtf8(bytes);
     },
+  };
+}
+
+export function simulateDatabaseFailure(
+  database: Database,
+  getConditions: () => SimulatedConditions,
+): Database {
+  function checkSql(sql: string): string {
+    const { failingSqlPattern } = getConditions();
+    if (failingSqlPattern !== null && new RegExp(failingSqlPattern).test(sql)) {
+      throw new AppError('ioError', `sql matches failingSqlPattern "${failingSqlPattern}"`);
+    }
+    return sql;
+  }
+  return {
+    ...database,
+    executeScript: (sql) => database.executeScript(checkSql(sql)),
+    runStatement: (sql, parameters) => database.runStatement(checkSql(sql), parameters),
+    getFirstRow: (sql, parameters) => database.getFirstRow(checkSql(sql), parameters),
+    getAllRows: (sql, parameters) => database.getAllRows(checkSql(sql), parameters),
   };
 }

@@ -33,7 +33,7 @@ export async function waitForApp(page) {
   await setDevState(page, { isPanelEnabled: false });
 }
 
-/** Sets `isLowOnSpace`, `isSlowDevice` or `isPanelEnabled`. */
+/** Sets fields of `DevState`, such as `isSlowDevice`. */
 export function setDevState(page, state) {
   return page.evaluate((partialState) => devControls.store.setState(partialState), state);
 }
