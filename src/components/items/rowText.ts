@@ -1,4 +1,5 @@
-import { isSameDay, parseISO } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
 import { recoverLocalDate } from '../../calendar/wallTime';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import type { Item } from '../../types/model';

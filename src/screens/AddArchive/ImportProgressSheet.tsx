@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
+import { useProgressAnnouncements } from '../../hooks/useProgressAnnouncements';
 import { cancelImport } from '../../services/import/importArchive';
 import { setImportSheetMinimized, useImportSheetStore } from '../../stores/importSheetStore';
 import type { ImportProgress } from '../../types/importProgress';
@@ -34,6 +35,7 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
   const [isCancelling, setIsCancelling] = useState(false);
   const title = `Reading ${progress.fileName}`;
   const fraction = progress.processedBytes / Math.max(1, progress.totalBytes);
+  useProgressAnnouncements(fraction);
 
   function cancel(): void {
     setIsCancelling(true);

@@ -4,9 +4,11 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SPACING } from '../../constants/layout';
 import type { Field } from '../../formats/description/describeRecord';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 
 /** A compact table of labelled, selectable values. Fields without a value are left out. */
 export function FieldCard({ fields }: { fields: Field[] }): ReactElement | null {
+  const hasLargeText = useHasLargeText();
   const filledFields = fields.filter(({ value }) => value !== '');
   if (filledFields.length === 0) {
     return null;
@@ -14,11 +16,11 @@ export function FieldCard({ fields }: { fields: Field[] }): ReactElement | null 
   return (
     <Card isPadded>
       {filledFields.map(({ label, value }) => (
-        <View key={label} style={styles.field}>
-          <AppText variant="caption" color="secondary" style={styles.label}>
+        <View key={label} style={!hasLargeText && styles.field}>
+          <AppText variant="caption" color="secondary" style={!hasLargeText && styles.label}>
             {label}
           </AppText>
-          <AppText variant="caption" selectable style={styles.value}>
+          <AppText variant="caption" selectable style={!hasLargeText && styles.value}>
             {value}
           </AppText>
         </View>

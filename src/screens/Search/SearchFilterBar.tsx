@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { DateRangeSheet } from '../../components/dates/DateRangeSheet';
 import { describeDateRange } from '../../components/dates/describeDateRange';
 import { FolderPickerSheet } from '../../components/folders/FolderPickerSheet';
@@ -50,11 +49,6 @@ export function SearchFilterBar({
     onClose: () => setOpenSheet(null),
   });
 
-  function showSheet(name: SheetName): void {
-    Keyboard.dismiss();
-    setOpenSheet(name);
-  }
-
   function renderPill(name: SheetName, value?: string | null): ReactElement {
     return (
       <Pill
@@ -62,7 +56,7 @@ export function SearchFilterBar({
         accessibilityLabel={value ? `${name}: ${value}` : name}
         isSelected={Boolean(value)}
         trailingIcon="chevron-down"
-        onPress={() => showSheet(name)}
+        onPress={() => setOpenSheet(name)}
       />
     );
   }
@@ -87,7 +81,7 @@ export function SearchFilterBar({
             label="Add person"
             isSelected={false}
             trailingIcon="add"
-            onPress={() => showSheet('People')}
+            onPress={() => setOpenSheet('People')}
           />
         )}
         {archives.length > 1 &&
