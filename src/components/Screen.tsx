@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { ActivityBar } from './ActivityBar';
 import { Separator } from './Card';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -13,6 +14,8 @@ interface ScreenProps extends ScreenHeaderProps {
    * a list, a web view or a `StateView`.
    */
   isScrollable?: boolean;
+  /** Marks a screen beside another one, which shows the activity bar for both. */
+  isPane?: boolean;
   /** The primary action, pinned above the safe area. */
   footer?: ReactNode;
   children: ReactNode;
@@ -21,6 +24,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** The frame of every screen: safe areas, header, activity bar, keyboard and footer. */
 export function Screen({
   isScrollable = true,
+  isPane = false,
   footer,
   children,
   ...headerProps
@@ -32,9 +36,8 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isFooterOverContent = isScrollable && Boolean(footer) && contentHeight > viewportHeight + 1;
+  const { isOverflowing, measurementProps } = useScrollOverflow();
+  const isFooterOverContent = Boolean(footer) && (isOverflowing || !isScrollable);
   const scrollEndPadding = SPACING.lg + (footer ? 0 : insets.bottom);
   return (
     <KeyboardAvoidingView
@@ -43,15 +46,14 @@ export function Screen({
     >
       <View style={[styles.fill, safeAreaStyle]}>
         <View style={styles.column}>
-          <ActivityBar />
+          {!isPane && <ActivityBar />}
           <ScreenHeader {...headerProps} />
         </View>
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            {...measurementProps}
             contentContainerStyle={[
               styles.column,
               styles.content,

@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
+import { useScrollOverflow } from '../hooks/useScrollOverflow';
 import { AppText } from './AppText';
+import { Separator } from './Card';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { SheetFrame } from './SheetFrame';
@@ -36,6 +38,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const theme = useTheme();
   const isFocused = useIsFocused();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   if (!isVisible || !isFocused) {
     return null;
   }
@@ -54,6 +57,7 @@ export function Sheet({
           <View style={styles.fullHeightContent}>{children}</View>
         ) : (
           <ScrollView
+            {...measurementProps}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={styles.scrollView}
@@ -63,6 +67,7 @@ export function Sheet({
             {children}
           </ScrollView>
         )}
+        {Boolean(footer) && (isOverflowing || isFullHeight) && <Separator />}
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </SheetFrame>
     </Overlay>

@@ -22,6 +22,8 @@ import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 
 const MAX_SHEET_WIDTH = 560;
 const MAX_SHEET_HEIGHT = 760;
+/** In a window this wide and this tall, a sheet is a centred card. */
+const MIN_CARD_WINDOW_SIZE = 700;
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
@@ -44,7 +46,8 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const isCard = Math.min(windowWidth, windowHeight) >= MIN_CARD_WINDOW_SIZE;
   const sheetRef = useScreenReaderFocus(label, SLIDE_TIMING.duration);
   const offset = useSharedValue(windowHeight / 2);
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -76,7 +79,12 @@ export function SheetFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.container,
+        isCard && styles.centered,
+        { paddingTop: insets.top + SPACING.xl },
+      ]}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }, scrimStyle]}
@@ -98,12 +106,13 @@ export function SheetFrame({
           styles.sheet,
           isFullHeight && styles.fullHeight,
           { backgroundColor: theme.background, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+          isCard && styles.card,
           sheetStyle,
         ]}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
-            <View style={[styles.handle, { backgroundColor: theme.controlBorder }]} />
+            {!isCard && <View style={[styles.handle, { backgroundColor: theme.controlBorder }]} />}
             {heading}
           </View>
         </GestureDetector>
@@ -115,12 +124,19 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
   sheet: {
     width: '100%',
     maxWidth: MAX_SHEET_WIDTH,
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
+  },
+  card: {
+    marginBottom: SPACING.xl,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+    borderRadius: RADIUS.sheet,
   },
   fullHeight: { flexGrow: 1, maxHeight: MAX_SHEET_HEIGHT },
   handle: {

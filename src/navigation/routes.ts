@@ -16,8 +16,16 @@ export type RouteParams = {
   ImportSteps: { jobId: number; destination: ImportDestination };
   Browse: { archiveId: number; kind?: ItemKind };
   ItemList: { archiveId: number; folderId: number };
-  /** Previous and next move through `query`. `occurrenceStart` picks one date of a series. */
-  ItemViewer: { itemId: number; query?: ItemQuery; occurrenceStart?: Timestamp };
+  /**
+   * Previous and next move through `query` or `itemIds`. `occurrenceStart` picks one date of a
+   * series.
+   */
+  ItemViewer: {
+    itemId: number;
+    query?: ItemQuery;
+    itemIds?: number[];
+    occurrenceStart?: Timestamp;
+  };
   /** Without `archiveId` it searches every archive. */
   Search: { archiveId?: number; folderId?: number; people?: Mailbox[] };
   Conversation: { itemId: number };
