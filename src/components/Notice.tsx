@@ -5,6 +5,7 @@ import type { IconName } from '../constants/itemKinds';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
 import type { PressHandler } from '../hooks/useAsyncPress';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,6 +27,23 @@ interface NoticeProps {
 export function Notice({ severity, title, detail, action }: NoticeProps): ReactElement {
   const { icon, tone } = SEVERITY_STYLES[severity];
   const { tones } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const actionButton = action && (
+    <Touchable
+      aria-label={action.label}
+      onPress={action.onPress}
+      style={[styles.action, !hasLargeText && styles.trailingAction]}
+    >
+      <AppText
+        variant="label"
+        color="blue"
+        align={hasLargeText ? 'left' : 'right'}
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <View
       role={severity === 'error' ? 'alert' : undefined}
@@ -39,14 +57,9 @@ export function Notice({ severity, title, detail, action }: NoticeProps): ReactE
             {detail}
           </AppText>
         )}
+        {hasLargeText && actionButton}
       </View>
-      {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color="blue" align="right" style={styles.actionLabel}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!hasLargeText && actionButton}
     </View>
   );
 }
@@ -60,6 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   text: { flex: 1, paddingVertical: SPACING.md },
-  action: { minHeight: MIN_TOUCH_SIZE, maxWidth: '35%', justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  trailingAction: { maxWidth: '35%' },
   actionLabel: { fontWeight: '600' },
 });

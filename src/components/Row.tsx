@@ -74,7 +74,7 @@ export function Row({
       return <ActivityIndicator aria-label="Working" />;
     }
     if (isLocked) {
-      return <ProBadge />;
+      return !hasLargeText && <ProBadge />;
     }
     return trailing === undefined && onPress ? <Icon name="chevron-forward" size={18} /> : trailing;
   }
@@ -99,6 +99,11 @@ export function Row({
             </AppText>
           )}
           {hasLargeText && valueText}
+          {hasLargeText && isLocked && (
+            <View style={styles.stackedBadge}>
+              <ProBadge />
+            </View>
+          )}
         </View>
         {!hasLargeText && valueText}
         {renderTrailing(isPending)}
@@ -139,5 +144,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: SPACING.xs },
   value: { maxWidth: '45%' },
 });

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
-import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useAppNavigation } from '../navigation/routes';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -23,7 +22,6 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const theme = useTheme();
   const navigation = useAppNavigation();
-  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.header, hasBackButton && styles.withBackButton]}>
       {hasBackButton && (
@@ -37,12 +35,7 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {Boolean(title) && (
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={hasLargeText ? 2 : 1}
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {title}
           </AppText>
         )}
