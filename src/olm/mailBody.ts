@@ -6,6 +6,8 @@ import { decodeXmlText } from './xml/xmlText';
 
 /** The length of escaped text that the first attempt at a snippet decodes. */
 const INITIAL_EXCERPT_LENGTH = 1024;
+/** The margin covers a character reference that the end of an excerpt cuts. */
+const SUFFICIENT_TEXT_LENGTH = SNIPPET_LENGTH + 16;
 
 /** A stricter test than `containsHtmlTag`, which `<ann@example.com>` in plain text would pass. */
 export function looksLikeHtml(text: string): boolean {
@@ -18,15 +20,10 @@ export function createTextBody(text: string): Body {
   return { format: 'text', content: text.replaceAll('\u2028', '\n').replaceAll('\u2029', '\n') };
 }
 
-function createBody(message: XmlElement, content: string): Body {
+/** Returns null when the record does not state the body's type. */
+function readHtmlFlag(message: XmlElement): boolean | null {
   const flag = message.findChild('OPFMessageGetHasHTML');
-  if (!(flag === null ? looksLikeHtml(content) : parseBoolean(flag.rawText))) {
-    return createTextBody(content);
-  }
-  return {
-    format: 'html',
-    content: containsHtmlTag(content) ? content : content.replaceAll('\n', '<br>\n'),
-  };
+  return flag && parseBoolean(flag.getText());
 }
 
 /** Outlook writes the same body to both elements, so one is enough. */
@@ -36,7 +33,14 @@ function findBodyElement(message: XmlElement): XmlElement | null {
 }
 
 export function readMailBody(message: XmlElement): Body {
-  return createBody(message, findBodyElement(message)?.getText() ?? '');
+  const content = findBodyElement(message)?.getText() ?? '';
+  if (!(readHtmlFlag(message) ?? looksLikeHtml(content))) {
+    return createTextBody(content);
+  }
+  return {
+    format: 'html',
+    content: containsHtmlTag(content) ? content : content.replaceAll('\n', '<br>\n'),
+  };
 }
 
 /** Returns the other body element when it differs from the one in `readMailBody` and is plain. */
@@ -49,21 +53,27 @@ export function readAlternativeText(message: XmlElement): string | null {
   return looksLikeHtml(text) ? null : createTextBody(text).content;
 }
 
+/** Word puts many kilobytes of styles before the text. Returns 0 when text precedes the head. */
+function findHeadEnd(source: string): number {
+  const headStart = source.indexOf('&lt;head');
+  const isFirst =
+    headStart >= 0 && convertHtmlToText(decodeXmlText(source.slice(0, headStart)), 1) === '';
+  return isFirst ? Math.max(source.indexOf('&lt;/head&gt;', headStart), 0) : 0;
+}
+
 /** Returns enough of the body for a snippet, without decoding the rest. */
 export function readMailBodyStart(message: XmlElement): Body {
   const source = findBodyElement(message)?.rawText ?? '';
-  if (source.includes('<')) {
+  const isHtml = readHtmlFlag(message);
+  // Guessing the type needs the whole body, and a CDATA section cannot be cut.
+  if (isHtml === null || source.includes('<')) {
     return readMailBody(message);
   }
-  // Word puts many kilobytes of styles before the text.
-  const headEnd = Math.max(source.indexOf('&lt;/head&gt;'), 0);
-  const start = createBody(message, '<html>').format === 'html' ? headEnd : 0;
+  const start = isHtml ? findHeadEnd(source) : 0;
   for (let length = INITIAL_EXCERPT_LENGTH; start + length < source.length; length *= 4) {
     const excerpt = decodeXmlText(source.slice(start, start + length));
-    const body = createBody(message, excerpt);
-    const text = body.format === 'html' ? convertHtmlToText(excerpt, SNIPPET_LENGTH + 16) : excerpt;
-    // The margin covers a character reference that the excerpt cuts.
-    if (text.trimStart().length >= SNIPPET_LENGTH + 16) {
+    const text = isHtml ? convertHtmlToText(excerpt, SUFFICIENT_TEXT_LENGTH) : excerpt;
+    if (text.trimStart().length >= SUFFICIENT_TEXT_LENGTH) {
       return createTextBody(text);
     }
   }

@@ -127,6 +127,10 @@ test.each([
     'HTML with a long style and no head',
     { html: `<style>${'p{}'.repeat(3000)}</style>${'word '.repeat(900)}` },
   ],
+  [
+    'a reply above a quoted document',
+    { html: `<p>Reply</p>${createWordHtml(new Random(1), 9000)}` },
+  ],
   ['plain text', { text: `${' '.repeat(2000)}${'a < b '.repeat(1000)}` }],
 ])('the summary of %s has the snippet of the whole body', (_name, mail) => {
   const summary = parseRecordSummary('mail', parseXml(buildMailXml(mail)), OPTIONS);
