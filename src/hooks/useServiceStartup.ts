@@ -9,10 +9,10 @@ type Startup =
   | { state: 'ready'; services: ServiceContext }
   | { state: 'failed'; error: unknown };
 
-function addBackgroundListener(listener: () => void): () => void {
+function addBackgroundListener(listener: (isInBackground: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') {
-      listener();
+    if (state === 'background' || state === 'active') {
+      listener(state === 'background');
     }
   });
   return () => subscription.remove();
