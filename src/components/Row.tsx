@@ -38,6 +38,7 @@ export interface RowProps extends Pick<
   isDestructive?: boolean;
   isDisabled?: boolean;
   titleLineCount?: number;
+  captionLineCount?: number;
   onPress?: PressHandler;
 }
 
@@ -54,6 +55,7 @@ export function Row({
   isDestructive = false,
   isDisabled,
   titleLineCount,
+  captionLineCount,
   onPress,
   ...touchableProps
 }: RowProps): ReactElement {
@@ -94,7 +96,7 @@ export function Row({
             {title}
           </AppText>
           {Boolean(caption) && (
-            <AppText variant="caption" color="secondary">
+            <AppText variant="caption" color="secondary" numberOfLines={captionLineCount}>
               {caption}
             </AppText>
           )}
