@@ -11,7 +11,7 @@ import { convertUriToPath } from './fileUri';
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
 /** app.json declares both. A .pst can be picked so that the app can say why it does not open. */
-export const ARCHIVE_MIME_TYPES = ['application/x-outlook-olm', 'application/vnd.ms-outlook-pst'];
+const ARCHIVE_MIME_TYPES = ['application/x-outlook-olm', 'application/vnd.ms-outlook-pst'];
 
 /** Android has no filter by extension, and Expo Go lacks the app's type declarations. */
 function getPickerTypes(): string[] {

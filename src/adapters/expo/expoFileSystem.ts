@@ -8,7 +8,7 @@ import { openExpoFile } from './expoFileHandle';
 import { convertPathToUri, convertUriToPath } from './fileUri';
 
 /** Returns the file or directory at `path`, or null when there is none. */
-export function findEntry(path: string): File | Directory | null {
+function findEntry(path: string): File | Directory | null {
   const uri = convertPathToUri(path);
   const file = new File(uri);
   if (file.exists) {
