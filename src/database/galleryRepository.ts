@@ -6,6 +6,7 @@ import type {
   GalleryOrder,
   GalleryQuery,
 } from '../types/gallery';
+import type { RecordKind } from '../types/model';
 import { ATTACHMENT_COLUMNS, mapAttachmentRow, type AttachmentRow } from './attachmentRepository';
 
 const DATE_KEY = 'coalesce(item_date_utc, 0)';
@@ -19,7 +20,9 @@ const ORDERS: Record<GalleryOrder, { sortKey: string; direction: string; compari
 const QUERY_CONDITION = `attachments.archive_id = ? AND state != 'missing' AND category = coalesce(?, category)`;
 
 interface GalleryRow extends AttachmentRow {
+  kind: RecordKind;
   subject: string;
+  sender: string | null;
   item_date_utc: number | null;
 }
 
@@ -39,7 +42,7 @@ export function selectGalleryPage(
     parameters.push(lastKey, lastKey, lastEntry.id);
   }
   const rows = database.getAllRows<GalleryRow>(
-    `SELECT ${ATTACHMENT_COLUMNS}, item_date_utc, items.subject
+    `SELECT ${ATTACHMENT_COLUMNS}, item_date_utc, items.kind, items.subject, items.sender
      FROM attachments CROSS JOIN items ON items.id = item_id
      WHERE ${QUERY_CONDITION} ${cursorCondition}
      ORDER BY ${sortKey} ${direction}, attachments.id ${direction} LIMIT ?`,
@@ -47,7 +50,9 @@ export function selectGalleryPage(
   );
   return rows.map((row) => ({
     ...mapAttachmentRow(row),
+    itemKind: row.kind,
     itemSubject: row.subject,
+    itemSender: row.sender,
     itemDate: row.item_date_utc,
   }));
 }

@@ -1,4 +1,4 @@
-import type { Attachment } from './model';
+import type { Attachment, RecordKind } from './model';
 import type { Timestamp } from './time';
 
 export type AttachmentCategory = 'photo' | 'pdf' | 'document' | 'inlineImage' | 'other';
@@ -13,7 +13,9 @@ export interface GalleryQuery {
 }
 
 export interface GalleryEntry extends Attachment {
+  itemKind: RecordKind;
   itemSubject: string;
+  itemSender: string | null;
   itemDate: Timestamp | null;
 }
 
