@@ -7,7 +7,16 @@ import type {
   WeekOrdinal,
 } from '../types/eventRecords';
 import { formatBasicDate, formatBasicUtcTime } from './basicFormat';
-import { DAY_MS, getMonthLength, parseLocalDate, WEEKDAY_CODES } from './localDays';
+import { createDaySequence } from './daySequence';
+import {
+  DAY_MS,
+  type DayNumber,
+  getDateParts,
+  getMonthLength,
+  parseLocalDate,
+  WEEKDAY_CODES,
+} from './localDays';
+import { getFirstDay } from './series';
 import { resolveWallTime } from './wallTime';
 
 const FREQUENCIES: Record<RecurrencePattern['type'], string> = {
@@ -21,6 +30,7 @@ const FREQUENCIES: Record<RecurrencePattern['type'], string> = {
 
 const COMMON_YEAR = 2001;
 const SECOND_MS = 1000;
+const MONTHS_PER_YEAR = 12;
 
 /** RFC 5545 skips a month that lacks the day, whereas Outlook uses that month's last day. */
 const LATE_MONTH_DAY_PARTS: Record<number, string> = {
@@ -28,6 +38,26 @@ const LATE_MONTH_DAY_PARTS: Record<number, string> = {
   30: 'BYMONTHDAY=28,29,30;BYSETPOS=-1',
   31: 'BYMONTHDAY=-1',
 };
+
+/** Twelve occurrences reach every month that the series ever does. */
+function reachesShorterMonth(
+  recurrence: Recurrence,
+  firstDay: DayNumber,
+  dayOfMonth: number,
+): boolean {
+  const days = createDaySequence(recurrence, firstDay);
+  const length = Math.min(days.countBefore(Infinity), MONTHS_PER_YEAR);
+  const months = Array.from({ length }, (_, index) => getDateParts(days.getDay(index)).month);
+  return months.some((month) => getMonthLength(COMMON_YEAR, month) < dayOfMonth);
+}
+
+/** Not every importer reads BYSETPOS, so the plain day is written wherever it is exact. */
+function formatMonthDay(recurrence: Recurrence, firstDay: DayNumber, dayOfMonth: number): string {
+  const lateDayPart = LATE_MONTH_DAY_PARTS[dayOfMonth];
+  return lateDayPart && reachesShorterMonth(recurrence, firstDay, dayOfMonth)
+    ? lateDayPart
+    : `BYMONTHDAY=${dayOfMonth}`;
+}
 
 function formatWeekdays(weekdays: readonly Weekday[]): string {
   return weekdays.map((weekday) => WEEKDAY_CODES[weekday]).join(',');
@@ -40,14 +70,15 @@ function formatOrdinalWeekdays(weekdays: readonly Weekday[], ordinal: WeekOrdina
     : `BYDAY=${formatWeekdays(weekdays)};BYSETPOS=${ordinal}`;
 }
 
-function listPatternParts(pattern: RecurrencePattern): string[] {
+function listPatternParts(recurrence: Recurrence, firstDay: DayNumber): string[] {
+  const { pattern } = recurrence;
   switch (pattern.type) {
     case 'daily':
       return [];
     case 'weekly':
       return [`BYDAY=${formatWeekdays(pattern.weekdays)}`, 'WKST=SU'];
     case 'absoluteMonthly':
-      return [LATE_MONTH_DAY_PARTS[pattern.dayOfMonth] ?? `BYMONTHDAY=${pattern.dayOfMonth}`];
+      return [formatMonthDay(recurrence, firstDay, pattern.dayOfMonth)];
     case 'relativeMonthly':
       return [formatOrdinalWeekdays(pattern.weekdays, pattern.ordinal)];
     case 'absoluteYearly': {
@@ -61,9 +92,11 @@ function listPatternParts(pattern: RecurrencePattern): string[] {
 
 /** Returns the RRULE value. `timeZone` is null for a series of dates without times. */
 export function formatRule(
-  { pattern, interval, end }: Recurrence,
+  recurrence: Recurrence,
+  firstDay: DayNumber,
   timeZone: TimeZone | null,
 ): string {
+  const { pattern, interval, end } = recurrence;
   const parts = [`FREQ=${FREQUENCIES[pattern.type]}`];
   if (interval > 1) {
     parts.push(`INTERVAL=${interval}`);
@@ -76,13 +109,10 @@ export function formatRule(
   } else if (end.type === 'date') {
     parts.push(`UNTIL=${formatBasicDate(end.lastDate)}`);
   }
-  return [...parts, ...listPatternParts(pattern)].join(';');
+  return [...parts, ...listPatternParts(recurrence, firstDay)].join(';');
 }
 
-export function formatRecurrenceRule({
-  recurrence,
-  allDayDates,
-  timeZone,
-}: Schedule): string | null {
-  return recurrence && formatRule(recurrence, allDayDates ? null : timeZone);
+export function formatRecurrenceRule(schedule: Schedule): string | null {
+  const { recurrence, allDayDates, timeZone } = schedule;
+  return recurrence && formatRule(recurrence, getFirstDay(schedule), allDayDates ? null : timeZone);
 }

@@ -55,6 +55,53 @@ test('the 30th of each month includes the end of February', async () => {
   expect(lines).toContain('RRULE:FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1');
 });
 
+test.each([
+  ['ends before February', { count: 3 }, ['03-30', '04-30', '05-30']],
+  ['never reaches February', { interval: 2 }, ['03-30', '05-30', '07-30']],
+])('the 30th of a series that %s needs no BYSETPOS', async (_name, recurrence, days) => {
+  const { events } = await exportCalendar([
+    {
+      start: '2024-03-30T09:00:00',
+      timeZone: 'UTC',
+      recurrence: { type: 'AbsoluteMonthly', ...recurrence },
+    },
+  ]);
+
+  expect(expandStarts(events[0], 3)).toEqual(days.map((day) => `2024-${day}T09:00:00`));
+});
+
+describe('a series that starts outside its pattern', () => {
+  /** Starts on a Wednesday and repeats on Mondays. */
+  const SERIES = {
+    uid: 'series',
+    timeZone: 'UTC',
+    start: '2024-03-06T09:00:00',
+    recurrence: { type: 'Weekly', days: ['monday'], interval: 2, count: 3 },
+  };
+  const movedStart = { uid: 'series', start: '2024-03-07T09:00:00', recurrenceId: SERIES.start };
+
+  test.each([
+    ['has its start', [SERIES], ['03-06', '03-18', '04-01']],
+    [
+      'lacks a deleted start',
+      [{ ...SERIES, deletedOccurrences: [SERIES.start] }],
+      ['03-18', '04-01'],
+    ],
+    ['has a moved start once', [SERIES, movedStart], ['03-07', '03-18', '04-01']],
+    [
+      'can have only its start',
+      [{ ...SERIES, recurrence: { ...SERIES.recurrence, count: 1 } }],
+      ['03-06'],
+    ],
+  ])('%s', async (_name, records, days) => {
+    const { events } = await exportCalendar(records);
+
+    expect(events.flatMap((event) => expandStarts(event))).toEqual(
+      days.map((day) => `2024-${day}T09:00:00`),
+    );
+  });
+});
+
 test('a Windows zone name becomes an IANA TZID in every property', async () => {
   const timeZone = { name: 'America/Los_Angeles', ianaName: '', tzid: 'Pacific Standard Time' };
 

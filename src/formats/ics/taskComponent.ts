@@ -1,4 +1,5 @@
 import { formatBasicUtcTime } from '../../calendar/basicFormat';
+import { parseLocalDate } from '../../calendar/localDays';
 import { formatRule } from '../../calendar/recurrenceRule';
 import type { TaskRecord } from '../../types/eventRecords';
 import type { Timestamp } from '../../types/time';
@@ -22,7 +23,9 @@ function buildScheduleProperties({ startDate, dueDate, recurrence }: TaskRecord)
   return [
     ...(firstDate ? [buildDateProperty('DTSTART', firstDate)] : []),
     ...(dueDate ? [buildDateProperty('DUE', dueDate)] : []),
-    ...(recurrence ? [`RRULE:${formatRule(recurrence, null)}`] : []),
+    ...(recurrence && firstDate
+      ? [`RRULE:${formatRule(recurrence, parseLocalDate(firstDate), null)}`]
+      : []),
   ];
 }
 
