@@ -18,6 +18,14 @@ const getMarkup = async (html) => (await sanitize(html)).markup;
 const getStylesheet = async (css) => (await sanitize(`<style>${css}</style>`)).stylesheet;
 const getText = async (html) => decodeHTML((await getMarkup(html)).replace(/<[^>]*>/g, ''));
 
+test('a character reference is decoded at any offset of a long body', async () => {
+  for (let shift = 0; shift < '&eacute; '.length; shift++) {
+    const prefix = 'x'.repeat(shift);
+
+    expect(await getMarkup(prefix + '&eacute; '.repeat(4000))).toBe(prefix + 'é '.repeat(4000));
+  }
+});
+
 describe('elements and attributes', () => {
   test('formatting, tables and links are kept', async () => {
     const html =

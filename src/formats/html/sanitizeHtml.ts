@@ -1,4 +1,4 @@
-import { escapeText } from 'entities';
+import { decodeHTML, decodeHTMLAttribute, escapeText } from 'entities';
 import { Parser } from 'htmlparser2';
 import type { Task } from '../../types/task';
 import { sanitizeStylesheet } from './cssStylesheet';
@@ -20,7 +20,13 @@ const CHUNK_LENGTH = 16_384;
 /** `<ada@example.com>` and `<https://example.com>` are text that the sender did not escape. */
 const UNESCAPED_TEXT_TAG = /@|^(?:https?|mailto):/;
 
-const LONG_WORD = /([!-~]{32})/;
+const LONG_WORD_LENGTH = 32;
+const LONG_WORD_PART = new RegExp(`([!-~]{${LONG_WORD_LENGTH}})`);
+/** Tries each word once, where `LONG_WORD_PART` would try it from each of its characters. */
+const LONG_WORD_START = new RegExp(`(?:^|[^!-~])[!-~]{${LONG_WORD_LENGTH}}`);
+
+/** The longest named character reference has 33 characters. */
+const MAX_REFERENCE_LENGTH = 40;
 
 export interface SanitizerOptions extends AttributeContext {
   /** The selector of the element that will contain the markup. Style rules are limited to it. */
@@ -36,13 +42,31 @@ export interface SanitizedHtml {
 
 /** An unbroken run of characters would widen its table past the edge of the screen or paper. */
 function escapeBreakableText(text: string): string {
-  if (!LONG_WORD.test(text)) {
+  if (text.length < LONG_WORD_LENGTH || !LONG_WORD_START.test(text)) {
     return escapeText(text);
   }
   return text
-    .split(LONG_WORD)
+    .split(LONG_WORD_PART)
     .map((part, index) => escapeText(part) + (index % 2 === 1 ? '<wbr>' : ''))
     .join('');
+}
+
+function decodeAttributes(attributes: Attributes): Attributes {
+  for (const name in attributes) {
+    if (attributes[name]!.includes('&')) {
+      attributes[name] = decodeHTMLAttribute(attributes[name]!);
+    }
+  }
+  return attributes;
+}
+
+/** Returns the chunk of `source` at `start`. It does not end inside a character reference. */
+function sliceChunk(source: string, start: number): string {
+  const chunk = source.slice(start, start + CHUNK_LENGTH);
+  const referenceIndex = chunk.lastIndexOf('&');
+  return referenceIndex > CHUNK_LENGTH - MAX_REFERENCE_LENGTH
+    ? chunk.slice(0, referenceIndex)
+    : chunk;
 }
 
 function getOutputName(elementName: string): string | null {
@@ -75,13 +99,11 @@ export async function sanitizeHtml(
     return source.slice(parser.startIndex, parser.endIndex + 1);
   }
 
-  /** Word repeats a few styled tags throughout a body. Each image must be resolved, and counted. */
+  /** Word repeats a few tags throughout a body. Each image must be resolved, and counted. */
   function getStartTag(outputName: string, attributes: Attributes): string {
-    if (attributes.style === undefined || outputName === 'img') {
-      return buildStartTag(outputName, attributes, options);
-    }
     const tagSource = getTagSource();
-    const startTag = startTagCache.get(tagSource) ?? buildStartTag(outputName, attributes, options);
+    const cachedTag = outputName === 'img' ? undefined : startTagCache.get(tagSource);
+    const startTag = cachedTag ?? buildStartTag(outputName, decodeAttributes(attributes), options);
     startTagCache.set(tagSource, startTag);
     return startTag;
   }
@@ -136,18 +158,24 @@ export async function sanitizeHtml(
       },
       ontext(text) {
         if (!hiddenElement) {
-          writeText(text);
+          writeText(text.includes('&') ? decodeHTML(text) : text);
         } else if (hiddenElement.name === 'style') {
           cssParts.push(text);
         }
       },
     },
-    // XHTML mail writes `<title/>`, which would otherwise hide what follows.
-    { recognizeSelfClosing: true },
+    {
+      // XHTML mail writes `<title/>`, which would otherwise hide what follows.
+      recognizeSelfClosing: true,
+      // The parser then skips text with `indexOf`, and not character by character.
+      decodeEntities: false,
+    },
   );
 
-  for (let offset = 0; offset < source.length; offset += CHUNK_LENGTH) {
-    parser.write(source.slice(offset, offset + CHUNK_LENGTH));
+  for (let offset = 0; offset < source.length;) {
+    const chunk = sliceChunk(source, offset);
+    parser.write(chunk);
+    offset += chunk.length;
     await task.yieldIfDue();
   }
   parser.end();
