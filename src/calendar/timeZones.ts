@@ -58,6 +58,12 @@ function loadTimeZone(id: string): TimeZone {
 
 export const UTC = createTimeZone('UTC', 0, []);
 
+/** Returns the IANA name of the device's zone, as it is now. */
+export function getDeviceZoneId(): string {
+  const ignoresCache = true;
+  return moment.tz.guess(ignoresCache);
+}
+
 /** `id` is the `id` of a TimeZone: an IANA name, or an ID built by customZones. */
 export function getTimeZone(id: string): TimeZone {
   let timeZone = id === UTC.id ? UTC : zonesById.get(id);

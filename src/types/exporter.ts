@@ -1,8 +1,9 @@
 import type { ByteCodecs } from './byteCodecs';
 import type { ExportOptions } from './job';
-import type { Archive, Folder, RecordKind } from './model';
+import type { Folder, RecordKind } from './model';
 import type { AttachmentContent, ItemWarning } from './recordParts';
 import type { ArchiveItem } from './records';
+import type { Region } from './region';
 import type { Task } from './task';
 import type { DateRange, Timestamp } from './time';
 
@@ -49,8 +50,11 @@ export interface AddressCounter {
 }
 
 export interface ExportContext {
-  archive: Archive;
+  /** The archive's name at the start of the job, which a rename does not change. */
+  archiveName: string;
   options: ExportOptions;
+  /** The locale and time zone of `options`. */
+  region: Region;
   output: OutputDirectory;
   codecs: ByteCodecs;
   task: Task;
@@ -68,6 +72,13 @@ export interface ExportContext {
   logWarning(warning: ItemWarning): void;
 }
 
+/** A file that holds items of several folders. */
+export interface CombinedFile {
+  itemIds: number[];
+  /** `entries` has the order of `itemIds`. An error that would skip one item skips them all. */
+  write(entries: { archiveItem: ArchiveItem; folder: ExportFolder }[]): Promise<void>;
+}
+
 /**
  * Writes one output format. The job calls `openFolder`, `writeItem` for each item and `closeFolder`
  * for every folder of the format's kinds, empty ones included, and then `finish`. After a resume it
@@ -81,6 +92,8 @@ export interface Exporter<State = unknown> {
    */
   writeItem(archiveItem: ArchiveItem, folder: ExportFolder): Promise<void>;
   closeFolder?(folder: ExportFolder): void;
+  /** Called after the last folder until it returns null, with a checkpoint after each file. */
+  takeCombinedFile?(): CombinedFile | null;
   finish?(): Promise<void>;
   /** Returns what a checkpoint must hold besides file lengths. It is stored as JSON. */
   getState?(): State;

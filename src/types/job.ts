@@ -25,10 +25,14 @@ export interface ExportOptions {
   /** Writes ORGANIZER and ATTENDEE, which can make an import send invitations again. */
   keepsInvitees: boolean;
   includesInlineImages: boolean;
-  /** Prints all items into one PDF, in date order. */
+  /** Prints all items into one PDF, in date order. The job can then have no other output. */
   combinesPdf: boolean;
   /** Limits the `attachments` output to these attachments; null means all. */
   selectedAttachments: { itemId: number; attachmentIndex: number }[] | null;
+  /** The device's locale at the start of the job, so that a resume formats pages the same way. */
+  locale: string;
+  /** The device's time zone at the start of the job, for the same reason. */
+  timeZoneId: string;
 }
 
 /** The items that a job covers. Every field that is present narrows it. */

@@ -1,46 +1,14 @@
-import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { enUS } from 'date-fns/locale/en-US';
 import type { Timestamp } from '../types/time';
+import { createLocaleFormat, DEVICE_LOCALE, isMonthFirst } from './localeFormat';
 
-const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
-const MONTH_FIRST_REGIONS = /-(US|CA|PH)\b/;
+const percentFormat = new Intl.NumberFormat(DEVICE_LOCALE, { style: 'percent' });
 
-const integerFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
-const decimalFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
-const percentFormat = new Intl.NumberFormat(undefined, { style: 'percent' });
-
-// The app's text is English, so the region decides only the order of a date and the clock.
-const isMonthFirst = MONTH_FIRST_REGIONS.test(integerFormat.resolvedOptions().locale);
-const DATE_OPTIONS = { locale: isMonthFirst ? enUS : enGB };
-
-export function formatNumber(value: number): string {
-  return integerFormat.format(value);
-}
-
-/** Returns "1 email" or "1,204 emails". */
-export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
-}
+export const { formatNumber, formatCount, formatBytes, formatPattern } =
+  createLocaleFormat(DEVICE_LOCALE);
 
 /** Rounds down, so that 100% means complete. */
 export function formatPercent(fraction: number): string {
   return percentFormat.format(Math.floor(fraction * 100) / 100);
-}
-
-/** Uses decimal units, as iOS does. */
-export function formatBytes(byteCount: number): string {
-  if (byteCount < 1000) {
-    return formatCount(byteCount, 'byte');
-  }
-  let value = byteCount / 1000;
-  let unitIndex = 0;
-  while (Math.round(value) >= 1000 && unitIndex < BYTE_UNITS.length - 1) {
-    value /= 1000;
-    unitIndex++;
-  }
-  const numberFormat = value < 100 && unitIndex > 0 ? decimalFormat : integerFormat;
-  return `${numberFormat.format(value)} ${BYTE_UNITS[unitIndex]}`;
 }
 
 /** Returns "26 s", "2 min 26 s" or "1 h 5 min". */
@@ -62,11 +30,6 @@ export function formatList(values: readonly string[]): string {
     : `${values.slice(0, -1).join(', ')} and ${values.at(-1)}`;
 }
 
-/** Formats `time` in the device's zone with a date-fns `pattern`. */
-export function formatPattern(time: Timestamp | Date, pattern: string): string {
-  return format(time, pattern, DATE_OPTIONS);
-}
-
 /** Returns "28 Nov 2024". */
 export function formatDate(time: Timestamp | Date): string {
   return formatPattern(time, 'PP');
@@ -74,7 +37,7 @@ export function formatDate(time: Timestamp | Date): string {
 
 /** Returns "28 Nov". */
 export function formatDayAndMonth(time: Timestamp | Date): string {
-  return formatPattern(time, isMonthFirst ? 'MMM d' : 'd MMM');
+  return formatPattern(time, isMonthFirst(DEVICE_LOCALE) ? 'MMM d' : 'd MMM');
 }
 
 /** Returns "November 2024". */

@@ -1,5 +1,5 @@
-// job_items is the work list of an unfinished job, in the order of processing.
-// job_message_ids is scratch space for counting one folder's distinct Message-IDs.
+// job_items is the work list of an unfinished job. Its key follows the order of the items table, so
+// that planning only appends; a key by date would rewrite a database page for nearly every row.
 export const CREATE_JOBS = `
   CREATE TABLE jobs (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -37,21 +37,14 @@ export const CREATE_JOBS = `
   CREATE TABLE job_items (
     job_id INTEGER NOT NULL,
     folder_id INTEGER NOT NULL,
-    order_key INTEGER NOT NULL,
     item_id INTEGER NOT NULL,
-    PRIMARY KEY (job_id, folder_id, order_key, item_id)
+    PRIMARY KEY (job_id, folder_id, item_id)
   ) WITHOUT ROWID;
 
   CREATE TABLE job_crashed_items (
     job_id INTEGER NOT NULL,
     item_id INTEGER NOT NULL,
     PRIMARY KEY (job_id, item_id)
-  ) WITHOUT ROWID;
-
-  CREATE TABLE job_message_ids (
-    job_id INTEGER NOT NULL,
-    message_id NOT NULL,
-    PRIMARY KEY (job_id, message_id)
   ) WITHOUT ROWID;
 
   CREATE TABLE job_log (

@@ -2,11 +2,10 @@ import { describeRecurrence } from '../../calendar/describeRecurrence';
 import { formatLocalDate, parseLocalDate } from '../../calendar/localDays';
 import { formatRecurrenceRule } from '../../calendar/recurrenceRule';
 import { createSeries, matchExceptions } from '../../calendar/series';
-import { formatZonedTime } from '../../calendar/wallTime';
+import { formatOffset, formatZonedTime } from '../../calendar/wallTime';
 import type { Attendee, EventRecord, Occurrence } from '../../types/eventRecords';
 import { formatMailbox } from '../../utils/mailbox';
 import { AVAILABILITY_LABELS } from '../description/eventText';
-import { formatUtcOffset } from '../description/timeText';
 import type { CsvColumn } from './csvWriter';
 
 export interface EventRow extends Occurrence {
@@ -26,7 +25,7 @@ function formatEnd({ event, end, allDayDates }: EventRow): string {
 
 /** The offset tells apart the two readings of a repeated hour. */
 function formatStartOffset({ event, start, allDayDates }: EventRow): string | null {
-  return allDayDates ? null : formatUtcOffset(start, event.timeZone);
+  return allDayDates ? null : `UTC${formatOffset(event.timeZone.getOffsetMinutes(start))}`;
 }
 
 function formatAttendees(event: EventRecord, role: Attendee['role']): string {

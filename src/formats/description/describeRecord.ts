@@ -5,6 +5,7 @@ import type { Attendee, EventRecord, TaskRecord } from '../../types/eventRecords
 import type { MailRecord, NoteRecord } from '../../types/mailRecords';
 import type { Body, Mailbox, RecordAttachment } from '../../types/recordParts';
 import type { ItemRecord } from '../../types/records';
+import type { Region } from '../../types/region';
 import type { LocalDate, Timestamp } from '../../types/time';
 import { formatMailbox } from '../../utils/mailbox';
 import { describePosition, listContactFields, type ContactFieldType } from './contactFields';
@@ -15,7 +16,8 @@ import {
   describeZonedTimes,
   ROLE_LABELS,
 } from './eventText';
-import { formatDay, formatTimeWithOffset } from './timeText';
+import { getItemTitle } from './itemTitle';
+import { DEVICE_REGION, formatDay, formatTimeWithOffset } from './timeText';
 
 export interface Field {
   label: string;
@@ -55,22 +57,17 @@ function createPeopleField(label: string, people: readonly (Mailbox | null)[]): 
   return createField(label, lines.join(lines.length > 4 ? '; ' : '\n'));
 }
 
-function createTimeField(label: string, instant: Timestamp | null): Field {
-  return createField(label, instant === null ? null : formatTimeWithOffset(instant));
+function createTimeField(label: string, instant: Timestamp | null, region: Region): Field {
+  return createField(label, instant === null ? null : formatTimeWithOffset(instant, region));
 }
 
 /** Leaves out the later time when it reads the same as the earlier one. */
-function createTimeFieldPair(
-  earlierField: Field,
-  label: string,
-  instant: Timestamp | null,
-): Field[] {
-  const laterField = createTimeField(label, instant);
+function omitRepeatedValue(earlierField: Field, laterField: Field): Field[] {
   return laterField.value === earlierField.value ? [earlierField] : [earlierField, laterField];
 }
 
-function createDateField(label: string, date: LocalDate | null): Field {
-  return createField(label, date && formatDay(parseLocalDate(date)));
+function createDateField(label: string, date: LocalDate | null, region: Region): Field {
+  return createField(label, date && formatDay(parseLocalDate(date), region));
 }
 
 function createCategoryField({ categories }: ItemRecord): Field {
@@ -92,9 +89,12 @@ export function listAddressHeaders(mail: MailRecord): { label: string; people: M
 }
 
 /** Returns the headers of `mail` other than its addresses, the empty ones included. */
-export function listMailDetails(mail: MailRecord): Field[] {
+export function listMailDetails(mail: MailRecord, region: Region = DEVICE_REGION): Field[] {
   return [
-    ...createTimeFieldPair(createTimeField('Date', mail.date), 'Received', mail.receivedAt),
+    ...omitRepeatedValue(
+      createTimeField('Date', mail.date, region),
+      createTimeField('Received', mail.receivedAt, region),
+    ),
     createField('Priority', PRIORITY_LABELS[mail.priority]),
     createField('Flag', mail.isFlagged ? 'Flagged for follow-up' : null),
     createCategoryField(mail),
@@ -102,26 +102,26 @@ export function listMailDetails(mail: MailRecord): Field[] {
   ];
 }
 
-function describeMail(mail: MailRecord): Partial<RecordDescription> {
+function describeMail(mail: MailRecord, region: Region): Partial<RecordDescription> {
   return {
-    title: mail.subject || 'No subject',
+    title: mail.subject,
     fields: [
       ...listAddressHeaders(mail).map(({ label, people }) => createPeopleField(label, people)),
-      ...listMailDetails(mail),
+      ...listMailDetails(mail, region),
     ],
     body: mail.body,
     attachments: mail.attachments,
   };
 }
 
-function describeEvent(event: EventRecord): Partial<RecordDescription> {
+function describeEvent(event: EventRecord, region: Region): Partial<RecordDescription> {
   const { reminderSeconds, attendees } = event;
   const roles = Object.keys(ROLE_LABELS) as Attendee['role'][];
-  const repeatLines = [describeRecurrence(event), ...describeExceptions(event)];
+  const repeatLines = [describeRecurrence(event), ...describeExceptions(event, Infinity, region)];
   return {
-    title: event.summary || 'Untitled event',
+    title: event.summary,
     fields: [
-      createField('When', describeZonedTimes(event)),
+      createField('When', describeZonedTimes(event, region)),
       createField('Repeats', repeatLines.filter(Boolean).join('\n')),
       createField('Where', event.location),
       createPeopleField('Organizer', [event.organizer]),
@@ -131,7 +131,10 @@ function describeEvent(event: EventRecord): Partial<RecordDescription> {
           attendees.filter((attendee) => attendee.role === role),
         ),
       ),
-      createField('Reminder', reminderSeconds === null ? null : describeReminder(reminderSeconds)),
+      createField(
+        'Reminder',
+        reminderSeconds === null ? null : describeReminder(reminderSeconds, region),
+      ),
       createField('Shown as', AVAILABILITY_LABELS[event.availability]),
       createField('Privacy', event.isPrivate ? 'Private' : null),
       createCategoryField(event),
@@ -154,26 +157,29 @@ function describeContact(contact: ContactRecord): Partial<RecordDescription> {
   };
 }
 
-function describeNote(note: NoteRecord): Partial<RecordDescription> {
+function describeNote(note: NoteRecord, region: Region): Partial<RecordDescription> {
   return {
-    title: note.title || 'Untitled note',
+    title: note.title,
     fields: [
-      ...createTimeFieldPair(createTimeField('Created', note.createdAt), 'Edited', note.modifiedAt),
+      ...omitRepeatedValue(
+        createTimeField('Created', note.createdAt, region),
+        createTimeField('Edited', note.modifiedAt, region),
+      ),
       createCategoryField(note),
     ],
     body: note.body,
   };
 }
 
-function describeTask(task: TaskRecord): Partial<RecordDescription> {
+function describeTask(task: TaskRecord, region: Region): Partial<RecordDescription> {
   return {
-    title: task.title || 'Untitled task',
+    title: task.title,
     fields: [
-      createDateField('Starts', task.startDate),
-      createDateField('Due', task.dueDate),
-      createTimeField('Completed', task.completedAt),
+      createDateField('Starts', task.startDate, region),
+      createDateField('Due', task.dueDate, region),
+      createTimeField('Completed', task.completedAt, region),
       createField('Repeats', describeRecurrence(task)),
-      createTimeField('Reminder', task.reminderAt),
+      createTimeField('Reminder', task.reminderAt, region),
       createField('Priority', PRIORITY_LABELS[task.priority]),
       createCategoryField(task),
     ],
@@ -183,32 +189,35 @@ function describeTask(task: TaskRecord): Partial<RecordDescription> {
 
 function describeGroup(group: GroupRecord): Partial<RecordDescription> {
   return {
-    title: group.displayName || 'Untitled group',
+    title: group.displayName,
     fields: [createPeopleField('Members', group.members), createCategoryField(group)],
   };
 }
 
-function describeByKind(record: ItemRecord): Partial<RecordDescription> {
+function describeByKind(record: ItemRecord, region: Region): Partial<RecordDescription> {
   switch (record.kind) {
     case 'mail':
-      return describeMail(record);
+      return describeMail(record, region);
     case 'event':
-      return describeEvent(record);
+      return describeEvent(record, region);
     case 'contact':
       return describeContact(record);
     case 'note':
-      return describeNote(record);
+      return describeNote(record, region);
     case 'task':
-      return describeTask(record);
+      return describeTask(record, region);
     case 'group':
       return describeGroup(record);
   }
 }
 
-export function describeRecord(record: ItemRecord): RecordDescription {
-  const { title, subtitle, fields = [], body, attachments } = describeByKind(record);
+export function describeRecord(
+  record: ItemRecord,
+  region: Region = DEVICE_REGION,
+): RecordDescription {
+  const { title, subtitle, fields = [], body, attachments } = describeByKind(record, region);
   return {
-    title: title || 'Untitled',
+    title: getItemTitle(record.kind, title ?? ''),
     subtitle: subtitle ?? '',
     fields: fields.filter(({ value }) => value !== ''),
     body: body ?? { format: 'text', content: '' },

@@ -2,12 +2,14 @@ import type { DayNumber } from '../../calendar/localDays';
 import { createSeries, matchExceptions } from '../../calendar/series';
 import { getLocalDay } from '../../calendar/wallTime';
 import type { Attendee, EventRecord, OccurrenceTimes, TimeZone } from '../../types/eventRecords';
-import { formatCount, formatDate, formatList } from '../../utils/format';
+import type { Region } from '../../types/region';
+import { formatList } from '../../utils/format';
 import {
-  convertDayToDate,
+  DEVICE_REGION,
   DEVICE_TIME_ZONE,
   formatClockRange,
   formatEventTimes,
+  formatShortDay,
   formatUtcOffset,
 } from './timeText';
 
@@ -48,32 +50,36 @@ export function describeOriginalZone(times: OccurrenceTimes, timeZone: TimeZone)
 }
 
 /** Returns the times in the event's own zone, with the zone's name and offset. */
-export function describeZonedTimes(event: EventRecord): string {
+export function describeZonedTimes(event: EventRecord, region: Region): string {
   const { start, timeZone } = event;
   const zoneParts = [getCityName(timeZone) && timeZone.id, formatUtcOffset(start, timeZone)];
   const zoneText = event.allDayDates ? 'all day' : zoneParts.filter(Boolean).join(', ');
-  return `${formatEventTimes(event, timeZone)} (${zoneText})`;
+  return `${formatEventTimes(event, timeZone, region)} (${zoneText})`;
 }
 
-export function describeReminder(reminderSeconds: number): string {
+export function describeReminder(reminderSeconds: number, region: Region = DEVICE_REGION): string {
   if (reminderSeconds === 0) {
     return 'At the start';
   }
   const magnitude = Math.abs(reminderSeconds);
   const unit = REMINDER_UNITS.find(({ seconds }) => magnitude % seconds === 0);
-  const duration = formatCount(magnitude / (unit?.seconds ?? 60), unit?.noun ?? 'minute');
+  const duration = region.formatCount(magnitude / (unit?.seconds ?? 60), unit?.noun ?? 'minute');
   return `${duration} ${reminderSeconds > 0 ? 'before' : 'after'}`;
 }
 
-function formatDays(days: Iterable<DayNumber>, maxDateCount: number): string {
+function formatDays(days: Iterable<DayNumber>, maxDateCount: number, region: Region): string {
   const sortedDays = [...days].sort((left, right) => left - right);
-  const dates = sortedDays.slice(0, maxDateCount).map((day) => formatDate(convertDayToDate(day)));
+  const dates = sortedDays.slice(0, maxDateCount).map((day) => formatShortDay(day, region));
   const remainingCount = sortedDays.length - dates.length;
   return formatList(remainingCount > 0 ? [...dates, `${remainingCount} more`] : dates);
 }
 
 /** Returns one line for the deleted and one for the modified occurrences, where there are any. */
-export function describeExceptions(event: EventRecord, maxDateCount = Infinity): string[] {
+export function describeExceptions(
+  event: EventRecord,
+  maxDateCount: number = Infinity,
+  region: Region = DEVICE_REGION,
+): string[] {
   if (!event.recurrence) {
     return event.series.master ? ['A changed occurrence of a repeating event'] : [];
   }
@@ -83,9 +89,9 @@ export function describeExceptions(event: EventRecord, maxDateCount = Infinity):
     event.series.overrides,
   );
   return [
-    ...(deletedDays.size > 0 ? [`Except ${formatDays(deletedDays, maxDateCount)}`] : []),
+    ...(deletedDays.size > 0 ? [`Except ${formatDays(deletedDays, maxDateCount, region)}`] : []),
     ...(overridesByDay.size > 0
-      ? [`Changed on ${formatDays(overridesByDay.keys(), maxDateCount)}`]
+      ? [`Changed on ${formatDays(overridesByDay.keys(), maxDateCount, region)}`]
       : []),
   ];
 }

@@ -21,7 +21,7 @@ export const htmlExporter: ExporterDefinition<IndexedFolder[]> = {
   kinds: RECORD_KINDS,
   estimateBytes: estimatePageBytes,
   createExporter(context, state) {
-    const index = new HtmlIndex(context.output, context.archive.displayName, state ?? []);
+    const index = new HtmlIndex(context, state ?? []);
     return {
       async writeItem(archiveItem, folder) {
         const folderSegments = getFolderSegments(folder);

@@ -1,13 +1,14 @@
 import { escapeAttribute, escapeText } from 'entities';
-import type { ExportFolder, OutputDirectory, OutputFile } from '../../types/exporter';
+import { getDateParts } from '../../calendar/localDays';
+import { getLocalDay } from '../../calendar/wallTime';
+import type { ExportContext, ExportFolder, OutputFile } from '../../types/exporter';
 import type { FolderKind } from '../../types/model';
 import type { ArchiveItem } from '../../types/records';
-import { formatCount, formatDate } from '../../utils/format';
+import type { Region } from '../../types/region';
 import { describePosition } from '../description/contactFields';
-import { formatEventTimes } from '../description/timeText';
+import { formatEventTimes, formatShortDay } from '../description/timeText';
 import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { buildDocument, buildDocumentStart, DOCUMENT_END } from './htmlDocument';
-import { formatFolderPath } from './itemSection';
 import { KIND_DIRECTORIES } from './kindDirectories';
 import { INDEX_STYLES } from './pageStyles';
 
@@ -46,31 +47,35 @@ function renderRow(url: string, title: string, detail: string, caption = ''): st
   return `<a href="${escapeAttribute(url)}"><b dir="auto">${escapeText(title)}</b><small>${detail}</small>${captionHtml}</a>\n`;
 }
 
-function renderItemRow({ item, record }: ArchiveItem, title: string, fileName: string): string {
+function renderItemRow(
+  { item, record }: ArchiveItem,
+  title: string,
+  fileName: string,
+  region: Region,
+): string {
   const url = buildRelativeUrl([fileName]);
   const marker = item.hasAttachments ? '📎 ' : '';
   const joinParts = (...parts: (string | null | undefined)[]): string =>
     parts.filter(Boolean).join(' · ');
   if (record.kind === 'event') {
-    const times = formatEventTimes(record, record.timeZone);
+    const times = formatEventTimes(record, record.timeZone, region);
     return renderRow(url, title, marker, joinParts(times, record.location));
   }
   if (record.kind === 'contact') {
     return renderRow(url, title, '', joinParts(describePosition(record), record.emails[0]?.value));
   }
-  const date = item.dateUtc === null ? '' : formatDate(item.dateUtc);
+  const date =
+    item.dateUtc === null ? '' : formatShortDay(getLocalDay(item.dateUtc, region.timeZone), region);
   return renderRow(url, title, marker + date, joinParts(item.sender, item.bodyTextSnippet));
 }
 
 /** A folder of several pages gets a link to each year. */
-function renderFolderRow({
-  directoryUrl,
-  title,
-  itemCount,
-  pageIndexByYear,
-}: IndexedFolder): string {
+function renderFolderRow(
+  { directoryUrl, title, itemCount, pageIndexByYear }: IndexedFolder,
+  region: Region,
+): string {
   const getPageUrl = (pageIndex: number): string => `${directoryUrl}/${getPageName(pageIndex)}`;
-  const row = renderRow(getPageUrl(0), title, formatCount(itemCount, 'item'));
+  const row = renderRow(getPageUrl(0), title, region.formatCount(itemCount, 'item'));
   const yearLinks = Object.entries(pageIndexByYear).map(([year, pageIndex]) =>
     renderLink(getPageUrl(pageIndex), year),
   );
@@ -82,8 +87,7 @@ function renderFolderRow({
 /** Writes the index pages row by row, so that memory does not grow with a folder. */
 export class HtmlIndex {
   constructor(
-    private readonly output: OutputDirectory,
-    private readonly archiveName: string,
+    private readonly context: ExportContext,
     readonly folders: IndexedFolder[],
   ) {}
 
@@ -95,7 +99,8 @@ export class HtmlIndex {
   }
 
   addItem(archiveItem: ArchiveItem, folder: ExportFolder, title: string, fileName: string): void {
-    const row = renderItemRow(archiveItem, title, fileName);
+    const { region } = this.context;
+    const row = renderItemRow(archiveItem, title, fileName, region);
     const indexedFolder = this.findFolder(folder) ?? this.addFolder(folder);
     const pageIndex = Math.floor(indexedFolder.itemCount / INDEX_PAGE_SIZE);
     if (indexedFolder.itemCount % INDEX_PAGE_SIZE === 0) {
@@ -107,7 +112,8 @@ export class HtmlIndex {
     this.openPage(folder, pageIndex).writeText(row);
     indexedFolder.itemCount++;
     if (archiveItem.record.kind === 'mail') {
-      indexedFolder.pageIndexByYear[new Date(archiveItem.record.date).getFullYear()] ??= pageIndex;
+      const { year } = getDateParts(getLocalDay(archiveItem.record.date, region.timeZone));
+      indexedFolder.pageIndexByYear[year] ??= pageIndex;
     }
   }
 
@@ -119,18 +125,21 @@ export class HtmlIndex {
   }
 
   writeRootPage(): void {
+    const { archiveName, region } = this.context;
     const sections = Object.entries(KIND_DIRECTORIES).map(([kind, directory]) => {
-      const rows = this.folders.filter((folder) => folder.kind === kind).map(renderFolderRow);
+      const rows = this.folders
+        .filter((folder) => folder.kind === kind)
+        .map((folder) => renderFolderRow(folder, region));
       return rows.length === 0
         ? ''
         : `<section data-kind="${kind}"><h2>${directory}</h2>${rows.join('')}</section>`;
     });
     const itemCount = this.folders.reduce((sum, folder) => sum + folder.itemCount, 0);
-    const summary = `${formatCount(itemCount, 'item')} in ${formatCount(this.folders.length, 'folder')}`;
-    const header = `<header><h1 dir="auto">${escapeText(this.archiveName)}</h1><p>${summary}</p></header>`;
-    const file = this.output.openFile([OUTPUT_DIRECTORIES.html, getPageName(0)]);
+    const summary = `${region.formatCount(itemCount, 'item')} in ${region.formatCount(this.folders.length, 'folder')}`;
+    const header = `<header><h1 dir="auto">${escapeText(archiveName)}</h1><p>${summary}</p></header>`;
+    const file = this.context.output.openFile([OUTPUT_DIRECTORIES.html, getPageName(0)]);
     file.writeText(
-      buildDocument(this.archiveName, INDEX_STYLES, `<main>${header}${sections.join('')}</main>`),
+      buildDocument(archiveName, INDEX_STYLES, `<main>${header}${sections.join('')}</main>`),
     );
     file.commit();
   }
@@ -145,7 +154,7 @@ export class HtmlIndex {
     const indexedFolder = {
       folderId: folder.folder.id,
       kind: folder.folder.kind,
-      title: formatFolderPath(folder),
+      title: folder.displayPath,
       directoryUrl: buildRelativeUrl(getFolderSegments(folder).slice(1)),
       itemCount: 0,
       pageIndexByYear: {},
@@ -156,15 +165,15 @@ export class HtmlIndex {
 
   private renderRootLink(folder: ExportFolder): string {
     const parentPath = '../'.repeat(getFolderSegments(folder).length - 1);
-    return renderLink(parentPath + getPageName(0), this.archiveName);
+    return renderLink(parentPath + getPageName(0), this.context.archiveName);
   }
 
   private openPage(folder: ExportFolder, pageIndex: number): OutputFile {
-    return this.output.openFile([...getFolderSegments(folder), getPageName(pageIndex)]);
+    return this.context.output.openFile([...getFolderSegments(folder), getPageName(pageIndex)]);
   }
 
   private startPage(folder: ExportFolder, pageIndex: number): void {
-    const title = formatFolderPath(folder);
+    const title = folder.displayPath;
     const pageLabel = pageIndex > 0 ? `<p>Page ${pageIndex + 1}</p>` : '';
     this.openPage(folder, pageIndex).writeText(
       `${buildDocumentStart(title, INDEX_STYLES)}<main><nav>‹${this.renderRootLink(folder)}</nav>` +

@@ -1,13 +1,12 @@
 import { escapeAttribute, escapeText } from 'entities';
-import type { ExportFolder } from '../../types/exporter';
+import type { ExportContext, ExportFolder } from '../../types/exporter';
 import type { RecordKind } from '../../types/model';
 import type { RecordAttachment } from '../../types/recordParts';
 import type { ItemRecord } from '../../types/records';
-import { formatCount } from '../../utils/format';
+import type { Region } from '../../types/region';
 import { describeAttachmentSize } from '../description/attachmentText';
 import { describeRecord, type Field } from '../description/describeRecord';
 import { buildDocument } from './htmlDocument';
-import type { RenderContext } from './inlineImages';
 import { PAGE_STYLES } from './pageStyles';
 import { renderBody, type RenderedBody } from './renderBody';
 
@@ -34,11 +33,6 @@ export interface ItemSection {
   separateAttachments: RecordAttachment[];
 }
 
-/** Ends with the folder's own name, which its path segment may have had to change. */
-export function formatFolderPath({ folder, pathSegments }: ExportFolder): string {
-  return [...pathSegments.slice(0, -1), folder.name].join(' › ');
-}
-
 function renderRow(label: string, valueHtml: string): string {
   return `<tr><th scope="row">${escapeText(label)}</th><td dir="auto">${valueHtml}</td></tr>`;
 }
@@ -48,11 +42,15 @@ function renderField({ label, value, url }: Field): string {
   return renderRow(label, url ? `<a href="${escapeAttribute(url)}">${html}</a>` : html);
 }
 
-function renderAttachment(attachment: RecordAttachment, url: string | undefined): string {
+function renderAttachment(
+  attachment: RecordAttachment,
+  url: string | undefined,
+  region: Region,
+): string {
   const name = `<bdi>${escapeText(attachment.fileName)}</bdi>`;
   // `download` asks the browser to save an attached web page, which is not sanitized.
   const link = url ? `<a href="${escapeAttribute(url)}" download>${name}</a>` : name;
-  return `${link} <small>${describeAttachmentSize(attachment)}</small>`;
+  return `${link} <small>${describeAttachmentSize(attachment, region)}</small>`;
 }
 
 function renderPhoto(record: ItemRecord): string {
@@ -62,12 +60,16 @@ function renderPhoto(record: ItemRecord): string {
     : '';
 }
 
-function renderFooter(record: ItemRecord, { blockedImageCount }: RenderedBody): string {
+function renderFooter(
+  record: ItemRecord,
+  { blockedImageCount }: RenderedBody,
+  region: Region,
+): string {
   const lines = [
     record.kind === 'mail' &&
       record.isPreviewOnly &&
       'Outlook exported only the beginning of this email.',
-    blockedImageCount > 0 && `${formatCount(blockedImageCount, 'remote image')} not loaded.`,
+    blockedImageCount > 0 && `${region.formatCount(blockedImageCount, 'remote image')} not loaded.`,
   ].filter(Boolean);
   return lines.length > 0 ? `<footer>${lines.join('<br>')}</footer>` : '';
 }
@@ -76,10 +78,11 @@ function renderFooter(record: ItemRecord, { blockedImageCount }: RenderedBody): 
 export async function renderItemSection(
   record: ItemRecord,
   folder: ExportFolder,
-  context: RenderContext,
+  context: ExportContext,
   { bodyId, createAttachmentUrl }: ItemSectionOptions = {},
 ): Promise<ItemSection> {
-  const { title, subtitle, fields, body, attachments } = describeRecord(record);
+  const { region } = context;
+  const { title, subtitle, fields, body, attachments } = describeRecord(record, region);
   const renderedBody = await renderBody(body, attachments, context, { bodyId });
   const listedAttachments = attachments.filter(
     (attachment) => !renderedBody.embeddedAttachments.has(attachment),
@@ -88,18 +91,19 @@ export async function renderItemSection(
     renderAttachment(
       attachment,
       attachment.content.type === 'missing' ? undefined : createAttachmentUrl?.(attachment),
+      region,
     ),
   );
   const html = [
     `<section data-kind="${folder.folder.kind}"><header>${renderPhoto(record)}`,
-    `<small><mark>${KIND_LABELS[record.kind]}</mark>${escapeText(formatFolderPath(folder))}</small>`,
+    `<small><mark>${KIND_LABELS[record.kind]}</mark>${escapeText(folder.displayPath)}</small>`,
     `<h1 dir="auto">${escapeText(title)}</h1>`,
     subtitle && `<p dir="auto">${escapeText(subtitle)}</p>`,
     `<table>${fields.map(renderField).join('')}`,
     attachmentLines.length > 0 ? renderRow('Attachments', attachmentLines.join('<br>')) : '',
     '</table></header>\n',
     renderedBody.isEmpty ? '' : renderedBody.html,
-    `${renderFooter(record, renderedBody)}</section>\n`,
+    `${renderFooter(record, renderedBody, region)}</section>\n`,
   ].join('');
   const separateAttachments = listedAttachments.filter(({ content }) => content.type !== 'missing');
   return { title, html, separateAttachments };

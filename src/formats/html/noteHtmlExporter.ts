@@ -1,13 +1,14 @@
 import { escapeText } from 'entities';
-import type { ExporterDefinition } from '../../types/exporter';
+import type { ExportContext, ExporterDefinition } from '../../types/exporter';
 import type { NoteRecord } from '../../types/mailRecords';
+import type { Region } from '../../types/region';
 import { getBodyText } from '../../utils/htmlToText';
 import { collapseWhitespace } from '../../utils/text';
+import { getItemTitle } from '../description/itemTitle';
 import { formatTimeWithOffset } from '../description/timeText';
 import { buildItemFileName } from '../fileNames';
 import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { buildDocument } from './htmlDocument';
-import type { RenderContext } from './inlineImages';
 import { renderBody } from './renderBody';
 
 const DOCUMENT_OVERHEAD_BYTES = 2000;
@@ -29,19 +30,21 @@ function renderHeading({ title, body }: NoteRecord): string {
 }
 
 /** HTML has no date or tag field that a notes app reads, so these are written as text. */
-function renderFooter({ createdAt, modifiedAt, categories }: NoteRecord): string {
+function renderFooter({ createdAt, modifiedAt, categories }: NoteRecord, region: Region): string {
   const lines = [
-    createdAt !== null && `Created ${formatTimeWithOffset(createdAt)}`,
-    modifiedAt !== null && modifiedAt !== createdAt && `Edited ${formatTimeWithOffset(modifiedAt)}`,
+    createdAt !== null && `Created ${formatTimeWithOffset(createdAt, region)}`,
+    modifiedAt !== null &&
+      modifiedAt !== createdAt &&
+      `Edited ${formatTimeWithOffset(modifiedAt, region)}`,
     categories.length > 0 && `Categories: ${escapeText(categories.join(', '))}`,
   ].filter(Boolean);
   return lines.length > 0 ? `<footer>${lines.join('<br>')}</footer>` : '';
 }
 
-async function buildNoteDocument(note: NoteRecord, context: RenderContext): Promise<string> {
+async function buildNoteDocument(note: NoteRecord, context: ExportContext): Promise<string> {
   const body = await renderBody(note.body, [], context);
-  const content = renderHeading(note) + body.html + renderFooter(note);
-  return buildDocument(note.title || 'Untitled note', NOTE_STYLES, content);
+  const content = renderHeading(note) + body.html + renderFooter(note, context.region);
+  return buildDocument(getItemTitle('note', note.title), NOTE_STYLES, content);
 }
 
 /** One self-contained file per note, for import into a notes app. */

@@ -1,57 +1,77 @@
-import type { ExportContext, Exporter } from '../../types/exporter';
+import type { CombinedFile, ExportContext, Exporter } from '../../types/exporter';
 import type { Timestamp } from '../../types/time';
 import { buildFileName } from '../fileNames';
-import { buildItemPage, renderItemSection } from '../html/itemSection';
+import { buildItemPage, renderItemSection, type ItemSection } from '../html/itemSection';
 
 /** The printer holds a whole document in memory, so longer content continues in another PDF. */
 export const MAX_PART_LENGTH = 24_000_000;
 
-interface PendingSection {
+interface PendingItem {
+  itemId: number;
   date: Timestamp;
-  title: string;
-  html: string;
+  htmlLength: number;
 }
 
 export interface CombinedPdfState {
-  printedPartCount: number;
-  /** Items arrive folder by folder, so they are sorted only when a part is printed. */
-  pendingSections: PendingSection[];
+  partCount: number;
+  /** The title of the earliest item, which names every part. */
+  title: string | null;
+  /** Items arrive folder by folder, so none can be printed before the last has arrived. */
+  pendingItems: PendingItem[];
 }
 
-/** Prints the items, usually one conversation, into one PDF named after the earliest. */
+/** Returns the number of leading `items` that fit one part, which is at least one. */
+function countFittingItems(items: readonly PendingItem[]): number {
+  let totalLength = 0;
+  const overflowIndex = items.findIndex(
+    ({ htmlLength }) => (totalLength += htmlLength) > MAX_PART_LENGTH,
+  );
+  return overflowIndex < 0 ? items.length : Math.max(overflowIndex, 1);
+}
+
+/** Prints the items, usually one conversation, in date order into a PDF named after the earliest. */
 export function createCombinedPdfExporter(
   context: ExportContext,
-  state: CombinedPdfState | null,
+  resumedState: CombinedPdfState | null,
 ): Exporter<CombinedPdfState> {
-  let printedPartCount = state?.printedPartCount ?? 0;
-  let pendingSections = state?.pendingSections ?? [];
+  const state = resumedState ?? { partCount: 0, title: null, pendingItems: [] };
 
-  async function printPart(isLastPart: boolean): Promise<void> {
-    const sections = [...pendingSections].sort((left, right) => left.date - right.date);
-    const [firstSection] = sections;
-    if (!firstSection) {
-      return;
+  function takePart(): CombinedFile | null {
+    const { pendingItems } = state;
+    if (pendingItems.length === 0) {
+      return null;
     }
-    const isOnlyPart = isLastPart && printedPartCount === 0;
-    const suffix = isOnlyPart ? '.pdf' : ` (part ${printedPartCount + 1}).pdf`;
-    const page = buildItemPage(firstSection.title, sections.map(({ html }) => html).join(''));
-    await context.writePdf(page, [buildFileName(firstSection.title, suffix)]);
-    printedPartCount++;
-    pendingSections = [];
+    pendingItems.sort((left, right) => left.date - right.date);
+    const partItems = pendingItems.splice(0, countFittingItems(pendingItems));
+    state.partCount++;
+    const isOnlyPart = state.partCount === 1 && pendingItems.length === 0;
+    const suffix = isOnlyPart ? '.pdf' : ` (part ${state.partCount}).pdf`;
+    return {
+      itemIds: partItems.map(({ itemId }) => itemId),
+      async write(entries) {
+        const sections: ItemSection[] = [];
+        for (const { archiveItem, folder } of entries) {
+          const bodyId = archiveItem.item.ordinal;
+          sections.push(await renderItemSection(archiveItem.record, folder, context, { bodyId }));
+        }
+        state.title ??= sections[0]!.title;
+        const page = buildItemPage(state.title, sections.map(({ html }) => html).join(''));
+        await context.writePdf(page, [buildFileName(state.title, suffix)]);
+      },
+    };
   }
 
   return {
+    // Only the length is kept, so that neither memory nor the checkpoint holds the bodies.
     async writeItem({ item, record }, folder) {
-      const { title, html } = await renderItemSection(record, folder, context, {
-        bodyId: item.ordinal,
+      const { html } = await renderItemSection(record, folder, context);
+      state.pendingItems.push({
+        itemId: item.id,
+        date: item.dateUtc ?? 0,
+        htmlLength: html.length,
       });
-      const pendingLength = pendingSections.reduce((sum, section) => sum + section.html.length, 0);
-      if (pendingLength + html.length > MAX_PART_LENGTH) {
-        await printPart(false);
-      }
-      pendingSections.push({ date: item.dateUtc ?? 0, title, html });
     },
-    finish: () => printPart(true),
-    getState: () => ({ printedPartCount, pendingSections }),
+    takeCombinedFile: takePart,
+    getState: () => state,
   };
 }

@@ -1,21 +1,58 @@
+import { listJobs, updateRestartHistory } from '../../database/jobRepository';
 import type { ServiceContext } from '../serviceContext';
+import { recordAppActivity } from './appActivity';
 import { requestCheckpoints } from './executeJob';
+import { listRecentJobs } from './jobQueries';
+import { resumeJob } from './startJob';
+
+/** Subscribes to the app's moves to and from the background. Returns the unsubscribe function. */
+export type BackgroundSubscriber = (listener: (isInBackground: boolean) => void) => () => void;
+
+const PROTECTED_TASKS = [{ kind: 'job' }, { kind: 'import' }] as const;
 
 /**
- * When the app goes to the background, stores a checkpoint and asks for time until the running jobs
- * and imports end. Work that the system suspends goes on when the app returns.
+ * Work that the system suspends goes on by itself when the app returns. A job that failed in the
+ * meantime, as it can while the device is locked, is resumed once.
  */
 export function startBackgroundHandling(
   context: ServiceContext,
-  addBackgroundListener: (listener: () => void) => () => void,
+  addBackgroundListener: BackgroundSubscriber,
 ): () => void {
-  const { tasks, backgroundTime } = context;
-  return addBackgroundListener(() => {
-    const filters = [{ kind: 'job' }, { kind: 'import' }] as const;
-    if (filters.some((filter) => tasks.hasTask(filter))) {
-      const endRequest = backgroundTime.beginRequest();
+  let backgroundJobIds: number[] = [];
+  return addBackgroundListener((isInBackground) => {
+    recordAppActivity(context, isInBackground);
+    // A database error must not reach the system's callback; the job reports its own.
+    if (isInBackground) {
+      requestBackgroundTime(context);
       requestCheckpoints();
-      void Promise.all(filters.map((filter) => tasks.waitForTasks(filter))).then(endRequest);
+      backgroundJobIds = listActiveJobIds(context);
+      void Promise.allSettled(backgroundJobIds.map((id) => resetRestartHistory(context, id)));
+    } else {
+      void Promise.allSettled(backgroundJobIds.splice(0).map((id) => resumeIfFailed(context, id)));
     }
   });
+}
+
+function requestBackgroundTime({ tasks, backgroundTime }: ServiceContext): void {
+  if (PROTECTED_TASKS.some((filter) => tasks.hasTask(filter))) {
+    const endRequest = backgroundTime.beginRequest();
+    void Promise.all(PROTECTED_TASKS.map((filter) => tasks.waitForTasks(filter))).then(endRequest);
+  }
+}
+
+function listActiveJobIds({ database, tasks }: ServiceContext): number[] {
+  return listJobs(database)
+    .map((job) => job.id)
+    .filter((jobId) => tasks.hasTask({ kind: 'job', jobId }));
+}
+
+/** The system ends a suspended app at will, which says nothing about the item in progress. */
+async function resetRestartHistory(context: ServiceContext, jobId: number): Promise<void> {
+  updateRestartHistory(context.database, jobId, { restartCount: 0, interruptedItemId: null });
+}
+
+async function resumeIfFailed(context: ServiceContext, jobId: number): Promise<void> {
+  if (listRecentJobs(context).some((job) => job.id === jobId && job.state === 'failed')) {
+    resumeJob(context, jobId);
+  }
 }

@@ -10,14 +10,14 @@ import { AppError } from '../../types/errors';
 import type { Job } from '../../types/job';
 import type { Task } from '../../types/task';
 import { openArchiveReader } from '../archives/archiveReader';
+import { openItemMarker } from '../itemMarker';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
-import { openItemMarker } from './itemMarker';
 import { deleteWorkList } from './jobCleanup';
 import { getJobOutputPath } from './jobOutput';
 import { getStoredProgress, removeJobProgress, setJobProgress } from './jobProgress';
 import { JobRun } from './jobRun';
-import { getStagingDirectory, StagedOutput } from './stagedOutput';
+import { getItemMarkerPath, getStagingDirectory, StagedOutput } from './stagedOutput';
 import { withResources } from './withResources';
 
 const activeRuns = new Set<JobRun>();
@@ -56,10 +56,10 @@ async function writeJobOutput(context: ServiceContext, task: Task, job: Job): Pr
   }
   const startSnapshot = getJobSnapshot(context.database, job.id);
   const finalSnapshot = await withResources(async (addResource) => {
-    const reader = addResource(openArchiveReader(context, job.archiveId));
+    const reader = addResource(openArchiveReader(context, job.archiveId, task));
     const output = addResource(new StagedOutput(fileSystem, outputDirectory));
     await output.open(startSnapshot.checkpoint.output);
-    const marker = addResource(openItemMarker(fileSystem, outputDirectory));
+    const marker = addResource(openItemMarker(fileSystem, getItemMarkerPath(outputDirectory)));
     const run = new JobRun(context, task, job, { reader, output, marker }, startSnapshot);
     activeRuns.add(run);
     return run.writeOutput().finally(() => activeRuns.delete(run));

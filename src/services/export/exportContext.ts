@@ -1,7 +1,8 @@
+import { getDeviceZoneId, getTimeZone } from '../../calendar/timeZones';
 import { getLatestEventStart } from '../../database/jobScopeRepository';
 import type { ExportContext } from '../../types/exporter';
 import type { ExportOptions } from '../../types/job';
-import { getArchive } from '../archives/archiveQueries';
+import { createLocaleFormat, DEVICE_LOCALE } from '../../utils/localeFormat';
 import type { ServiceContext } from '../serviceContext';
 import { writePdf } from './pdfPrinting';
 
@@ -16,6 +17,8 @@ export function getExportOptions(
     includesInlineImages: true,
     combinesPdf: false,
     selectedAttachments: null,
+    locale: DEVICE_LOCALE,
+    timeZoneId: getDeviceZoneId(),
     ...overrides,
   };
 }
@@ -24,11 +27,12 @@ export function getExportOptions(
 export function createExportContext(
   context: ServiceContext,
   archiveId: number,
-  parts: Omit<ExportContext, 'archive' | 'codecs' | 'latestEventStart' | 'writePdf'>,
+  parts: Omit<ExportContext, 'region' | 'codecs' | 'latestEventStart' | 'writePdf'>,
 ): ExportContext {
+  const { locale, timeZoneId } = parts.options;
   return {
     ...parts,
-    archive: getArchive(context, archiveId),
+    region: { ...createLocaleFormat(locale), timeZone: getTimeZone(timeZoneId) },
     codecs: context.codecs,
     latestEventStart: getLatestEventStart(context.database, archiveId),
     writePdf: (html, segments) => writePdf(context, parts.task, parts.output, html, segments),

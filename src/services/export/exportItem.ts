@@ -12,6 +12,7 @@ import type { ExporterDefinition } from '../../types/exporter';
 import type { Item, RecordKind } from '../../types/model';
 import type { ShareAnchor } from '../../types/platform';
 import type { Task } from '../../types/task';
+import { getArchive } from '../archives/archiveQueries';
 import { openArchiveReader } from '../archives/archiveReader';
 import { assertUnlocked } from '../entitlement/gate';
 import type { ServiceContext } from '../serviceContext';
@@ -81,7 +82,7 @@ export async function exportItemToTemporaryFile(
   const fileName = buildFileName(item.subject, extension);
 
   return context.tasks.runTask({ kind: 'read', archiveId: item.archiveId }, async (task) => {
-    const directory = createTemporaryDirectory(context);
+    const directory = createTemporaryDirectory(context, item.archiveId);
     try {
       await writeItemFile(context, task, definition, item, directory, fileName);
       return { path: `${directory}/${fileName}`, mimeType };
@@ -113,10 +114,11 @@ function writeItemFile(
     (exportFolder) => exportFolder.folder.id === item.folderId,
   )!;
   return withResources(async (addResource) => {
-    const reader = addResource(openArchiveReader(context, item.archiveId));
+    const reader = addResource(openArchiveReader(context, item.archiveId, task));
     const stagedOutput = addResource(new StagedOutput(context.fileSystem, directory));
     await stagedOutput.open();
     const exportContext = createExportContext(context, item.archiveId, {
+      archiveName: getArchive(context, item.archiveId).displayName,
       options: getExportOptions(context),
       startedAt: Date.now(),
       dateRange: null,

@@ -1,11 +1,10 @@
-import { getErrorCode } from '../../types/errors';
-import type { ExportContext, Exporter, ExportFolder } from '../../types/exporter';
+import type { CombinedFile, ExportContext, Exporter, ExportFolder } from '../../types/exporter';
 import type { JobCheckpoint, OutputFormat } from '../../types/job';
 import { FOLDER_KINDS, type Item, type RecordKind } from '../../types/model';
 import type { ItemWarning } from '../../types/recordParts';
 import type { ArchiveItem } from '../../types/records';
 import { getExporterDefinition } from './exporterRegistry';
-import { isItemError } from './itemErrors';
+import { toItemFailure, type ItemFailure } from './itemErrors';
 import type { ItemResult } from './jobLedger';
 
 interface ActiveExporter {
@@ -43,16 +42,16 @@ export class ExporterSet {
     try {
       archiveItem = await this.readItem(item);
     } catch (error) {
-      return { failures: [toFailure(error, null)], warnings: [] };
+      return { failures: [toItemFailure(error, null)], warnings: [] };
     }
     this.warnings = [...archiveItem.record.warnings];
-    const failures: ItemResult['failures'] = [];
+    const failures: ItemFailure[] = [];
     for (const { output, kinds, exporter } of this.exporters) {
       if (kinds.includes(item.kind)) {
         try {
           await exporter.writeItem(archiveItem, folder);
         } catch (error) {
-          failures.push(toFailure(error, output));
+          failures.push(toItemFailure(error, output));
         }
       }
     }
@@ -61,6 +60,15 @@ export class ExporterSet {
 
   closeFolder(folder: ExportFolder): void {
     this.listFolderExporters(folder).forEach((exporter) => exporter.closeFolder?.(folder));
+  }
+
+  /** Takes the next file only when the caller asks for it, so that a checkpoint can come between. */
+  *takeCombinedFiles(): Iterable<{ output: OutputFormat; file: CombinedFile }> {
+    for (const { output, exporter } of this.exporters) {
+      for (let file; (file = exporter.takeCombinedFile?.());) {
+        yield { output, file };
+      }
+    }
   }
 
   async finish(): Promise<void> {
@@ -88,12 +96,4 @@ export class ExporterSet {
       .filter(({ kinds }) => kinds.some((kind) => FOLDER_KINDS[kind] === folder.kind))
       .map(({ exporter }) => exporter);
   }
-}
-
-/** Rethrows an error that stops the job. */
-function toFailure(error: unknown, output: OutputFormat | null): ItemResult['failures'][number] {
-  if (!isItemError(error)) {
-    throw error;
-  }
-  return { code: getErrorCode(error), output };
 }

@@ -1,12 +1,13 @@
 import { deleteAddressCounts } from '../../database/addressCountRepository';
-import { deleteJobItems, deleteMessageIds } from '../../database/jobItemRepository';
+import { deleteJobItems } from '../../database/jobItemRepository';
 import { deleteLogEntries } from '../../database/jobLogRepository';
+import { deleteMessageIds } from '../../database/jobMessageIdRepository';
 import { deleteJobRow } from '../../database/jobRepository';
 import type { Job } from '../../types/job';
 import type { Task } from '../../types/task';
 import type { ServiceContext } from '../serviceContext';
 import { deleteInBatches } from './deleteInBatches';
-import { findLocationPath } from './jobOutput';
+import { findLocationPath, getJobZipDirectory } from './jobOutput';
 import { getStagingDirectory } from './stagedOutput';
 
 /** Deletes the rows that only an unfinished job needs. */
@@ -41,6 +42,7 @@ export async function purgeJob(context: ServiceContext, task: Task, job: Job): P
   } else {
     await deleteUnfinishedFiles(context, job);
   }
+  await context.fileSystem.deleteDirectory(getJobZipDirectory(context, job.id));
   await deleteWorkList(context, task, job.id);
   await deleteInBatches(task, (limit) => deleteLogEntries(context.database, job.id, limit));
   deleteJobRow(context.database, job.id);

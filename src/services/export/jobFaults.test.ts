@@ -29,7 +29,10 @@ const REQUEST = {
   outputs: [...FREE_OUTPUTS, ...UNLOCKED_OUTPUTS],
   options: { expandRecurrence: true },
 };
-const TEST_TIMEOUT_MS = 600_000;
+
+/** Each test takes every eighth operation, which keeps it far below the timeout on a slow machine. */
+const SHARD_COUNT = 8;
+const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
 
 beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2025-01-01')));
 afterEach(() => jest.restoreAllMocks());
@@ -81,30 +84,32 @@ async function expectRecovery(context, expected, operationIndex) {
   expect([countRows(context, 'jobs'), countRows(context, 'job_items')]).toEqual([0, 0]);
 }
 
-test.each(['diskFull', 'ioError'])(
-  'after %s at any operation, the resumed job writes the same bytes',
-  async (fault) => {
-    const { context, injector, operationCount, expected } = await runCleanJob();
-    for (let operationIndex = 0; operationIndex < operationCount; operationIndex++) {
-      await runWithFault(context, injector, fault, operationIndex);
-      await expectRecovery(context, expected, operationIndex);
-    }
-  },
-  TEST_TIMEOUT_MS,
-);
+describe.each(['diskFull', 'ioError'])('after %s at any operation', (fault) => {
+  test.each(SHARD_INDEXES)(
+    'the resumed job writes the same bytes (shard %i)',
+    async (shardIndex) => {
+      const { context, injector, operationCount, expected } = await runCleanJob();
+      for (let index = shardIndex; index < operationCount; index += SHARD_COUNT) {
+        await runWithFault(context, injector, fault, index);
+        await expectRecovery(context, expected, index);
+      }
+    },
+  );
+});
 
-test(
-  'after a kill at any operation, the next launch writes the same bytes',
-  async () => {
-    const { context, injector, operationCount, expected } = await runCleanJob();
-    // A context keeps no job state in memory, so one can stand for every later launch.
-    const relaunched = await createJobContext({ rootDirectory: context.rootDirectory });
-    for (let operationIndex = 0; operationIndex < operationCount; operationIndex++) {
-      await runWithFault(context, injector, 'killed', operationIndex);
-      recoverJobs(relaunched.context);
-      await relaunched.context.tasks.waitForTasks({});
-      await expectRecovery(relaunched.context, expected, operationIndex);
-    }
-  },
-  TEST_TIMEOUT_MS,
-);
+describe('after a kill at any operation', () => {
+  test.each(SHARD_INDEXES)(
+    'the next launch writes the same bytes (shard %i)',
+    async (shardIndex) => {
+      const { context, injector, operationCount, expected } = await runCleanJob();
+      // A context keeps no job state in memory, so one can stand for every later launch.
+      const relaunched = await createJobContext({ rootDirectory: context.rootDirectory });
+      for (let index = shardIndex; index < operationCount; index += SHARD_COUNT) {
+        await runWithFault(context, injector, 'killed', index);
+        recoverJobs(relaunched.context);
+        await relaunched.context.tasks.waitForTasks({});
+        await expectRecovery(relaunched.context, expected, index);
+      }
+    },
+  );
+});

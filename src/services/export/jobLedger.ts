@@ -1,17 +1,16 @@
 import { updateJobFolderCounts } from '../../database/jobFolderRepository';
 import { insertLogEntry } from '../../database/jobLogRepository';
 import type { Database } from '../../types/database';
-import type { ErrorCode } from '../../types/errors';
-import type { JobCounters, JobFolder, JobLogEntry, OutputFormat } from '../../types/job';
+import type { JobCounters, JobFolder, JobLogEntry } from '../../types/job';
 import type { Item } from '../../types/model';
 import type { ItemWarning } from '../../types/recordParts';
+import type { ItemFailure } from './itemErrors';
 
 /** Keeps the transaction of a checkpoint short. */
 const MAX_PENDING_ENTRIES = 500;
 
 export interface ItemResult {
-  /** An `output` of null means that the item could not be read. */
-  failures: { code: ErrorCode; output: OutputFormat | null }[];
+  failures: ItemFailure[];
   warnings: ItemWarning[];
 }
 
@@ -29,14 +28,9 @@ export class JobLedger {
     const { counters } = this;
     counters.processed++;
     folder.processed++;
-    if (failures.length === 0) {
-      counters.writtenCounts[item.kind]++;
-    } else {
-      counters.skipped++;
-      folder.skipped++;
-    }
-    for (const failure of failures) {
-      this.pendingEntries.push({ ...describeItem(item), severity: 'skipped', ...failure });
+    counters.writtenCounts[item.kind]++;
+    if (failures.length > 0) {
+      this.markSkipped(folder, item, failures);
     }
     for (const warning of warnings) {
       this.pendingEntries.push({ ...describeItem(item), severity: 'warning', ...warning });
@@ -49,16 +43,26 @@ export class JobLedger {
     }
   }
 
+  /** Changes a recorded item from written to skipped. */
+  markSkipped(folder: JobFolder, item: Item, failures: ItemFailure[]): void {
+    this.counters.writtenCounts[item.kind]--;
+    this.counters.skipped++;
+    folder.skipped++;
+    for (const failure of failures) {
+      this.pendingEntries.push({ ...describeItem(item), severity: 'skipped', ...failure });
+    }
+  }
+
   isFlushDue(): boolean {
     return this.pendingEntries.length >= MAX_PENDING_ENTRIES;
   }
 
-  /** Stores the pending log entries and the counts of `folder`. */
-  flush(folder: JobFolder): void {
+  /** Stores the pending log entries and the counts of `folders`. */
+  flush(folders: readonly JobFolder[]): void {
     for (const entry of this.pendingEntries.splice(0)) {
       insertLogEntry(this.database, this.jobId, entry);
     }
-    updateJobFolderCounts(this.database, this.jobId, folder);
+    folders.forEach((folder) => updateJobFolderCounts(this.database, this.jobId, folder));
   }
 }
 

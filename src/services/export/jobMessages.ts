@@ -32,7 +32,7 @@ const WARNING_MESSAGES: Record<ItemWarning['code'], string> = {
 };
 
 export const REPEATED_MESSAGE_ID_NOTE =
-  'A repeat has the Message-ID of another email in its folder. Repeats are written, but Apple Mail drops them, so its count will be lower.';
+  'A duplicate has the same Message-ID as another email in its folder. It is in your files, but Apple Mail drops it, so its count will be lower.';
 
 export function getEntryTitle({ subject, itemKind, sourcePath }: JobLogEntry): string {
   const fileName = sourcePath.slice(sourcePath.lastIndexOf('/') + 1);

@@ -31,6 +31,15 @@ export function getLocationFreeBytes(
   return path === null ? null : context.fileSystem.getAvailableBytes(path);
 }
 
+/** Returns the directory of the temporary ZIPs of every job. */
+export function getZipRootDirectory({ fileSystem }: ServiceContext): string {
+  return `${fileSystem.directories.temporary}/zip`;
+}
+
+export function getJobZipDirectory(context: ServiceContext, jobId: number): string {
+  return `${getZipRootDirectory(context)}/${jobId}`;
+}
+
 /** Returns the absolute path of the job's directory, which the user may have removed since. */
 export function getJobOutputPath(context: ServiceContext, job: Job): string {
   return `${getLocationPath(context, job.outputLocation)}/${job.outputPath}`;

@@ -1,5 +1,6 @@
 import { createAddressCounter } from '../../database/addressCountRepository';
 import { listFolders } from '../../database/folderRepository';
+import { getItem } from '../../database/itemRepository';
 import { listJobFolders } from '../../database/jobFolderRepository';
 import { listCrashedItemIds, listJobItems, START_CURSOR } from '../../database/jobItemRepository';
 import { updateJobSnapshot, type JobSnapshot } from '../../database/jobRepository';
@@ -9,11 +10,12 @@ import type { ItemCursor, Job, JobFolder } from '../../types/job';
 import type { Task } from '../../types/task';
 import { throttleProgress } from '../../utils/throttle';
 import type { ArchiveReader } from '../archives/archiveReader';
+import type { ItemMarker } from '../itemMarker';
 import type { ServiceContext } from '../serviceContext';
 import { createExportContext } from './exportContext';
 import { ExporterSet } from './exporterSet';
 import { listExportFolders } from './exportFolders';
-import type { ItemMarker } from './itemMarker';
+import { toItemFailure } from './itemErrors';
 import { JobLedger, type ItemResult } from './jobLedger';
 import { getStoredProgress, setJobProgress } from './jobProgress';
 import { countRepeatedMessageIds } from './repeatedMessageIds';
@@ -41,6 +43,8 @@ export class JobRun {
   private readonly exporters: ExporterSet;
   private readonly ledger: JobLedger;
   private readonly crashedItemIds: Set<number>;
+  private readonly folders: JobFolder[];
+  private readonly exportFoldersById: Map<number, ExportFolder>;
   /** The time at which an uninterrupted job with the same running time would have started. */
   private readonly originTime: number;
   private folderIndex: number;
@@ -69,6 +73,13 @@ export class JobRun {
     this.addressCounter = createAddressCounter(context.database, job.id);
     this.ledger = new JobLedger(context.database, job.id, counters);
     this.crashedItemIds = new Set(listCrashedItemIds(context.database, job.id));
+    this.folders = listJobFolders(context.database, job.id);
+    this.exportFoldersById = new Map(
+      listExportFolders(listFolders(context.database, job.archiveId)).map((exportFolder) => [
+        exportFolder.folder.id,
+        exportFolder,
+      ]),
+    );
     this.originTime = Date.now() - counters.elapsedMs;
     this.folderIndex = checkpoint.folderIndex;
     this.cursor = checkpoint.cursor;
@@ -77,6 +88,7 @@ export class JobRun {
       checkpoint.exporterStates,
       (logWarning) =>
         createExportContext(context, job.archiveId, {
+          archiveName: job.archiveName,
           options: job.options,
           startedAt: job.startedAt,
           dateRange: job.dateRange,
@@ -98,16 +110,11 @@ export class JobRun {
   /** Returns the final totals, which the caller stores together with the state `done`. */
   async writeOutput(): Promise<JobSnapshot> {
     const { context, job, task } = this;
-    const exportFolders = new Map(
-      listExportFolders(listFolders(context.database, job.archiveId)).map((exportFolder) => [
-        exportFolder.folder.id,
-        exportFolder,
-      ]),
-    );
-    for (const folder of listJobFolders(context.database, job.id).slice(this.folderIndex)) {
-      await this.writeFolder(folder, exportFolders.get(folder.folderId)!);
+    for (const folder of this.folders.slice(this.folderIndex)) {
+      await this.writeFolder(folder);
       await task.yieldIfDue();
     }
+    await this.writeCombinedFiles();
     await this.exporters.finish();
     await writeReportFile(
       context,
@@ -118,15 +125,16 @@ export class JobRun {
     return this.takeSnapshot();
   }
 
-  private async writeFolder(folder: JobFolder, exportFolder: ExportFolder): Promise<void> {
+  private async writeFolder(folder: JobFolder): Promise<void> {
     const { context, exporters, job, ledger, task } = this;
     const { marker } = this.resources;
+    const exportFolder = this.exportFoldersById.get(folder.folderId)!;
     this.folderPath = folder.displayPath;
     exporters.openFolder(exportFolder);
     let page;
     do {
       const cursor = this.cursor ?? START_CURSOR;
-      page = listJobItems(context.database, job.id, folder.folderId, cursor, PAGE_SIZE);
+      page = listJobItems(context.database, job.id, folder, cursor, PAGE_SIZE);
       for (const { item, sortKey } of page) {
         this.reportProgress();
         marker.setItemId(item.id);
@@ -136,11 +144,11 @@ export class JobRun {
         ledger.recordItem(folder, item, result);
         this.cursor = { sortKey, itemId: item.id };
         if (this.isCheckpointDue()) {
-          await this.saveCheckpoint(folder);
+          await this.saveCheckpoint([folder]);
         }
         await task.yieldIfDue();
       }
-    } while (page.length === PAGE_SIZE);
+    } while (page.length > 0 && folder.processed < folder.selectedCount);
     marker.setItemId(null);
     exporters.closeFolder(exportFolder);
 
@@ -151,7 +159,29 @@ export class JobRun {
     }
     this.folderIndex++;
     this.cursor = null;
-    await this.saveCheckpoint(folder);
+    await this.saveCheckpoint([folder]);
+  }
+
+  private async writeCombinedFiles(): Promise<void> {
+    for (const { output, file } of this.exporters.takeCombinedFiles()) {
+      const items = file.itemIds.map((itemId) => getItem(this.context.database, itemId)!);
+      try {
+        const entries = [];
+        for (const item of items) {
+          const archiveItem = await this.resources.reader.readItem(item);
+          entries.push({ archiveItem, folder: this.exportFoldersById.get(item.folderId)! });
+          await this.task.yieldIfDue();
+        }
+        await file.write(entries);
+      } catch (error) {
+        const failure = toItemFailure(error, output);
+        for (const item of items) {
+          const folder = this.folders.find(({ folderId }) => folderId === item.folderId)!;
+          this.ledger.markSkipped(folder, item, [failure]);
+        }
+      }
+      await this.saveCheckpoint(this.folders);
+    }
   }
 
   private isCheckpointDue(): boolean {
@@ -174,12 +204,12 @@ export class JobRun {
     };
   }
 
-  private async saveCheckpoint(folder: JobFolder): Promise<void> {
+  private async saveCheckpoint(changedFolders: readonly JobFolder[]): Promise<void> {
     const { database } = this.context;
     const snapshot = await this.takeSnapshot();
     runInTransaction(database, () => {
       this.addressCounter.flush();
-      this.ledger.flush(folder);
+      this.ledger.flush(changedFolders);
       updateJobSnapshot(database, this.job.id, snapshot);
     });
     this.nextCheckpointTime = Date.now() + CHECKPOINT_INTERVAL_MS;

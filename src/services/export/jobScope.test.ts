@@ -54,6 +54,18 @@ describe('folders', () => {
       mails.map((_, index) => `Subject: Message ${index}`).reverse(),
     );
   });
+
+  test('mails of one date keep the order of the archive across pages', async () => {
+    const mails = createRecords(250, (index) => ({
+      sentTime: (index < 5 ? 1001 : 1002) * 86_400_000,
+    }));
+    const { context, archiveId } = await importJobFixture({ mails });
+    const job = await runJob(context, { archiveId, outputs: ['mbox'] });
+    const mailbox = getOutputReader(context, job).readText('Mail (MBOX)/Inbox.mbox');
+    expect(mailbox.match(/^Subject: .*/gm)).toEqual(
+      mails.map((_, index) => `Subject: Message ${index}`),
+    );
+  });
 });
 
 describe('date range', () => {

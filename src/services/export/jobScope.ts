@@ -98,7 +98,7 @@ async function filterByDateRange(
   if (seriesIds.length === 0) {
     return matchingIds;
   }
-  const reader = openArchiveReader(context, archiveId);
+  const reader = openArchiveReader(context, archiveId, task);
   const isSeriesInRange = async (itemId: number): Promise<boolean> => {
     try {
       const { record } = await reader.readItem(getItem(context.database, itemId)!);

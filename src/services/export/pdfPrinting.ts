@@ -4,7 +4,9 @@ import type { Printer } from '../../types/platform';
 import type { Task } from '../../types/task';
 import { withTimeout } from '../../utils/withTimeout';
 import type { ServiceContext } from '../serviceContext';
+import { getAppActivity, wasInBackgroundSince } from './appActivity';
 import { copyBytes } from './copyBytes';
+import { isItemError } from './itemErrors';
 
 export const PRINT_TIMEOUT_MS = 60_000;
 const CANCELLATION_POLL_MS = 50;
@@ -21,13 +23,13 @@ export async function writePdf(
   segments: readonly string[],
 ): Promise<void> {
   const { fileSystem } = context;
-  const pdfPath = await printInTurn(context, task, html);
+  const pdfPath = await printWithRetry(context, task, html);
   try {
-    const file = output.openFile(segments);
     const info = fileSystem.getInfo(pdfPath);
     if (!info) {
       throw new AppError('printFailed', `printToFile returned the missing file ${pdfPath}`);
     }
+    const file = output.openFile(segments);
     await copyBytes(fileSystem, pdfPath, info.size, file, task);
     file.commit();
   } finally {
@@ -35,8 +37,29 @@ export async function writePdf(
   }
 }
 
+/** The system suspends the printer's web view in the background, which is no fault of the item. */
+async function printWithRetry(context: ServiceContext, task: Task, html: string): Promise<string> {
+  const activityAtStart = getAppActivity(context);
+  try {
+    return await queuePrint(context, task, html);
+  } catch (error) {
+    if (!isItemError(error) || !wasInBackgroundSince(context, activityAtStart)) {
+      throw error;
+    }
+    await waitForForeground(context, task);
+    return printWithRetry(context, task, html);
+  }
+}
+
+async function waitForForeground(context: ServiceContext, task: Task): Promise<void> {
+  while (getAppActivity(context).isInBackground) {
+    await new Promise((resolve) => setTimeout(resolve, CANCELLATION_POLL_MS));
+    await task.yieldIfDue();
+  }
+}
+
 /** Neither a print nor its wait can be aborted, so the file of an abandoned print is deleted. */
-async function printInTurn(context: ServiceContext, task: Task, html: string): Promise<string> {
+async function queuePrint(context: ServiceContext, task: Task, html: string): Promise<string> {
   const { printer, fileSystem } = context;
   let isAbandoned = false;
   const print = async (): Promise<string> => {

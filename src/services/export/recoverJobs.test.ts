@@ -6,6 +6,7 @@ import {
   actAtRecord,
   createJobContext,
   getOutputReader,
+  holdNextPrint,
   importJobFixture,
 } from '../../../tests/support/jobFixtures';
 import { createTemporaryDirectory } from '../../../tests/support/testContext';
@@ -13,11 +14,18 @@ import { startBackgroundHandling } from './backgroundHandling';
 import { getJobOutputPath } from './jobOutput';
 import { getJob, listJobLog } from './jobQueries';
 import { CHECKPOINT_INTERVAL_MS } from './jobRun';
+import { PRINT_TIMEOUT_MS } from './pdfPrinting';
 import { MAX_RESTART_COUNT, recoverJobs } from './recoverJobs';
 import { cancelJob, resumeJob, runJob, startJob, waitForJob } from './startJob';
 
 const ARCHIVE = { mails: createRecords(8, (index) => ({ folder: index < 2 ? 'A' : 'B' })) };
 const JOB_ID = 1;
+
+function observeAppState(context) {
+  let notify;
+  startBackgroundHandling(context, (listener) => (notify = listener));
+  return { moveToBackground: () => notify(true), moveToForeground: () => notify(false) };
+}
 
 /** Starts a job and kills the app at `subject`. Returns the app's directory. */
 async function killNewJob(subject, requestOverrides = {}) {
@@ -52,7 +60,10 @@ async function cancelAt(subject) {
   return { context, job: await runJob(context, { archiveId, outputs: ['mbox'] }) };
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 describe('relaunch', () => {
   test('a killed job resumes after its last completed folder', async () => {
@@ -148,12 +159,6 @@ describe('checkpoints', () => {
     return processed;
   }
 
-  function subscribeToBackground(context) {
-    let moveToBackground;
-    startBackgroundHandling(context, (listener) => (moveToBackground = listener));
-    return moveToBackground;
-  }
-
   test('none is stored per item', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     expect(await getStoredPositionAfter(() => () => {})).toBe(2);
@@ -166,13 +171,90 @@ describe('checkpoints', () => {
   });
 
   test('one is stored when the app goes to the background', async () => {
-    expect(await getStoredPositionAfter(subscribeToBackground)).toBe(5);
+    expect(
+      await getStoredPositionAfter((context) => observeAppState(context).moveToBackground),
+    ).toBe(5);
+  });
+});
+
+describe('background', () => {
+  /** Runs a job that an I/O error stops. `beforeFault` receives the app state's controls. */
+  async function runFailingJob(beforeFault) {
+    const injector = createFaultInjector();
+    const { context, hooks, archiveId } = await importJobFixture(ARCHIVE, injector);
+    const appState = observeAppState(context);
+    actAtRecord(hooks, 'Message 5', () => {
+      beforeFault(appState);
+      injector.arm('ioError', 0);
+    });
+    expect((await runJob(context, { archiveId, outputs: ['mbox'] })).state).toBe('failed');
+    return { context, appState };
+  }
+
+  test('a job that fails in the background resumes on return', async () => {
+    const { context, appState } = await runFailingJob((state) => state.moveToBackground());
+    appState.moveToForeground();
+    expect(await waitForJob(context, JOB_ID)).toMatchObject({ state: 'done', skipped: 0 });
+  });
+
+  test('a job that failed in the foreground waits for the user', async () => {
+    const { context, appState } = await runFailingJob(() => {});
+    appState.moveToBackground();
+    appState.moveToForeground();
+    expect((await waitForJob(context, JOB_ID)).state).toBe('failed');
+  });
+
+  test('a print that fails in the background is repeated on return', async () => {
+    const { context, archiveId } = await importJobFixture({ mails: createRecords(1) });
+    const appState = observeAppState(context);
+    const printToFile = jest
+      .spyOn(context.printer, 'printToFile')
+      .mockImplementationOnce(async () => {
+        appState.moveToBackground();
+        throw new Error('The web content process is suspended');
+      });
+    const ended = runJob(context, { archiveId, outputs: ['pdf'] });
+    while (printToFile.mock.calls.length === 0) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+    appState.moveToForeground();
+    expect(await ended).toMatchObject({ state: 'done', processed: 1, skipped: 0 });
+  });
+
+  test('a print whose timeout passed during a suspension is repeated', async () => {
+    const { context, archiveId } = await importJobFixture({ mails: createRecords(1) });
+    const appState = observeAppState(context);
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+    const printStarted = holdNextPrint(context);
+    const ended = runJob(context, { archiveId, outputs: ['pdf'] });
+    await printStarted;
+    appState.moveToBackground();
+    appState.moveToForeground();
+    jest.advanceTimersByTime(PRINT_TIMEOUT_MS);
+    expect(await ended).toMatchObject({ state: 'done', processed: 1, skipped: 0 });
+  });
+
+  test('an item is not skipped because the system twice ended the suspended app there', async () => {
+    const rootDirectory = await killNewJob('Message 5');
+    const injector = createFaultInjector();
+    const suspended = await createJobContext({
+      rootDirectory,
+      wrapAdapters: injector.wrapAdapters,
+    });
+    actAtRecord(suspended.hooks, 'Message 5', () => {
+      observeAppState(suspended.context).moveToBackground();
+      injector.arm('killed', 0);
+    });
+    recoverJobs(suspended.context);
+    await suspended.context.tasks.waitForTasks({});
+    const { context } = await relaunch(rootDirectory);
+    expect(getJob(context, JOB_ID)).toMatchObject({ state: 'done', skipped: 0 });
   });
 
   test('background time is held until the job ends', async () => {
     const { context, archiveId } = await importJobFixture(ARCHIVE);
     await startJob(context, { archiveId, outputs: ['mbox'] });
-    subscribeToBackground(context)();
+    observeAppState(context).moveToBackground();
     expect(context.backgroundTime.getOpenRequestCount()).toBe(1);
     await waitForJob(context, JOB_ID);
     await new Promise((resolve) => setTimeout(resolve, 0));
@@ -181,7 +263,7 @@ describe('checkpoints', () => {
 
   test('no background time is asked for while nothing runs', async () => {
     const { context } = await createJobContext();
-    subscribeToBackground(context)();
+    observeAppState(context).moveToBackground();
     expect(context.backgroundTime.getOpenRequestCount()).toBe(0);
   });
 });

@@ -8,12 +8,13 @@ import {
 } from '../../database/jobRepository';
 import { AppError } from '../../types/errors';
 import type { Job } from '../../types/job';
+import { readItemMarker } from '../itemMarker';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
 import { purgeDeletedJobs } from './deleteJobs';
-import { readItemMarker } from './itemMarker';
 import { deleteWorkList } from './jobCleanup';
 import { getJobOutputPath } from './jobOutput';
+import { getItemMarkerPath } from './stagedOutput';
 import { resumeJob } from './startJob';
 
 /** A job that keeps killing the app without progress must not start at every launch. */
@@ -52,11 +53,12 @@ function restartJob(context: ServiceContext, job: Job): void {
   }
 }
 
-/** Gives up on an item that was in progress at two kills in a row. */
+/** Skips an item that was in progress at two consecutive kills. */
 function recordInterruption(context: ServiceContext, job: Job): void {
   const { database } = context;
   const history = getRestartHistory(database, job.id);
-  const itemId = readItemMarker(context.fileSystem, getJobOutputPath(context, job));
+  const markerPath = getItemMarkerPath(getJobOutputPath(context, job));
+  const itemId = readItemMarker(context.fileSystem, markerPath);
   if (itemId !== null && itemId === history.interruptedItemId) {
     insertCrashedItem(database, job.id, itemId);
     updateRestartHistory(database, job.id, { restartCount: 0, interruptedItemId: null });
@@ -64,6 +66,9 @@ function recordInterruption(context: ServiceContext, job: Job): void {
     const restartCount = history.restartCount + 1;
     updateRestartHistory(database, job.id, { restartCount, interruptedItemId: itemId });
   } else {
-    throw new AppError('unexpected', `Job ${job.id} restarted ${MAX_RESTART_COUNT} times in vain`);
+    throw new AppError(
+      'unexpected',
+      `jobId ${job.id} reached MAX_RESTART_COUNT without a checkpoint`,
+    );
   }
 }

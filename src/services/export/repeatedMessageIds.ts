@@ -1,6 +1,6 @@
-import { deleteMessageIds, insertMessageIds, START_CURSOR } from '../../database/jobItemRepository';
+import { deleteMessageIds, insertMessageIds } from '../../database/jobMessageIdRepository';
 import type { Database } from '../../types/database';
-import type { ItemCursor, JobFolder } from '../../types/job';
+import type { JobFolder } from '../../types/job';
 import type { Task } from '../../types/task';
 import { deleteInBatches } from './deleteInBatches';
 
@@ -13,9 +13,9 @@ export async function countRepeatedMessageIds(
   jobId: number,
   folder: JobFolder,
 ): Promise<number> {
-  let cursor: ItemCursor | null = START_CURSOR;
-  while (cursor) {
-    cursor = insertMessageIds(database, jobId, folder.folderId, cursor, PAGE_SIZE);
+  let lastItemId: number | null = 0;
+  while (lastItemId !== null) {
+    lastItemId = insertMessageIds(database, jobId, folder.folderId, lastItemId, PAGE_SIZE);
     await task.yieldIfDue();
   }
   const distinctCount = await deleteInBatches(task, (limit) =>

@@ -19,8 +19,8 @@ import {
 export const REPORT_FILE_NAME = 'Conversion report.txt';
 
 const PAGE_SIZE = 200;
-const COLUMN_TITLES = ['In archive', 'Chosen', 'Written', 'Skipped', 'Repeats'];
-const COLUMN_WIDTH = 10;
+const COLUMN_TITLES = ['In archive', 'Chosen', 'Converted', 'Skipped', 'Duplicates'];
+const COLUMN_WIDTH = 12;
 
 const LOG_HEADINGS: Record<JobLogEntry['severity'], string> = {
   skipped: 'SKIPPED ITEMS',
@@ -66,12 +66,12 @@ export async function writeReportFile(
 
 function formatSummary(job: Job): string[] {
   const counts = [
-    ['Written', job.processed - job.skipped],
+    ['Converted', job.processed - job.skipped],
     ['Skipped', job.skipped],
   ];
   const optionalCounts = [
-    ['Tasks among those written', job.writtenCounts.task],
-    ['Contact groups among those written', job.writtenCounts.group],
+    ['Tasks among those converted', job.writtenCounts.task],
+    ['Contact groups among those converted', job.writtenCounts.group],
     ['Emails that Outlook exported with only a preview', job.previewOnlyCount],
     ['Attachments missing or damaged in the archive', job.lostAttachmentCount],
   ].filter(([, count]) => count !== 0);

@@ -24,6 +24,11 @@ export function getStagingDirectory(outputDirectory: string): string {
   return `${outputDirectory}/.incomplete`;
 }
 
+/** Returns the path of the file that names the job's item in progress. */
+export function getItemMarkerPath(outputDirectory: string): string {
+  return `${getStagingDirectory(outputDirectory)}/current-item`;
+}
+
 /** Writes each file under a number in the staging directory, and moves it when it is committed. */
 export class StagedOutput implements OutputDirectory {
   private readonly openFiles = new Map<string, StagedFile>();

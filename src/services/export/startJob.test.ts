@@ -13,7 +13,7 @@ import { createTemporaryDirectory } from '../../../tests/support/testContext';
 import { FREE_OUTPUTS, UNLOCKED_OUTPUTS } from '../../types/job';
 import { getJobOutputPath } from './jobOutput';
 import { getJob, listRecentJobs } from './jobQueries';
-import { cancelJob, runJob, startJob, waitForJob } from './startJob';
+import { cancelJob, cancelQueuedJob, runJob, startJob, waitForJob } from './startJob';
 
 const THREE_MAILS = { mails: createRecords(3) };
 
@@ -27,6 +27,21 @@ describe('states', () => {
     const started = startJob(context, { archiveId, outputs: ['mbox'] });
     expect(getJob(context, 1).state).toBe('queued');
     expect(await started).toMatchObject({ state: 'running', total: 3 });
+  });
+
+  test('a job that is cancelled while it is queued leaves nothing', async () => {
+    const { context, archiveId } = await importJobFixture(THREE_MAILS);
+    const started = startJob(context, { archiveId, outputs: ['mbox'] });
+    void cancelQueuedJob(context, archiveId);
+    await expect(started).rejects.toMatchObject({ code: 'cancelled' });
+    expect([countRows(context, 'jobs'), countRows(context, 'job_items')]).toEqual([0, 0]);
+  });
+
+  test('cancelQueuedJob leaves a running job alone', async () => {
+    const { context, archiveId } = await importJobFixture(THREE_MAILS);
+    const { id } = await startJob(context, { archiveId, outputs: ['mbox'] });
+    await cancelQueuedJob(context, archiveId);
+    expect((await waitForJob(context, id)).state).toBe('done');
   });
 
   test('a finished job has counted the items of its outputs', async () => {

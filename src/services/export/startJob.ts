@@ -1,5 +1,5 @@
 import { listFailedOutputs } from '../../database/jobLogRepository';
-import { insertJob, markJobDeleted, updateJobState } from '../../database/jobRepository';
+import { insertJob, listJobs, markJobDeleted, updateJobState } from '../../database/jobRepository';
 import { AppError } from '../../types/errors';
 import {
   FREE_OUTPUTS,
@@ -38,6 +38,9 @@ function queueJob(context: ServiceContext, request: JobRequest): Job {
   }
   if (outputs.length === 0) {
     throw new AppError('nothingToExport', 'request.outputs is empty');
+  }
+  if (request.options?.combinesPdf && outputs.some((output) => output !== 'pdf')) {
+    throw new AppError('unexpected', `combinesPdf excludes the other outputs of ${outputs.join()}`);
   }
   const archive = getArchive(context, request.archiveId);
   assertArchiveIdle(context, archive.id);
@@ -95,6 +98,16 @@ export function cancelJob(context: ServiceContext, jobId: number): Promise<void>
   return context.tasks.cancelTasks({ kind: 'job', jobId });
 }
 
+/** Stops the archive's job if it is still being planned, which makes its `startJob` reject. */
+export async function cancelQueuedJob(context: ServiceContext, archiveId: number): Promise<void> {
+  const queuedJob = listJobs(context.database).find(
+    (job) => job.archiveId === archiveId && job.state === 'queued',
+  );
+  if (queuedJob) {
+    await cancelJob(context, queuedJob.id);
+  }
+}
+
 /** Continues a failed or cancelled job from its last checkpoint. */
 export function resumeJob(context: ServiceContext, jobId: number): void {
   const job = getJob(context, jobId);
@@ -110,9 +123,11 @@ export function resumeJob(context: ServiceContext, jobId: number): void {
   getJobOutputPath(context, job);
   updateJobState(context.database, jobId, 'running');
   // executeJob stores its own failure, and `getJob` covers one that could not be stored.
-  void context.tasks.runTask({ kind: 'job', archiveId, jobId }, (task) =>
-    executeJob(context, task, job),
-  );
+  void Promise.allSettled([
+    context.tasks.runTask({ kind: 'job', archiveId, jobId }, (task) =>
+      executeJob(context, task, job),
+    ),
+  ]);
 }
 
 /** Starts a job over the items that `jobId` skipped, for the outputs that lack them. */

@@ -12,7 +12,7 @@ export async function* walkFiles(
   fileSystem: FileSystem,
   directory: string,
   task: Task,
-  prefix = '',
+  prefix: string = '',
 ): AsyncGenerator<OutputFileInfo> {
   const names = await fileSystem.listDirectory(directory);
   for (const name of names.filter((name) => !name.startsWith('.')).sort()) {

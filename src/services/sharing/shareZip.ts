@@ -2,6 +2,7 @@ import { AppError } from '../../types/errors';
 import type { Job } from '../../types/job';
 import type { ShareAnchor } from '../../types/platform';
 import { throttleProgress } from '../../utils/throttle';
+import { getJobZipDirectory, getZipRootDirectory } from '../export/jobOutput';
 import type { ServiceContext } from '../serviceContext';
 import { walkFiles } from './outputFiles';
 import { getExistingOutputPath } from './shareOutput';
@@ -37,17 +38,19 @@ export async function listZipParts(
 
 /** Earlier ZIPs stay while there is space, because the receiving app may still be reading them. */
 async function prepareZipDirectory(
-  { fileSystem }: ServiceContext,
+  context: ServiceContext,
+  jobId: number,
   byteCount: number,
 ): Promise<string> {
+  const { fileSystem } = context;
   const { temporary } = fileSystem.directories;
-  const directory = `${temporary}/zip`;
   if (fileSystem.getAvailableBytes(temporary) < byteCount) {
-    await fileSystem.deleteDirectory(directory);
+    await fileSystem.deleteDirectory(getZipRootDirectory(context));
   }
   if (fileSystem.getAvailableBytes(temporary) < byteCount) {
     throw new AppError('insufficientSpace', `The ZIP needs ${byteCount} bytes`);
   }
+  const directory = getJobZipDirectory(context, jobId);
   fileSystem.createDirectory(directory);
   return directory;
 }
@@ -68,7 +71,8 @@ export async function shareZipPart(
         return `${sourceDirectory}/${relativePath}`;
       }
     }
-    const zipPath = `${await prepareZipDirectory(context, part.byteCount)}/${part.fileName}`;
+    const zipDirectory = await prepareZipDirectory(context, job.id, part.byteCount);
+    const zipPath = `${zipDirectory}/${part.fileName}`;
     let writtenBytes = 0;
     const reportProgress = throttleProgress(() => onProgress?.(writtenBytes / part.byteCount));
     await writeZipFile(context, task, {

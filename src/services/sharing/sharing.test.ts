@@ -4,6 +4,7 @@ import { unzipSync } from 'fflate';
 import { STANDARD_ARCHIVE } from '../../../dev/fixtures/standardArchive';
 import { createDirectoryReader, exportFixture } from '../../../tests/support/fixtures';
 import { createTemporaryDirectory } from '../../../tests/support/testContext';
+import { deleteJob } from '../export/deleteJobs';
 import { canShareWithoutZip, saveJobOutputCopy, shareJobOutput } from './shareOutput';
 import { cancelSharing, listZipParts, shareZipPart } from './shareZip';
 
@@ -123,4 +124,13 @@ test('a cancelled ZIP leaves no file', async () => {
 
   await expect(sharing).rejects.toMatchObject({ code: 'cancelled' });
   expect(createDirectoryReader(context.fileSystem.directories.temporary).listFiles()).toEqual([]);
+});
+
+test('deleting an export deletes its ZIP', async () => {
+  const { context, job } = await exportMails();
+  await readZipParts(context, job);
+
+  await deleteJob(context, job.id);
+
+  expect(fs.existsSync(context.sharing.shares[0].path)).toBe(false);
 });
