@@ -62,12 +62,12 @@ const USER_MESSAGES: Record<ErrorCode, UserMessage> = {
     advice: 'Free up some space, then try again.',
   },
   importInterrupted: {
-    title: 'Mailtrunk closed before the archive was added',
-    advice: 'Your original file is unchanged. Add it again and keep Mailtrunk open.',
+    title: 'Mailtrunk closed while reading it',
+    advice: 'Add it again and keep the app open.',
   },
   importInProgress: {
-    title: 'Another archive is being added',
-    advice: 'Wait for it to finish, then add this one.',
+    title: 'This archive is already being added',
+    advice: 'It opens when Mailtrunk has read it.',
   },
   malformedRecord: { title: 'This item is damaged and cannot be read', advice: ITEM_ADVICE },
   checksumMismatch: {
@@ -115,8 +115,8 @@ const USER_MESSAGES: Record<ErrorCode, UserMessage> = {
     advice: 'Choose other types, folders or dates.',
   },
   outputLocationMissing: {
-    title: 'The place for saving is not available',
-    advice: 'Reconnect its drive, or choose another place.',
+    title: 'The folder for saving is not available',
+    advice: 'Reconnect its drive, or choose another folder.',
   },
   outputMissing: {
     title: 'These files were moved or deleted',

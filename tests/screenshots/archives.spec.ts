@@ -12,6 +12,7 @@ import {
 } from '../browser/app';
 import { swipeLeft } from '../browser/gestures';
 import { captureScreen } from './capture';
+import { captureScrolledScreen } from './captureScrolled';
 
 const LONG_NAME =
   'Everything from the old laptop before the office moved 東京オフィス 2009–2024.olm';
@@ -35,10 +36,7 @@ function removeEndRecords(bytes) {
   return bytes.subarray(0, bytes.length - 100);
 }
 
-async function scrollToEnd(page) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 5000);
-}
+const getOverviewFootnote = (page) => page.getByText(/^Looks like an export/);
 
 test('empty list and import failures', async ({ page }) => {
   await openApp(page);
@@ -77,8 +75,7 @@ test('archive detail', async ({ page }) => {
   await openApp(page);
   await addSampleArchive(page);
   await captureScreen(page, 'archive-detail');
-  await scrollToEnd(page);
-  await captureScreen(page, 'archive-detail-overview');
+  await captureScrolledScreen(page, 'archive-detail-overview', getOverviewFootnote(page));
   await getButton(page, 'Archive actions').click();
   await captureScreen(page, 'archive-menu');
   await getButton(page, 'Rename').click();
@@ -91,8 +88,7 @@ test('irregular archives and the list', async ({ page }) => {
   await getButton(page, /^Back$/).click();
   await addArchive(page, removeEndRecords(buildOlm(IRREGULAR_ARCHIVE)), LONG_NAME);
   await captureScreen(page, 'archive-detail-notices');
-  await scrollToEnd(page);
-  await captureScreen(page, 'archive-detail-many-years');
+  await captureScrolledScreen(page, 'archive-detail-many-years', getOverviewFootnote(page));
   await getButton(page, /^Back$/).click();
   await captureScreen(page, 'archives-list');
 
@@ -118,6 +114,16 @@ test('empty archive', async ({ page }) => {
   await captureScreen(page, 'archive-detail-empty');
 });
 
+test('a screen that fails to load', async ({ page }) => {
+  await openApp(page);
+  await addSampleArchive(page);
+  await getButton(page, /^Back$/).click();
+  await setDevState(page, { failingSqlPattern: 'FROM folders' });
+  await getButton(page, /^Sample archive/).click();
+  await expect(getButton(page, 'Back to Archives')).toBeVisible();
+  await captureScreen(page, 'screen-error');
+});
+
 test('browse and folder picker', async ({ page }) => {
   await openApp(page, { unlocked: true });
   await addSampleArchive(page);
@@ -126,6 +132,6 @@ test('browse and folder picker', async ({ page }) => {
   await getButton(page, /^Back$/).click();
   await getButton(page, /^Convert$/).click();
   await getButton(page, /^Folders/).click();
-  await page.getByRole('checkbox', { name: /^Sent/ }).click();
+  await page.getByRole('checkbox', { name: /^Studio/ }).click();
   await captureScreen(page, 'folder-picker');
 });

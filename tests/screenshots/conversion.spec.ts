@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { createRecords } from '../../dev/fixtures/olmBuilder';
 import { addArchive, addSampleArchive, getButton, openApp, setDevState } from '../browser/app';
 import { captureScreen } from './capture';
+import { captureScrolledScreen } from './captureScrolled';
 
 const DAMAGED_ARCHIVE = {
   mails: [
@@ -28,11 +29,10 @@ test('convert, free', async ({ page }) => {
   await addSampleArchive(page);
   await openConvert(page);
   await captureScreen(page, 'convert-free');
-  await page.getByRole('switch', { name: /Keep attendees/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'convert-free-end');
+  await captureScrolledScreen(page, 'convert-free-end', page.getByText(/^Attendees are listed/));
   await getButton(page, /^Save to/).click();
   await captureScreen(page, 'convert-destination');
-  await getButton(page, /^Choose another place/).click();
+  await getButton(page, /^Choose another folder/).click();
   await page.evaluate(() => devControls.outputLocations.setConnected(false));
   await page.getByRole('radio', { name: 'EML' }).click();
   await captureScreen(page, 'convert-destination-missing');
@@ -56,8 +56,23 @@ test('convert, unlocked', async ({ page }) => {
   await getButton(page, /^Dates/).click();
   await page.getByRole('radio', { name: 'Past 5 years' }).click();
   await page.getByRole('checkbox', { name: /^Attachments/ }).click();
-  await page.getByRole('checkbox', { name: /^Email addresses/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'convert-unlocked');
+  await captureScrolledScreen(
+    page,
+    'convert-unlocked',
+    page.getByRole('checkbox', { name: /^Email addresses/ }),
+  );
+});
+
+test('convert with nothing to convert', async ({ page }) => {
+  await openApp(page);
+  await addArchive(page, { mails: createRecords(3) }, 'Work.olm');
+  await openConvert(page);
+  await page.getByRole('checkbox', { name: /^Email,/ }).click();
+  await captureScreen(page, 'convert-nothing-matches');
+  for (const name of [/^Calendar,/, /^Contacts,/, /^Notes,/]) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await captureScreen(page, 'convert-no-type');
 });
 
 test('progress, cancellation and summary', async ({ page }) => {
@@ -68,6 +83,11 @@ test('progress, cancellation and summary', async ({ page }) => {
   await startConversion(page);
   await expect(page.getByText(/^\d+ min$/)).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'job-running');
+  await getButton(page, /^Back$/).click();
+  await captureScreen(page, 'activity-bar');
+  await openConvert(page);
+  await captureScreen(page, 'convert-already-running');
+  await getButton(page, 'Show progress').click();
   await getButton(page, 'Cancel').click();
   await waitForHeading(page, 'Cancelled');
   await captureScreen(page, 'job-cancelled');
@@ -87,7 +107,7 @@ test('a failed conversion', async ({ page }) => {
   await addArchive(page, { mails: createRecords(1000) }, 'Work.olm');
   await openConvert(page);
   await getButton(page, /^Save to/).click();
-  await getButton(page, /^Choose another place/).click();
+  await getButton(page, /^Choose another folder/).click();
   await setDevState(page, { isSlowDevice: true });
   await startConversion(page);
   await getButton(page, 'Cancel').click();
@@ -107,12 +127,10 @@ test('a summary with losses, its report and its log', async ({ page }) => {
   await startConversion(page);
   await waitForHeading(page, 'Finished');
   await captureScreen(page, 'job-summary-losses');
-  await getButton(page, 'Delete export').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'job-summary-end');
+  await captureScrolledScreen(page, 'job-summary-end', getButton(page, 'Delete export'));
   await getButton(page, /^Conversion report/).click();
   await captureScreen(page, 'job-report');
-  await page.getByText(/^Saved with your files/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'job-report-end');
+  await captureScrolledScreen(page, 'job-report-end', page.getByText(/^This report is saved/));
   await getButton(page, 'All skipped items').click();
   await captureScreen(page, 'job-log');
   await getButton(page, 'Retry skipped').click();

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { addSampleArchive, getButton, openApp, setStoreOutcome } from '../browser/app';
 import { captureScreen } from './capture';
+import { captureScrolledScreen } from './captureScrolled';
 
 async function openUpgrade(page) {
   await getButton(page, 'Settings').click();
@@ -24,6 +25,26 @@ test('upgrade', async ({ page }) => {
   await captureScreen(page, 'upgrade-buying');
 });
 
+test('upgrade after the timeout', async ({ page }) => {
+  await openApp(page);
+  await openUpgrade(page);
+  await page.evaluate(() => {
+    devControls.billing.buy = () => new Promise(() => {});
+  });
+  await getButton(page, /^Buy/).click();
+  await expect(page.getByText(/^If you have already paid/)).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'upgrade-timeout');
+});
+
+test('upgrade without a store', async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => {
+    devControls.billing.isSupported = false;
+  });
+  await openUpgrade(page);
+  await captureScreen(page, 'upgrade-unsupported');
+});
+
 test('upgrade after the purchase', async ({ page }) => {
   await openApp(page, { unlocked: true });
   await openUpgrade(page);
@@ -43,7 +64,7 @@ test('settings', async ({ page }) => {
   await getButton(page, /^Save to/).click();
   await captureScreen(page, 'settings-output-location');
   await page.evaluate(() => devControls.outputLocations.setConnected(false));
-  await getButton(page, /^Choose a folder/).click();
+  await getButton(page, /^Choose another folder/).click();
   await expect(page.getByText(/is not available/)).toBeVisible();
   await captureScreen(page, 'settings-output-location-missing');
 });
@@ -54,8 +75,7 @@ test('storage', async ({ page }) => {
   await getButton(page, /^Back$/).click();
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: /Spotlight/ }).click();
-  await getButton(page, /^About Mailtrunk/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-storage');
+  await captureScrolledScreen(page, 'settings-storage', getButton(page, /^About Mailtrunk/));
   await getButton(page, 'Clear all data').click();
   await captureScreen(page, 'settings-clear-data');
 });

@@ -4,6 +4,7 @@ import { KIND_STYLES } from '../../constants/itemKinds';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsLargeWindow } from '../../hooks/useIsLargeWindow';
 import { ITEM_KINDS, type ItemCounts, type ItemKind } from '../../types/model';
 import { formatCount, formatNumber } from '../../utils/format';
 import { AppText } from '../AppText';
@@ -19,12 +20,14 @@ interface CountCardsProps {
 export function CountCards({ counts, onPressKind }: CountCardsProps): ReactElement {
   const theme = useTheme();
   const hasLargeText = useHasLargeText();
+  const isLargeWindow = useIsLargeWindow();
   return (
     <View style={styles.grid}>
       {ITEM_KINDS.map((kind) => {
         const { icon, tone, countLabel, noun } = KIND_STYLES[kind];
         const cardStyle = [
           styles.card,
+          isLargeWindow && styles.quarterWidth,
           hasLargeText && styles.fullWidth,
           { backgroundColor: theme.card, borderColor: theme.border },
         ];
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
+  quarterWidth: { flexBasis: '20%' },
   fullWidth: { flexBasis: '100%' },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
   text: { flex: 1 },

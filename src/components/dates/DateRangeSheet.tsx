@@ -17,8 +17,8 @@ const UNITS = [
   { value: 'days', label: 'Exact days' },
 ] as const;
 
-/** In a lower window, the presets give their space to the month. */
-const MIN_PRESETS_WINDOW_HEIGHT = 720;
+/** In a shorter window, the month takes the space of the title and the presets. */
+const MIN_TALL_WINDOW_HEIGHT = 720;
 
 interface DateRangeSheetProps {
   isVisible: boolean;
@@ -47,7 +47,7 @@ function OpenDateRangeSheet({
     isPreset || findWholeYears(days) ? 'years' : 'days',
   );
   const range = convertToDateRange(days);
-  const isWindowTall = useWindowDimensions().height >= MIN_PRESETS_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT && unit === 'days';
   const Picker = unit === 'years' ? YearRangePicker : DayRangePicker;
 
   function applyRange(nextRange: DateRange | null): void {
@@ -59,6 +59,7 @@ function OpenDateRangeSheet({
     <Sheet
       isVisible
       title="Dates"
+      isTitleHidden={isCompact}
       onClose={onClose}
       footer={
         <Button
@@ -67,7 +68,7 @@ function OpenDateRangeSheet({
         />
       }
     >
-      {(isWindowTall || unit === 'years') && (
+      {!isCompact && (
         <View role="radiogroup" aria-label="Presets" style={styles.presets}>
           <PillBar>
             {presets.map((preset) => (

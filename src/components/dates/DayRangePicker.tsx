@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   field: {
     flex: 1,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderWidth: 1.5,
     borderRadius: RADIUS.field,
   },

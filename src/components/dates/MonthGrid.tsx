@@ -5,17 +5,11 @@ import { useCalendars } from 'expo-localization';
 import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SPACING } from '../../constants/layout';
 import { formatMonth, formatPattern } from '../../utils/format';
 import { AppText } from '../AppText';
+import { StepSwipe } from '../gestures/StepSwipe';
 import { PeriodHeader } from './PeriodHeader';
-
-const SWIPE_DISTANCE = 32;
-const SWIPE_VERTICAL_TOLERANCE = 16;
-
-/** Leaves the screen's edge to the back gesture. */
-const BACK_GESTURE_WIDTH = 32;
 
 /** The calendar only lays out the weeks; the cells bring the app's theme and their own spacing. */
 const CALENDAR_THEME = {
@@ -70,12 +64,6 @@ export function MonthGrid({
   // The system counts weekdays from 1, and the calendar from 0.
   const firstDay = (useCalendars()[0].firstWeekday ?? 1) - 1;
   const stepMonth = (step: number): void => onMonthChange(addMonths(month, step));
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .hitSlop({ left: -BACK_GESTURE_WIDTH })
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .failOffsetY([-SWIPE_VERTICAL_TOLERANCE, SWIPE_VERTICAL_TOLERANCE])
-    .onEnd(({ translationX }, isCompleted) => isCompleted && stepMonth(translationX < 0 ? 1 : -1));
   return (
     <View>
       <PeriodHeader
@@ -84,21 +72,19 @@ export function MonthGrid({
         onStep={stepMonth}
         onTitlePress={onTitlePress}
       />
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false}>
-          <DayRendererContext.Provider value={renderDay}>
-            <Calendar
-              initialDate={formatPattern(month, 'yyyy-MM-01')}
-              firstDay={firstDay}
-              hideExtraDays
-              customHeader={WeekdayNames}
-              dayComponent={CalendarDay}
-              theme={CALENDAR_THEME}
-              style={styles.calendar}
-            />
-          </DayRendererContext.Provider>
-        </View>
-      </GestureDetector>
+      <StepSwipe onStep={stepMonth}>
+        <DayRendererContext.Provider value={renderDay}>
+          <Calendar
+            initialDate={formatPattern(month, 'yyyy-MM-01')}
+            firstDay={firstDay}
+            hideExtraDays
+            customHeader={WeekdayNames}
+            dayComponent={CalendarDay}
+            theme={CALENDAR_THEME}
+            style={styles.calendar}
+          />
+        </DayRendererContext.Provider>
+      </StepSwipe>
     </View>
   );
 }

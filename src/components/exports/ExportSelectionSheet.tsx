@@ -9,7 +9,7 @@ import type { ItemSelection } from '../../types/query';
 import { Card } from '../Card';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
-import { DestinationRow } from './DestinationRow';
+import { OutputLocationRow } from './OutputLocationRow';
 import { listSelectionFormats } from './selectionFormats';
 
 interface ExportSelectionSheetProps {
@@ -46,16 +46,16 @@ export function ExportSelectionSheet({
 
   return (
     <Sheet isVisible title="Export selection" onClose={onClose}>
+      {context.outputLocations.isSupported && (
+        <Card>
+          <OutputLocationRow location={outputLocation} onChange={setOutputLocation} />
+        </Card>
+      )}
       <Card>
         {listSelectionFormats(kinds).map(({ outputs, ...label }) => (
           <Row key={label.title} {...label} trailing={null} onPress={() => startExport(outputs)} />
         ))}
       </Card>
-      {context.outputLocations.isSupported && (
-        <Card>
-          <DestinationRow location={outputLocation} onChange={setOutputLocation} />
-        </Card>
-      )}
     </Sheet>
   );
 }

@@ -70,7 +70,7 @@ const OTHER_FORMATS: SelectionFormat[] = [
   },
   {
     title: 'Email addresses',
-    caption: 'Every address once, in a spreadsheet',
+    caption: 'Every address once, as CSV',
     icon: 'at-outline',
     outputs: ['csvAddresses'],
   },

@@ -29,6 +29,12 @@ test('a folder is partly checked when only a subfolder is chosen', async () => {
   expect(getCheckbox(/^Inbox/)).toBePartiallyChecked();
 });
 
+test('All folders is partly checked while a folder is left out', async () => {
+  await openPicker();
+  fireEvent.press(getCheckbox(/^Sent Items/));
+  expect(getCheckbox('All folders')).toBePartiallyChecked();
+});
+
 test('an empty choice cannot be confirmed', async () => {
   await openPicker();
   fireEvent.press(getCheckbox('All folders'));

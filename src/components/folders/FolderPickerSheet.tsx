@@ -7,8 +7,9 @@ import { listFolders } from '../../services/archives/archiveQueries';
 import { flattenFolderTree } from '../../utils/folderTree';
 import { formatCount } from '../../utils/format';
 import { Button } from '../Button';
-import { Card } from '../Card';
-import { ChoiceRow } from '../ChoiceRow';
+import { Card, Separator } from '../Card';
+import { Checkbox } from '../Checkbox';
+import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { FolderList } from './FolderList';
 import type { FolderRowData } from './folderListRows';
@@ -56,11 +57,17 @@ function FolderPicker({
     setSelectedIds(nextIds);
   }
 
+  function toggleAllFolders(): void {
+    playSelectionHaptic();
+    setSelectedIds(new Set(isAllSelected ? [] : allIds));
+  }
+
   function confirmChoice(): void {
     onChange(isAllSelected ? null : allIds.filter((id) => selectedIds.has(id)));
     onClose();
   }
 
+  const overallState = isAllSelected || (selectedIds.size > 0 && 'mixed');
   const selectionLabel = isAllSelected ? 'all folders' : formatCount(selectedIds.size, 'folder');
   const isEmptyChoice = selectedIds.size === 0 && !isAllSelected;
   return (
@@ -69,17 +76,20 @@ function FolderPicker({
         folders={folders}
         header={
           <Card>
-            <ChoiceRow
-              control="checkbox"
+            <Row
+              role="checkbox"
+              aria-checked={overallState}
+              leading={<Checkbox isChecked={overallState} />}
               title="All folders"
-              isChecked={isAllSelected}
-              onChange={(isChecked) => setSelectedIds(new Set(isChecked ? allIds : []))}
+              trailing={null}
+              onPress={toggleAllFolders}
             />
           </Card>
         }
         getCheckedState={getCheckedState}
         onPressFolder={toggleSubtree}
       />
+      <Separator />
       <View style={styles.footer}>
         <Button
           label={isEmptyChoice ? 'Choose a folder' : `Use ${selectionLabel}`}
@@ -103,5 +113,5 @@ export function FolderPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 });

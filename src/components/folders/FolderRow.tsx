@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FOLDER_STYLES, KIND_STYLES } from '../../constants/itemKinds';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
-import { useTheme } from '../../contexts/ThemeContext';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { formatCount, formatNumber } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Checkbox } from '../Checkbox';
 import { Icon } from '../Icon';
+import { CardSegment } from '../layout/CardSegment';
 import { Touchable } from '../Touchable';
 import { getFolderIcon } from './folderAppearance';
 import type { FolderRowData } from './folderListRows';
@@ -30,7 +30,6 @@ export function FolderRow({
   onPress,
   onToggleExpanded,
 }: FolderRowProps): ReactElement {
-  const theme = useTheme();
   const { node, depth, isExpanded, isFirst, isLast } = row;
   const { folder, children } = node;
   const { tone, noun } = KIND_STYLES[FOLDER_STYLES[folder.kind].itemKind];
@@ -55,14 +54,7 @@ export function FolderRow({
     </>
   );
   return (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: theme.card, borderColor: theme.border },
-        isFirst && styles.first,
-        isLast && styles.last,
-      ]}
-    >
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.row}>
       {onPress ? (
         <Touchable
           role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -88,18 +80,12 @@ export function FolderRow({
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={18} tone="blue" />
         </Touchable>
       )}
-    </View>
+    </CardSegment>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', borderWidth: StyleSheet.hairlineWidth, borderTopWidth: 0 },
-  first: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  row: { flexDirection: 'row' },
   content: {
     flex: 1,
     minHeight: 46,

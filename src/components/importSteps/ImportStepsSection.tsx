@@ -24,7 +24,7 @@ const DESTINATION_ICONS: Record<ImportDestination, IconName> = {
 
 function describeGuide({ phoneSteps, computerName, computerSteps }: ImportGuide): string {
   return phoneSteps
-    ? `On your phone or your ${computerName}`
+    ? `On this device or your ${computerName}`
     : `On your ${computerName}, in ${computerSteps.length} steps`;
 }
 

@@ -72,21 +72,21 @@ function ShareChoices({ jobId, onClose }: { jobId: number; onClose: () => void }
             <Row
               tileIcon="share-outline"
               title="Share"
-              caption="Send to your computer or another app"
+              caption="To your computer or another app"
               onPress={() => shareJobOutput(context, job, anchor).then(onClose)}
             />
           )}
           <Row
             tileIcon="folder-open"
             title="Save a copy"
-            caption="To a folder, a cloud drive or a USB drive"
+            caption="To a folder or a USB drive"
             onPress={saveCopy}
           />
           {job.fileCount > 1 && (
             <Row
               tileIcon="archive"
               title="Share as ZIP"
-              caption="Everything packed into one file"
+              caption="Packed into one file"
               onPress={shareAsZip}
             />
           )}

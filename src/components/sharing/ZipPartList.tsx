@@ -23,7 +23,7 @@ export function ZipPartList({ parts, isBusy, onSharePart }: ZipPartListProps): R
     <>
       <Notice
         severity="info"
-        title={`This is too much for one ZIP, so it comes in ${parts.length} parts.`}
+        title={`Too large for one ZIP, so it comes in ${parts.length} parts`}
         detail="Share each part, then unzip them all on your computer."
       />
       <Card>

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import appConfig from '../../../app.json';
 import appIcon from '../../../assets/about-icon.png';
 import { AppText } from '../../components/AppText';
-import { BrandHeading } from '../../components/brand/BrandHeading';
 import { Card } from '../../components/Card';
+import { Headline } from '../../components/layout/Headline';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -14,8 +14,8 @@ import type { ScreenProps } from '../../navigation/routes';
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement {
   return (
     <Screen title="About">
-      <BrandHeading
-        emblem={<Image source={appIcon} alt="" aria-hidden style={styles.icon} />}
+      <Headline
+        illustration={<Image source={appIcon} alt="" aria-hidden style={styles.icon} />}
         title="Mailtrunk"
         caption={`Version ${appConfig.expo.version}`}
       />

@@ -12,15 +12,8 @@ import { useProgressAnnouncements } from '../../hooks/useProgressAnnouncements';
 import { cancelImport } from '../../services/import/importArchive';
 import { setImportSheetMinimized, useImportSheetStore } from '../../stores/importSheetStore';
 import type { ImportProgress } from '../../types/importProgress';
-import { formatBytes, formatCount, formatPercent } from '../../utils/format';
-
-/** Rounds up coarsely, so that the text does not flicker with the estimate. */
-function describeRemainingTime(remainingMs: number): string {
-  const seconds = Math.max(5, Math.ceil(remainingMs / 5000) * 5);
-  return seconds < 60
-    ? formatCount(seconds, 'second')
-    : formatCount(Math.ceil(seconds / 60), 'minute');
-}
+import { formatBytes, formatPercent } from '../../utils/format';
+import { formatRemainingTime } from '../../utils/remainingTime';
 
 function describeAmount({ processedBytes, totalBytes }: ImportProgress): string {
   return processedBytes === 0
@@ -37,7 +30,7 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
   const fraction = progress.processedBytes / Math.max(1, progress.totalBytes);
   useProgressAnnouncements(fraction);
 
-  function cancel(): void {
+  function requestCancellation(): void {
     setIsCancelling(true);
     void cancelImport(context);
   }
@@ -60,7 +53,7 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
             variant="secondary"
             label={isCancelling ? 'Cancelling' : 'Cancel'}
             isLoading={isCancelling}
-            onPress={cancel}
+            onPress={requestCancellation}
             style={styles.flexible}
           />
         </View>
@@ -83,7 +76,7 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
         <AppText variant="caption" color="secondary">
           {progress.remainingMs === null
             ? 'Keep Mailtrunk open'
-            : `About ${describeRemainingTime(progress.remainingMs)} left`}
+            : `About ${formatRemainingTime(progress.remainingMs)} left`}
         </AppText>
       </View>
       <CountCards counts={progress.counts} />

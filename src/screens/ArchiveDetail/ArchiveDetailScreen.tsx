@@ -92,7 +92,7 @@ export function ArchiveDetailScreen({
           tone="neutral"
           title="This archive is empty"
           message="Outlook exported no items. Export again, and select the types that you want to keep."
-          action={{ label: 'Remove this archive', onPress: () => setOpenSheet('delete') }}
+          action={{ label: 'Delete this archive', onPress: () => setOpenSheet('delete') }}
         />
       )}
       <ArchiveSheets

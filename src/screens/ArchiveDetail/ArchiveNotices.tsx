@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
+import { PreviewOnlyNotice } from '../../components/archives/PreviewOnlyNotice';
 import { Notice } from '../../components/Notice';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import type { ArchiveDetails } from '../../services/archives/archiveQueries';
@@ -17,13 +18,7 @@ export function ArchiveWarnings({ archive, overview }: ArchiveDetails): ReactEle
           detail="Converting keeps what can be read, and its log names each one."
         />
       )}
-      {archive.previewOnlyCount > 0 && (
-        <Notice
-          severity="warning"
-          title={`${formatCount(archive.previewOnlyCount, 'email has', 'emails have')} only a preview`}
-          detail="Outlook had not downloaded the full text. Let it finish syncing, then export again."
-        />
-      )}
+      {archive.previewOnlyCount > 0 && <PreviewOnlyNotice mailCount={archive.previewOnlyCount} />}
     </>
   );
 }
@@ -31,8 +26,8 @@ export function ArchiveWarnings({ archive, overview }: ArchiveDetails): ReactEle
 /** Tasks and contact groups are in none of the four counts. */
 export function UncountedItemsNotice({ archive }: ArchiveDetails): ReactElement | null {
   const uncountedKinds = [
-    { kind: 'task', count: archive.taskCount, outcome: 'tasks with Calendar' } as const,
-    { kind: 'group', count: archive.groupCount, outcome: 'groups with Contacts' } as const,
+    { kind: 'task', count: archive.taskCount, outcome: 'tasks under Calendar' } as const,
+    { kind: 'group', count: archive.groupCount, outcome: 'groups under Contacts' } as const,
   ].filter(({ count }) => count > 0);
   if (uncountedKinds.length === 0) {
     return null;
@@ -43,7 +38,7 @@ export function UncountedItemsNotice({ archive }: ArchiveDetails): ReactElement 
       title={`Also holds ${formatList(
         uncountedKinds.map(({ kind, count }) => formatCount(count, KIND_STYLES[kind].noun)),
       )}`}
-      detail={`Mailtrunk converts ${formatList(uncountedKinds.map(({ outcome }) => outcome))}.`}
+      detail={`Convert includes ${formatList(uncountedKinds.map(({ outcome }) => outcome))}.`}
     />
   );
 }

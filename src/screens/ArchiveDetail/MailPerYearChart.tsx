@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatCount } from '../../utils/format';
@@ -15,16 +14,16 @@ const LABEL_WIDTH = 52;
 /** `bars` must not be empty. */
 export function MailPerYearChart({ bars }: { bars: YearBar[] }): ReactElement {
   const theme = useTheme();
-  const busiest = bars.reduce((best, bar) => (bar.count > best.count ? bar : best));
+  const peakBar = bars.reduce((best, bar) => (bar.count > best.count ? bar : best));
   const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
   const description = bars.map((bar) => `${bar.label}: ${formatCount(bar.count, 'email')}`);
   return (
-    <Card isPadded>
+    <>
       <View>
         <AppText variant="strong">Emails per year</AppText>
         <AppText variant="caption" color="secondary">
-          {bars.length > 1 ? 'Most' : 'All'} in {busiest.label}:{' '}
-          {formatCount(busiest.count, 'email')}
+          {bars.length > 1 ? 'Most' : 'All'} in {peakBar.label}:{' '}
+          {formatCount(peakBar.count, 'email')}
         </AppText>
       </View>
       <View accessible role="img" aria-label={description.join('; ')} style={styles.chart}>
@@ -34,9 +33,9 @@ export function MailPerYearChart({ bars }: { bars: YearBar[] }): ReactElement {
               <View
                 style={[
                   styles.bar,
-                  bar !== busiest && bar.count > 0 && styles.lesserBar,
+                  bar !== peakBar && bar.count > 0 && styles.dimmedBar,
                   {
-                    height: Math.max(MIN_BAR_HEIGHT, (bar.count / busiest.count) * CHART_HEIGHT),
+                    height: Math.max(MIN_BAR_HEIGHT, (bar.count / peakBar.count) * CHART_HEIGHT),
                     backgroundColor: bar.count > 0 ? theme.accent : theme.border,
                   },
                 ]}
@@ -57,7 +56,7 @@ export function MailPerYearChart({ bars }: { bars: YearBar[] }): ReactElement {
           </View>
         ))}
       </View>
-    </Card>
+    </>
   );
 }
 
@@ -66,6 +65,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
   plot: { height: CHART_HEIGHT, width: '72%', maxWidth: 44, justifyContent: 'flex-end' },
   bar: { borderTopLeftRadius: 4, borderTopRightRadius: 4 },
-  lesserBar: { opacity: 0.55 },
+  dimmedBar: { opacity: 0.55 },
   label: { width: LABEL_WIDTH },
 });

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { SizeChart, type SizeSegment } from '../../components/archives/SizeChart';
+import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
+import { KIND_STYLES } from '../../constants/itemKinds';
+import { SPACING } from '../../constants/layout';
+import { useIsLargeWindow } from '../../hooks/useIsLargeWindow';
 import type { ArchiveDetails } from '../../services/archives/archiveQueries';
-import type { Archive } from '../../types/model';
+import { ITEM_KINDS, type Archive, type ArchiveOverview } from '../../types/model';
 import { formatDate } from '../../utils/format';
 import { MailPerYearChart } from './MailPerYearChart';
-import { SizeBreakdown } from './SizeBreakdown';
 import { listYearBars } from './yearBars';
 
 const VERSION_TEXTS: Record<Archive['outlookVersion'], string> = {
@@ -13,15 +19,44 @@ const VERSION_TEXTS: Record<Archive['outlookVersion'], string> = {
   unknown: '',
 };
 
+/** The types are named as in Convert, because their sizes include tasks and groups. */
+function listSizeSegments({ recordBytes, attachmentBytes }: ArchiveOverview): SizeSegment[] {
+  return [
+    ...ITEM_KINDS.map((kind) => ({
+      label: KIND_STYLES[kind].typeLabel,
+      tone: KIND_STYLES[kind].tone,
+      byteCount: recordBytes[kind],
+    })),
+    { label: 'Attachments', tone: 'neutral' as const, byteCount: attachmentBytes },
+  ].filter(({ byteCount }) => byteCount > 0);
+}
+
 export function OverviewSection({ archive, overview }: ArchiveDetails): ReactElement {
   const bars = listYearBars(overview.mailPerYear);
+  const isLargeWindow = useIsLargeWindow();
+  const cardStyle = isLargeWindow && styles.column;
   return (
     <Section
       title="Overview"
       footnote={`${VERSION_TEXTS[archive.outlookVersion]}Added ${formatDate(archive.importedAt)}.`}
     >
-      {bars.length > 0 && <MailPerYearChart bars={bars} />}
-      <SizeBreakdown overview={overview} />
+      <View style={[styles.cards, isLargeWindow && styles.sideBySide]}>
+        {bars.length > 0 && (
+          <Card isPadded style={cardStyle}>
+            <MailPerYearChart bars={bars} />
+          </Card>
+        )}
+        <Card isPadded style={cardStyle}>
+          <AppText variant="strong">Size by type</AppText>
+          <SizeChart segments={listSizeSegments(overview)} />
+        </Card>
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.sm },
+  sideBySide: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -9,15 +9,15 @@ export interface YearBar {
 
 /**
  * Returns one bar for each year from the first mail to the last, empty years included. A few mails
- * with a wrong clock can make that span decades too long, so the bars then cover the busiest
- * stretch, and its first and last bar take in the years beyond.
+ * with a wrong clock can make that span decades too long, so the bars then cover the window of
+ * years with the most mails, and its first and last bar include the years outside it.
  */
 export function listYearBars(mailPerYear: ArchiveOverview['mailPerYear']): YearBar[] {
   const countBetween = (firstYear: number, lastYear: number): number =>
     mailPerYear
       .filter(({ year }) => year >= firstYear && year <= lastYear)
       .reduce((sum, { count }) => sum + count, 0);
-  const countStretch = (firstYear: number): number =>
+  const countWindow = (firstYear: number): number =>
     countBetween(firstYear, firstYear + MAX_BAR_COUNT - 1);
 
   const years = mailPerYear.map(({ year }) => year);
@@ -25,7 +25,7 @@ export function listYearBars(mailPerYear: ArchiveOverview['mailPerYear']): YearB
     return [];
   }
   const firstYear = years.reduce((best, year) =>
-    countStretch(year) > countStretch(best) ? year : best,
+    countWindow(year) > countWindow(best) ? year : best,
   );
   const lastYear = Math.max(...years.filter((year) => year < firstYear + MAX_BAR_COUNT));
   return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => {

@@ -57,21 +57,23 @@ export function ArchiveCard({
       <View style={styles.heading}>
         <IconTile icon="archive" size={44} />
         <View style={styles.flexible}>
-          <View style={styles.iconLine}>
-            <AppText variant="strong" numberOfLines={2} style={styles.flexible}>
-              {archive.displayName}
-            </AppText>
-            <Icon name="chevron-forward" size={18} />
-          </View>
+          <AppText variant="strong" numberOfLines={2}>
+            {archive.displayName}
+          </AppText>
           <AppText variant="caption" color="secondary">
             {caption}
           </AppText>
         </View>
+        <Icon name="chevron-forward" size={18} />
       </View>
       <View style={styles.counts}>
         {ITEM_KINDS.map((kind) => (
           <View key={kind} style={styles.iconLine}>
-            <Icon name={KIND_STYLES[kind].icon} tone={KIND_STYLES[kind].tone} size={15} />
+            <Icon
+              name={KIND_STYLES[kind].icon}
+              tone={archive.counts[kind] > 0 ? KIND_STYLES[kind].tone : 'neutral'}
+              size={15}
+            />
             <AppText variant="label">{formatNumber(archive.counts[kind])}</AppText>
           </View>
         ))}

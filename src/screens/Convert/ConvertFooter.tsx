@@ -1,21 +1,23 @@
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { DestinationSheet } from '../../components/exports/DestinationRow';
+import { getOutputLocationName } from '../../components/exports/OutputLocationSheet';
 import { Notice } from '../../components/Notice';
-import { useServiceContext } from '../../contexts/AppContext';
 import type { PressHandler } from '../../hooks/useAsyncPress';
 import { useAppNavigation } from '../../navigation/routes';
 import type { JobEstimate } from '../../services/export/estimateJob';
-import { getLocationFreeBytes } from '../../services/export/jobOutput';
+import { OUTPUT_NAMES } from '../../services/export/jobMessages';
+import { needsUnlock } from '../../services/export/startJob';
 import { useServiceState } from '../../stores/serviceStore';
+import type { OutputFormat } from '../../types/job';
 import type { OutputLocation } from '../../types/platform';
-import { formatBytes, formatCount } from '../../utils/format';
+import { formatBytes, formatCount, formatList } from '../../utils/format';
+import { LocationError } from './LocationError';
+import { useFreeBytes } from './useFreeBytes';
 
 interface ConvertFooterProps {
   archiveId: number;
-  hasOutputs: boolean;
+  outputs: OutputFormat[];
   /** Null until the scope is measured. */
   estimate: JobEstimate | null;
   location: OutputLocation | null;
@@ -23,33 +25,20 @@ interface ConvertFooterProps {
   onStart: PressHandler;
 }
 
-/** Reads the free space again when the user returns from freeing some or reconnecting a drive. */
-function useFreeBytes(location: OutputLocation | null): [number | null, () => void] {
-  const context = useServiceContext();
-  const [, refresh] = useReducer((count: number) => count + 1, 0);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', refresh);
-    return () => subscription.remove();
-  }, []);
-  return [getLocationFreeBytes(context, location), refresh];
-}
-
 /** The start button, with the size estimate or with what keeps the conversion from starting. */
 export function ConvertFooter({
   archiveId,
-  hasOutputs,
+  outputs,
   estimate,
   location,
   onLocationChange,
   onStart,
 }: ConvertFooterProps): ReactElement {
-  const { outputLocations } = useServiceContext();
   const navigation = useAppNavigation();
   const runningJobId = useServiceState(
     (state) => Object.values(state.jobProgress).find((job) => job.archiveId === archiveId)?.jobId,
   );
   const [freeBytes, refreshFreeBytes] = useFreeBytes(location);
-  const [isChoosingLocation, setIsChoosingLocation] = useState(false);
 
   if (runningJobId !== undefined) {
     return (
@@ -67,39 +56,36 @@ export function ConvertFooter({
     );
   }
 
-  if (freeBytes === null || (estimate && estimate.outputBytes > freeBytes)) {
+  const errorActions = { onRetry: refreshFreeBytes, onLocationChange };
+  if (freeBytes === null) {
     return (
-      <>
-        <Notice
-          severity="error"
-          title={
-            freeBytes === null
-              ? `“${location?.displayName}” is not available`
-              : 'Not enough free space'
-          }
-          detail={
-            freeBytes === null
-              ? 'Reconnect its drive.'
-              : `It needs up to ${formatBytes(estimate!.outputBytes)}, and ${formatBytes(freeBytes)} is free.`
-          }
-          action={{ label: 'Retry', onPress: refreshFreeBytes }}
-        />
-        {outputLocations.isSupported && (
-          <Button label="Save somewhere else" onPress={() => setIsChoosingLocation(true)} />
-        )}
-        <DestinationSheet
-          isVisible={isChoosingLocation}
-          onChange={onLocationChange}
-          onClose={() => setIsChoosingLocation(false)}
-        />
-      </>
+      <LocationError
+        {...errorActions}
+        title={`“${getOutputLocationName(location)}” is not available`}
+        detail="Reconnect its drive."
+      />
+    );
+  }
+  if (estimate && estimate.outputBytes > freeBytes) {
+    return (
+      <LocationError
+        {...errorActions}
+        title="Not enough free space"
+        detail={`Needs up to ${formatBytes(estimate.outputBytes)}.\nOnly ${formatBytes(freeBytes)} is free.`}
+      />
     );
   }
 
+  const hasOutputs = outputs.length > 0;
+  // A remembered choice under More formats can be scrolled out of view.
+  const extraFormats = outputs
+    .filter((output) => needsUnlock([output]))
+    .map((output) => OUTPUT_NAMES[output]);
   const isEmpty = !hasOutputs || estimate?.itemCount === 0;
   return (
     <>
       <AppText aria-live="polite" variant="caption" color="secondary" align="center">
+        {extraFormats.length > 0 && `With ${formatList(extraFormats)}\n`}
         {describeEstimate(hasOutputs, estimate, freeBytes)}
       </AppText>
       <Button

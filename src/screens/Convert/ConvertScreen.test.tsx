@@ -25,18 +25,18 @@ function toggleControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
-async function convert(context) {
+async function runConversion(context) {
   await pressAndWait(context, /^Convert \d/);
   expect(screen.getByText('Finished')).toBeOnTheScreen();
   return listRecentJobs(context)[0];
 }
 
-const withOutputs = (outputs) => ({
+const buildSettings = (outputs) => ({
   convertChoices: { ...DEFAULT_SETTINGS.convertChoices, outputs },
 });
 
 test('one tap converts all four types', async () => {
-  const job = await convert(await openConvert({ unlocked: false }));
+  const job = await runConversion(await openConvert({ unlocked: false }));
   expect(job).toMatchObject({ outputs: ['mbox', 'ics', 'vcf', 'notesHtml'], processed: 68 });
 });
 
@@ -47,14 +47,14 @@ test('the button counts the items of the checked types', async () => {
 });
 
 test('nothing can be started without a type', async () => {
-  await openConvert({ settings: withOutputs([]) });
+  await openConvert({ settings: buildSettings([]) });
   expect(screen.getByRole('button', { name: 'Convert' })).toBeDisabled();
 });
 
 test('EML replaces MBOX, and the choice is remembered', async () => {
-  const context = await openConvert({ settings: withOutputs(['mbox']) });
+  const context = await openConvert({ settings: buildSettings(['mbox']) });
   toggleControl('radio', 'EML');
-  expect((await convert(context)).outputs).toEqual(['eml']);
+  expect((await runConversion(context)).outputs).toEqual(['eml']);
   expect(context.store.getState().settings.convertChoices.outputs).toEqual(['eml']);
 });
 
@@ -63,7 +63,7 @@ test('the folder picker narrows the conversion', async () => {
   await pressAndWait(context, /^Folders/);
   toggleControl('checkbox', /^Sent Items/);
   await pressAndWait(context, /^Use /);
-  expect((await convert(context)).total).toBe(58);
+  expect((await runConversion(context)).total).toBe(58);
 });
 
 test('the switches reach the conversion', async () => {
@@ -73,7 +73,7 @@ test('the switches reach the conversion', async () => {
   toggleControl('checkbox', /^Calendar, One row/);
   toggleControl('switch', /^Expand recurring series/);
   await pressAndWait(context, 'Done');
-  const { options } = await convert(context);
+  const { options } = await runConversion(context);
   expect(options).toMatchObject({ keepsInvitees: true, expandRecurrence: true });
 });
 
@@ -84,8 +84,13 @@ test('a locked format leads a free user to Upgrade', async () => {
 });
 
 test('remembered unlocked formats are dropped after a refund', async () => {
-  const context = await openConvert({ unlocked: false, settings: withOutputs(['vcf', 'pdf']) });
-  expect((await convert(context)).outputs).toEqual(['vcf']);
+  const context = await openConvert({ unlocked: false, settings: buildSettings(['vcf', 'pdf']) });
+  expect((await runConversion(context)).outputs).toEqual(['vcf']);
+});
+
+test('remembered unlocked formats are named beside the start button', async () => {
+  await openConvert({ settings: buildSettings(['mbox', 'pdf', 'attachments']) });
+  expect(screen.getByText(/^With PDF and Attachments/)).toBeOnTheScreen();
 });
 
 test('too little space is explained in place of the start button', async () => {
@@ -101,5 +106,5 @@ test('a missing default location offers to save in the app instead', async () =>
   });
   await pressAndWait(context, 'Save somewhere else');
   await pressAndWait(context, /^Keep in Mailtrunk/);
-  expect(await convert(context)).toMatchObject({ state: 'done', outputLocation: null });
+  expect(await runConversion(context)).toMatchObject({ state: 'done', outputLocation: null });
 });

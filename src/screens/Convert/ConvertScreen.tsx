@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
 import { Screen } from '../../components/Screen';
 import { useServiceContext } from '../../contexts/AppContext';
@@ -7,15 +7,16 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { getArchive } from '../../services/archives/archiveQueries';
 import { estimateJob, type ScopeSizes } from '../../services/export/estimateJob';
-import { needsUnlock, startJob } from '../../services/export/startJob';
+import { cancelQueuedJob, needsUnlock, startJob } from '../../services/export/startJob';
 import { updateSettings } from '../../services/settings/updateSettings';
 import { useIsUnlocked, useSettings } from '../../stores/serviceStore';
 import type { JobScope, RecordCounts } from '../../types/job';
 import { RECORD_KINDS, type Archive } from '../../types/model';
+import { CalendarOptions } from './CalendarOptions';
 import { ConvertFooter } from './ConvertFooter';
 import { MoreFormats } from './MoreFormats';
 import { ScopeChoices } from './ScopeChoices';
-import { InviteeChoice, TypeChoices } from './TypeChoices';
+import { TypeChoices } from './TypeChoices';
 import { useScopeSizes } from './useScopeSizes';
 
 /** The archive's own counts stand in until the scope is measured, so the rows do not jump. */
@@ -38,6 +39,12 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
   const [location, setLocation] = useState(settings.outputLocation);
   const { sizes, isMeasuring } = useScopeSizes(scope);
 
+  // Planning a very large job takes seconds, and leaving the screen cancels it.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void cancelQueuedJob(context, archiveId)),
+    [navigation, context, archiveId],
+  );
+
   // Remembered choices can include unlocked outputs after a refund.
   const outputs = draftChoices.outputs.filter((output) => isUnlocked || !needsUnlock([output]));
   const choices = { ...draftChoices, outputs };
@@ -53,7 +60,7 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
       outputLocation: location,
     });
     updateSettings(context, { convertChoices: choices }).catch(showErrorToast);
-    // Listing a very large archive takes seconds, in which the user can leave.
+    // Another screen can open above this one during planning.
     if (navigation.isFocused()) {
       navigation.replace('Job', { jobId: job.id });
     }
@@ -66,7 +73,7 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
       footer={
         <ConvertFooter
           archiveId={archiveId}
-          hasOutputs={outputs.length > 0}
+          outputs={outputs}
           estimate={sizes && !isMeasuring ? estimateJob(sizes, outputs) : null}
           location={location}
           onLocationChange={setLocation}
@@ -83,7 +90,7 @@ export function ConvertScreen({ navigation, route }: ScreenProps<'Convert'>): Re
         onLocationChange={setLocation}
       />
       <MoreFormats {...choicesProps} />
-      {outputs.includes('ics') && counts.event > 0 && <InviteeChoice {...choicesProps} />}
+      {outputs.includes('ics') && counts.event > 0 && <CalendarOptions {...choicesProps} />}
     </Screen>
   );
 }

@@ -17,16 +17,16 @@ interface OutputChoice extends Pick<RowProps, 'title' | 'caption' | 'icon'> {
 const SPREADSHEET_CHOICES: OutputChoice[] = [
   { output: 'csvMail', title: 'Email', caption: 'One row per email', icon: 'mail-outline' },
   {
-    output: 'csvContacts',
-    title: 'Contacts',
-    caption: 'One row per contact',
-    icon: 'person-outline',
-  },
-  {
     output: 'csvEvents',
     title: 'Calendar',
     caption: 'One row per event',
     icon: 'calendar-outline',
+  },
+  {
+    output: 'csvContacts',
+    title: 'Contacts',
+    caption: 'One row per contact',
+    icon: 'person-outline',
   },
 ];
 
@@ -34,13 +34,13 @@ const DOCUMENT_CHOICES: OutputChoice[] = [
   {
     output: 'pdf',
     title: 'PDF',
-    caption: 'One PDF per item. Slower than the other formats.',
+    caption: 'One PDF per item, and slower to make',
     icon: 'print-outline',
   },
   {
     output: 'html',
     title: 'Web pages',
-    caption: 'One page per item and an index, for any browser.',
+    caption: 'One page per item, with an index',
     icon: 'globe-outline',
   },
 ];
@@ -125,7 +125,7 @@ export function MoreFormats(choicesProps: ChoicesProps): ReactElement {
           {outputs.includes('csvEvents') && (
             <ChoiceRow
               title="Expand recurring series"
-              caption="One row for each date of a series"
+              caption="In Calendar, one row for each date"
               icon="repeat-outline"
               {...bindOption(choicesProps, 'expandRecurrence')}
             />

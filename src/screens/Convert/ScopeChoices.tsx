@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { DateRangeSheet } from '../../components/dates/DateRangeSheet';
 import { describeDateRange } from '../../components/dates/describeDateRange';
-import { DestinationRow } from '../../components/exports/DestinationRow';
+import { OutputLocationRow } from '../../components/exports/OutputLocationRow';
 import { FolderPickerSheet } from '../../components/folders/FolderPickerSheet';
 import { Row } from '../../components/Row';
 import { useServiceContext } from '../../contexts/AppContext';
@@ -53,14 +53,12 @@ export function ScopeChoices({
         <Row
           icon="time-outline"
           title="Dates"
-          caption={
-            dateRange ? `${describeDateRange(dateRange)}. Contacts are always included.` : ''
-          }
+          caption={dateRange ? `${describeDateRange(dateRange)}\nContacts are always included` : ''}
           value={dateRange ? undefined : describeDateRange(null)}
           onPress={() => setOpenSheet('dates')}
         />
         {outputLocations.isSupported && (
-          <DestinationRow location={location} onChange={onLocationChange} />
+          <OutputLocationRow location={location} onChange={onLocationChange} />
         )}
       </Card>
       <FolderPickerSheet

@@ -10,7 +10,7 @@ import { SPACING } from '../../constants/layout';
 import type { RecordCounts } from '../../types/job';
 import type { ItemKind, RecordKind } from '../../types/model';
 import { formatCount } from '../../utils/format';
-import { bindOption, bindOutput, replaceOutputs, type ChoicesProps } from './convertChoices';
+import { bindOutput, replaceOutputs, type ChoicesProps } from './convertChoices';
 
 const MAIL_OUTPUTS = ['mbox', 'eml'] as const;
 
@@ -20,7 +20,7 @@ const MAIL_FORMAT_OPTIONS = [
 ] as const;
 
 const MAIL_FORMAT_HINTS = {
-  mbox: 'One file per folder. Best for Apple Mail; importing it takes a Mac.',
+  mbox: 'One file per folder. Best for Apple Mail on a Mac.',
   eml: 'One file per email. Opens in almost any mail app.',
 };
 
@@ -35,7 +35,7 @@ function getTypeRowProps(counts: RecordCounts, kind: ItemKind, formatName?: stri
     .map((other) => formatCount(counts[other], other === kind ? noun : other));
   const caption =
     amounts.length > 0
-      ? [amounts.join(', '), formatName].filter(Boolean).join(' · ')
+      ? [amounts.join(', '), formatName].filter(Boolean).join('\u00a0·\u00a0')
       : `No ${noun}s`;
   return { tileIcon: icon, tone, title: typeLabel, caption };
 }
@@ -83,23 +83,6 @@ export function TypeChoices({
       <ChoiceRow
         {...getTypeRowProps(counts, 'note', 'HTML')}
         {...bindOutput(choicesProps, 'notesHtml')}
-      />
-    </Card>
-  );
-}
-
-export function InviteeChoice(choicesProps: ChoicesProps): ReactElement {
-  return (
-    <Card>
-      <ChoiceRow
-        title="Keep attendees as invitees"
-        caption={
-          choicesProps.choices.keepsInvitees
-            ? 'Importing the calendar may send everyone a new invitation.'
-            : 'Off: they are listed in each event’s notes, and nobody is invited again.'
-        }
-        icon="people-outline"
-        {...bindOption(choicesProps, 'keepsInvitees')}
       />
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { SavedOutputRow } from '../../components/exports/SavedOutputRow';
 import { Notice } from '../../components/Notice';
 import { NumberedStep } from '../../components/NumberedStep';
 import { Screen } from '../../components/Screen';
@@ -44,6 +45,9 @@ export function ImportStepsScreen({ route }: ScreenProps<'ImportSteps'>): ReactE
         <Button icon="share-outline" label="Share or save" onPress={() => setIsSharing(true)} />
       }
     >
+      <Card>
+        <SavedOutputRow job={job} />
+      </Card>
       {listImportWarnings(destination, job, folders).map(({ title, advice }) => (
         <Notice key={title} severity="warning" title={title} detail={advice} />
       ))}

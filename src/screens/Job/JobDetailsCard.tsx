@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { getDeleteExportLabel } from '../../components/exports/DeleteExportSheet';
+import { SavedOutputRow } from '../../components/exports/SavedOutputRow';
 import { Row } from '../../components/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Job } from '../../types/job';
@@ -15,26 +16,12 @@ export function JobDetailsCard({
   const navigation = useAppNavigation();
   return (
     <Card>
-      {job.state === 'done' && (
-        <Row
-          icon="clipboard-outline"
-          title="Conversion report"
-          caption="Check the counts, folder by folder"
-          onPress={() => navigation.navigate('JobReport', { jobId: job.id })}
-        />
-      )}
+      {job.state === 'done' && <SavedOutputRow job={job} />}
       <Row
         icon="list-outline"
         title="View log"
         onPress={() => navigation.navigate('JobLog', { jobId: job.id })}
       />
-      {job.state === 'done' && (
-        <Row
-          icon="folder-open-outline"
-          title={`Saved in ${job.outputLocation?.displayName ?? 'Mailtrunk'}`}
-          caption={job.outputPath}
-        />
-      )}
       <Row
         icon="trash-outline"
         title={getDeleteExportLabel(job)}

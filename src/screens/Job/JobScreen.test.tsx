@@ -65,6 +65,19 @@ describe('summary', () => {
     expect(screen.queryByText(/more than 5%/)).toBeNull();
   });
 
+  test('it gives the converted items out of the total when one was skipped', async () => {
+    await openFinishedJob({ mails: [{}, MALFORMED_MAIL] });
+    expect(screen.getByText('1 of 2 items converted')).toBeOnTheScreen();
+  });
+
+  test('it leads to the reasons when every item was skipped', async () => {
+    const { context, archiveId } = await importJobFixture({ mails: [MALFORMED_MAIL], notes: [{}] });
+    const { id } = await runJob(context, { archiveId, outputs: ['mbox'] });
+    await renderApp(context, { name: 'Job', params: { jobId: id } });
+    await pressAndWait(context, 'See why');
+    expect(await screen.findByText('This item is damaged and cannot be read')).toBeOnTheScreen();
+  });
+
   test.each([
     [{ tasks: [{}] }, 'Tasks'],
     [{ contacts: [{}], groups: [{}] }, 'VCF · includes 1 group'],
@@ -99,7 +112,7 @@ describe('log and report', () => {
 
   test('the report has the counts of each folder', async () => {
     await openFinishedJob(ARCHIVE, 'JobReport');
-    expect(await screen.findByText('2 in the archive · 1 written · 1 skipped')).toBeOnTheScreen();
+    expect(await screen.findByText('2 in the archive · 1 converted · 1 skipped')).toBeOnTheScreen();
   });
 
   test('Retry skipped converts only the skipped items', async () => {

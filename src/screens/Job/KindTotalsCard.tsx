@@ -33,14 +33,19 @@ function renderStatus(job: Job, { processed, total, skipped }: KindTotal): React
   );
 }
 
+interface KindTotalsCardProps {
+  job: Job;
+  processed: number;
+  /** Rows below the totals. */
+  children?: ReactNode;
+}
+
 /** One row per type, with how many of its items are done. */
 export function KindTotalsCard({
   job,
   processed,
-}: {
-  job: Job;
-  processed: number;
-}): ReactElement | null {
+  children,
+}: KindTotalsCardProps): ReactElement | null {
   const folders = useServiceQuery(listReportFolders, [job.id], ['jobs']);
   const kindTotals = sumFoldersByKind(folders, processed);
   if (kindTotals.length === 0) {
@@ -68,6 +73,7 @@ export function KindTotalsCard({
           />
         );
       })}
+      {children}
     </Card>
   );
 }

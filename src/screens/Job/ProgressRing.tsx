@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatNumber, formatPercent } from '../../utils/format';
 
-const SIZE = 196;
-const STROKE_WIDTH = 12;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE_WIDTH) / 2, fill: 'none' };
-const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+const MIN_SIZE = 168;
+const WINDOW_HEIGHT_FRACTION = 0.24;
+const STROKE_WIDTH_FRACTION = 0.06;
 
 export function ProgressRing({
   processed,
@@ -18,6 +17,16 @@ export function ProgressRing({
   total: number;
 }): ReactElement {
   const theme = useTheme();
+  const size = Math.max(MIN_SIZE, useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const strokeWidth = size * STROKE_WIDTH_FRACTION;
+  const circle = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - strokeWidth) / 2,
+    strokeWidth,
+    fill: 'none',
+  };
+  const circumference = 2 * Math.PI * circle.r;
   const fraction = total > 0 ? processed / total : 0;
   const countText = `${formatNumber(processed)} of ${formatNumber(total)}`;
   return (
@@ -29,24 +38,24 @@ export function ProgressRing({
       aria-valuemax={100}
       aria-valuenow={Math.floor(fraction * 100)}
       aria-valuetext={`${formatPercent(fraction)}, ${countText} items`}
-      style={styles.ring}
+      style={[styles.ring, { width: size, height: size }]}
     >
       <View style={styles.arcs}>
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...RING} stroke={theme.border} strokeWidth={STROKE_WIDTH} />
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={theme.border} />
           <Circle
-            {...RING}
+            {...circle}
             stroke={theme.accent}
-            strokeWidth={STROKE_WIDTH}
+
             strokeLinecap="round"
-            strokeDasharray={[CIRCUMFERENCE * fraction, CIRCUMFERENCE]}
+            strokeDasharray={[circumference * fraction, circumference]}
           />
         </Svg>
       </View>
       <AppText variant="hero" maxFontSizeMultiplier={1.3}>
         {formatPercent(fraction)}
       </AppText>
-      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
         {countText}
       </AppText>
     </View>
@@ -54,7 +63,7 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   // An SVG circle starts at three o'clock.
   arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

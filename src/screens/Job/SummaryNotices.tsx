@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
+import { PreviewOnlyNotice } from '../../components/archives/PreviewOnlyNotice';
 import { Notice } from '../../components/Notice';
-import { useAppNavigation } from '../../navigation/routes';
 import { hasSkippedWarning } from '../../services/export/jobQueries';
 import type { Job } from '../../types/job';
 import { formatCount } from '../../utils/format';
 
-function useReportAction(jobId: number): { label: string; onPress: () => void } {
-  const navigation = useAppNavigation();
-  return { label: 'Details', onPress: () => navigation.navigate('JobReport', { jobId }) };
+interface SummaryNoticeProps {
+  job: Job;
+  onOpenReport: () => void;
 }
 
-export function SkippedNotice({ job }: { job: Job }): ReactElement | null {
-  const action = useReportAction(job.id);
+export function SkippedNotice({ job, onOpenReport }: SummaryNoticeProps): ReactElement | null {
+  const action = { label: 'Details', onPress: onOpenReport };
   if (job.skipped === 0) {
     return null;
   }
@@ -30,8 +30,8 @@ export function SkippedNotice({ job }: { job: Job }): ReactElement | null {
 }
 
 /** Says what the converted items lack. */
-export function WarningNotices({ job }: { job: Job }): ReactElement {
-  const action = useReportAction(job.id);
+export function WarningNotices({ job, onOpenReport }: SummaryNoticeProps): ReactElement {
+  const action = { label: 'Details', onPress: onOpenReport };
   const { lostAttachmentCount, previewOnlyCount, warningCount } = job;
   const otherCount = warningCount - lostAttachmentCount - previewOnlyCount;
   return (
@@ -40,18 +40,11 @@ export function WarningNotices({ job }: { job: Job }): ReactElement {
       {lostAttachmentCount > 0 && (
         <Notice
           severity="warning"
-          title={`${formatCount(lostAttachmentCount, 'attachment is', 'attachments are')} missing or damaged in the archive`}
+          title={`${formatCount(lostAttachmentCount, 'attachment is', 'attachments are')} missing or damaged`}
           action={action}
         />
       )}
-      {previewOnlyCount > 0 && (
-        <Notice
-          severity="warning"
-          title={`${formatCount(previewOnlyCount, 'email has', 'emails have')} only a preview`}
-          detail="Let Outlook finish syncing, then export again to get the whole text."
-          action={action}
-        />
-      )}
+      {previewOnlyCount > 0 && <PreviewOnlyNotice mailCount={previewOnlyCount} />}
       {otherCount > 0 && (
         <Notice
           severity="warning"

@@ -1,4 +1,4 @@
-import { formatElapsedTime, formatRemainingTime } from './progressTimes';
+import { describeRemainingTime, formatElapsedTime } from './progressTimes';
 
 test.each([
   [0, '0:00'],
@@ -14,5 +14,5 @@ test.each([
   [{ processed: 10, total: 100, elapsedMs: 80_000 }, '12 min'],
   [{ processed: 1, total: 101, elapsedMs: 108_000 }, '3 h'],
 ])('the time left at %j is %s', (progress, expected) => {
-  expect(formatRemainingTime(progress)).toBe(expected);
+  expect(describeRemainingTime(progress)).toBe(expected);
 });

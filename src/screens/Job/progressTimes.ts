@@ -1,6 +1,7 @@
 import type { JobProgress } from '../../types/job';
+import { formatRemainingTime } from '../../utils/remainingTime';
 
-/** A rate measured over a shorter time gives an estimate that jumps about. */
+/** A rate measured over a shorter time gives an unstable estimate. */
 const MIN_SAMPLE_MS = 2000;
 
 const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
@@ -14,8 +15,8 @@ export function formatElapsedTime(elapsedMs: number): string {
   return `${leadingText}:${padTwoDigits(seconds % 60)}`;
 }
 
-/** Returns "40 s", "12 min" or "3 h", or a dash until there is a rate. */
-export function formatRemainingTime({
+/** Extrapolates the rate so far. Returns a dash until there is a rate. */
+export function describeRemainingTime({
   processed,
   total,
   elapsedMs,
@@ -23,10 +24,5 @@ export function formatRemainingTime({
   if (processed === 0 || elapsedMs < MIN_SAMPLE_MS) {
     return '–';
   }
-  const seconds = ((total - processed) * elapsedMs) / processed / 1000;
-  if (seconds <= 55) {
-    return `${Math.max(5, Math.ceil(seconds / 5) * 5)} s`;
-  }
-  const minutes = Math.round(seconds / 60);
-  return minutes < 120 ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
+  return formatRemainingTime(((total - processed) * elapsedMs) / processed);
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { getEndTitle } from '../../components/exports/jobTitles';
 import { canRetrySkipped, RetrySkippedButton } from '../../components/exports/RetrySkippedButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -35,7 +36,7 @@ function Timeline({ job }: { job: Job }): ReactElement {
         <Row
           icon={isDone ? 'checkmark-circle-outline' : 'stop-circle-outline'}
           tone={isDone ? 'green' : 'amber'}
-          title={isDone ? 'Finished' : 'Stopped'}
+          title={getEndTitle(job)}
           caption={`${formatDateTime(job.finishedAt)}\n${describeEnd(job)}`}
         />
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { CardList } from '../../components/exports/CardList';
+import { CardList } from '../../components/layout/CardList';
 import { LogEntryRow } from '../../components/exports/LogEntryRow';
 import { Row } from '../../components/Row';
 import { useServiceQuery } from '../../hooks/useServiceQuery';

@@ -3,15 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
 import { Card } from '../../components/Card';
-import { CardList } from '../../components/exports/CardList';
+import { CardList } from '../../components/layout/CardList';
 import { FigureCard } from '../../components/exports/FigureCard';
 import { canRetrySkipped, RetrySkippedButton } from '../../components/exports/RetrySkippedButton';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { FOLDER_STYLES, KIND_STYLES } from '../../constants/itemKinds';
+import { KIND_STYLES } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,51 +23,17 @@ import { hasReportFile, REPORT_FILE_NAME } from '../../services/export/reportFil
 import type { Job, JobFolder } from '../../types/job';
 import { formatCount, formatNumber } from '../../utils/format';
 import { LogExcerpt } from './LogExcerpt';
-
-const NO_BREAK_SPACE = '\u00a0';
-
-function describeFolderCounts(folder: JobFolder): string {
-  const { archiveCount, selectedCount, processed, skipped, repeatedMessageIdCount } = folder;
-  return [
-    `${formatNumber(archiveCount)} in the archive`,
-    selectedCount !== archiveCount && `${formatNumber(selectedCount)} chosen`,
-    `${formatNumber(processed - skipped)} written`,
-    skipped > 0 && `${formatNumber(skipped)} skipped`,
-    repeatedMessageIdCount > 0 && formatCount(repeatedMessageIdCount, 'repeat'),
-  ]
-    .filter((part) => part !== false)
-    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
-    .join(' · ');
-}
-
-function FolderRow({ folder }: { folder: JobFolder }): ReactElement {
-  const { icon, itemKind } = FOLDER_STYLES[folder.kind];
-  const isComplete = folder.processed - folder.skipped === folder.selectedCount;
-  return (
-    <Row
-      icon={icon}
-      tone={KIND_STYLES[itemKind].tone}
-      title={folder.displayPath}
-      caption={describeFolderCounts(folder)}
-      trailing={
-        <Icon
-          name={isComplete ? 'checkmark-circle' : 'warning'}
-          tone={isComplete ? 'green' : 'amber'}
-        />
-      }
-    />
-  );
-}
+import { ReportFolderRow } from './ReportFolderRow';
 
 function ReportHeader({ job, folders }: { job: Job; folders: JobFolder[] }): ReactElement {
-  const repeatCount = folders.reduce((sum, folder) => sum + folder.repeatedMessageIdCount, 0);
-  const isFlawless = job.skipped === 0 && job.warningCount === 0 && !job.isArchiveIncomplete;
+  const duplicateCount = folders.reduce((sum, folder) => sum + folder.repeatedMessageIdCount, 0);
+  const isLossless = job.skipped === 0 && job.warningCount === 0 && !job.isArchiveIncomplete;
   return (
     <View style={styles.header}>
       <FigureCard
         figures={[
           { label: 'Chosen', value: formatNumber(job.total) },
-          { label: 'Written', value: formatNumber(job.processed - job.skipped) },
+          { label: 'Converted', value: formatNumber(job.processed - job.skipped) },
           {
             label: 'Skipped',
             value: formatNumber(job.skipped),
@@ -77,12 +41,14 @@ function ReportHeader({ job, folders }: { job: Job; folders: JobFolder[] }): Rea
           },
         ]}
       />
-      {isFlawless && <Notice severity="success" title="Every item was written, with no warnings" />}
+      {isLossless && (
+        <Notice severity="success" title="Every item was converted, with no warnings" />
+      )}
       {job.isArchiveIncomplete && <IncompleteNotice />}
-      {repeatCount > 0 && (
+      {duplicateCount > 0 && (
         <Notice
           severity="info"
-          title={`${formatCount(repeatCount, 'email is a repeat', 'emails are repeats')}`}
+          title={`${formatCount(duplicateCount, 'email is a duplicate', 'emails are duplicates')}`}
           detail={REPEATED_MESSAGE_ID_NOTE}
         />
       )}
@@ -97,6 +63,11 @@ function ReportFooter({ job }: { job: Job }): ReactElement {
   const entryNames = useServiceQuery(listUnconvertedEntries, [job]);
   return (
     <View style={styles.footer}>
+      {job.writtenCounts.group > 0 && (
+        <AppText variant="caption" color="secondary">
+          {`The contact counts include ${formatCount(job.writtenCounts.group, KIND_STYLES.group.noun)}.`}
+        </AppText>
+      )}
       {entryNames.length > 0 && (
         <Section
           title="Other files in the archive"
@@ -108,8 +79,8 @@ function ReportFooter({ job }: { job: Job }): ReactElement {
         </Section>
       )}
       {hasReportFile(job) && (
-        <AppText variant="caption" color="secondary" align="center">
-          {`Saved with your files as “${REPORT_FILE_NAME}”.`}
+        <AppText variant="caption" color="secondary">
+          {`This report is saved with your files as “${REPORT_FILE_NAME}”.`}
         </AppText>
       )}
     </View>
@@ -131,7 +102,7 @@ export function JobReportScreen({ route }: ScreenProps<'JobReport'>): ReactEleme
       <CardList
         rows={folders}
         getKey={(folder) => folder.folderId}
-        renderRow={(folder) => <FolderRow folder={folder} />}
+        renderRow={(folder) => <ReportFolderRow folder={folder} />}
         header={<ReportHeader job={job} folders={folders} />}
         footer={<ReportFooter job={job} />}
         hasBottomInset={!hasFooter}

@@ -1,13 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { Separator } from '../../components/Card';
+import { CardList } from '../../components/layout/CardList';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
-import { useTheme } from '../../contexts/ThemeContext';
 import { formatCount } from '../../utils/format';
 import packages from './licences.generated.json';
 
@@ -28,8 +24,6 @@ function getLicenceText({ text, licence }: LicensedPackage): string {
 }
 
 export function LicencesScreen(): ReactElement {
-  const theme = useTheme();
-  const insets = useSafeAreaInsets();
   const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
 
   return (
@@ -38,19 +32,16 @@ export function LicencesScreen(): ReactElement {
       subtitle={`Built with ${formatCount(packages.length, 'open-source package')}`}
       isScrollable={false}
     >
-      <FlashList
-        data={packages}
-        keyExtractor={({ name, version }) => `${name}@${version}`}
-        ItemSeparatorComponent={Separator}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
-        renderItem={({ item }) => (
-          <View style={{ backgroundColor: theme.card }}>
-            <Row
-              title={item.name}
-              caption={`${item.version} · ${item.licence}`}
-              onPress={() => setOpenPackage(item)}
-            />
-          </View>
+      <CardList
+        rows={packages}
+        getKey={({ name, version }) => `${name}@${version}`}
+        hasBottomInset
+        renderRow={(licensedPackage) => (
+          <Row
+            title={licensedPackage.name}
+            caption={`${licensedPackage.version} · ${licensedPackage.licence}`}
+            onPress={() => setOpenPackage(licensedPackage)}
+          />
         )}
       />
       {openPackage && (

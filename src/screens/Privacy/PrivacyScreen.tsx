@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { BrandHeading } from '../../components/brand/BrandHeading';
 import { BrandTile } from '../../components/BrandTile';
 import { Card } from '../../components/Card';
+import { Headline } from '../../components/layout/Headline';
 import { Row, type RowProps } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 
@@ -53,8 +53,8 @@ const STATEMENTS: RowProps[] = [
 export function PrivacyScreen(): ReactElement {
   return (
     <Screen title="Privacy">
-      <BrandHeading
-        emblem={<BrandTile icon="shield-checkmark" size={72} />}
+      <Headline
+        illustration={<BrandTile icon="shield-checkmark" size={72} />}
         title="Your mail stays yours"
         caption="Mailtrunk collects no data about you."
       />

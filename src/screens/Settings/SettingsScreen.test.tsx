@@ -22,7 +22,7 @@ const readStoredSettings = () => loadSettings(context.settingsStore);
 async function pickOutputLocation(path) {
   context.outputLocations.setPickedPath(path);
   await press('button', /^Save to/);
-  await press('button', /^Choose a folder/);
+  await press('button', /^Choose another folder/);
 }
 
 test('the example file name follows the chosen naming', async () => {
@@ -78,7 +78,7 @@ test('the output location can return to the app', async () => {
   await pickOutputLocation('/Volumes/Backup');
 
   await press('button', /^Save to/);
-  await press('button', /^Mailtrunk, On this device/);
+  await press('button', /^Keep in Mailtrunk/);
 
   expect((await readStoredSettings()).outputLocation).toBeNull();
 });

@@ -9,8 +9,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { updateSettings } from '../../services/settings/updateSettings';
 import { useIsUnlocked, useSettings } from '../../stores/serviceStore';
 import type { Appearance } from '../../types/settings';
+import { DefaultLocationRow } from './DefaultLocationRow';
 import { EmlNamingRow } from './EmlNamingRow';
-import { OutputLocationRow } from './OutputLocationRow';
 import { StorageSection } from './StorageSection';
 import { SystemSearchSection } from './SystemSearchSection';
 
@@ -32,14 +32,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           tileIcon={isUnlocked ? 'checkmark-circle' : 'lock-open'}
           tone={isUnlocked ? 'green' : 'blue'}
           title="Mailtrunk Pro"
-          caption={isUnlocked ? 'Unlocked' : 'Read, search and more'}
+          caption={isUnlocked ? 'Unlocked' : 'Read and search your archives'}
           onPress={() => navigation.navigate('Upgrade')}
         />
       </Card>
       <Section title="Converting">
         <Card>
           <EmlNamingRow />
-          {context.outputLocations.isSupported && <OutputLocationRow />}
+          {context.outputLocations.isSupported && <DefaultLocationRow />}
         </Card>
       </Section>
       {context.systemSearch.isSupported && <SystemSearchSection />}

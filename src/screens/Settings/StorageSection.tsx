@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { SizeChart } from '../../components/archives/SizeChart';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
 import { showSuccessToast } from '../../hooks/feedback';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { clearAllData } from '../../services/archives/deleteArchive';
 import { getStorageUsage } from '../../services/archives/storageUsage';
-import { StorageChart } from './StorageChart';
+import { formatBytes } from '../../utils/format';
 
 export function StorageSection(): ReactElement {
   const context = useServiceContext();
@@ -23,7 +27,18 @@ export function StorageSection(): ReactElement {
   return (
     <Section title="Storage">
       <Card>
-        <StorageChart usage={usage} />
+        <View style={styles.usage}>
+          <AppText variant="figure">
+            {formatBytes(usage.totalBytes)} <AppText color="secondary">in use</AppText>
+          </AppText>
+          <SizeChart
+            segments={[
+              { label: 'Archives', tone: 'blue', byteCount: usage.archiveBytes },
+              { label: 'Exports', tone: 'green', byteCount: usage.exportBytes },
+              { label: 'Index and app data', tone: 'purple', byteCount: usage.databaseBytes },
+            ]}
+          />
+        </View>
         <Row
           icon="trash-outline"
           title="Clear all data"
@@ -35,7 +50,7 @@ export function StorageSection(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Clear all data?"
-        message="This deletes every archive in Mailtrunk, its search index and the converted files kept in the app. Your purchase, your settings, your original .olm files and anything saved elsewhere stay."
+        message="This deletes every archive and export in Mailtrunk. Your purchase, your settings, your original .olm files and anything saved elsewhere are kept."
         confirmLabel="Delete everything"
         onConfirm={clearData}
         onClose={() => setIsConfirming(false)}
@@ -43,3 +58,7 @@ export function StorageSection(): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  usage: { gap: SPACING.xs, padding: SPACING.lg },
+});

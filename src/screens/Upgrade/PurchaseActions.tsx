@@ -36,7 +36,7 @@ const STATUS_NOTICES: Partial<Record<StoreStatus, ComponentProps<typeof Notice>>
 };
 
 export function PurchaseActions(): ReactElement {
-  const { displayPrice, status, buy, restore } = useStoreRequests();
+  const { displayPrice, status, startPurchase, startRestore } = useStoreRequests();
   const notice = STATUS_NOTICES[status];
 
   useEffect(() => {
@@ -52,14 +52,14 @@ export function PurchaseActions(): ReactElement {
         label={displayPrice === null ? 'Buy Mailtrunk Pro' : `Buy for ${displayPrice}`}
         isLoading={status === 'buying'}
         isDisabled={status === 'restoring'}
-        onPress={buy}
+        onPress={startPurchase}
       />
       <Button
         variant="text"
         label="Restore purchase"
         isLoading={status === 'restoring'}
         isDisabled={status === 'buying'}
-        onPress={restore}
+        onPress={startRestore}
       />
     </>
   );

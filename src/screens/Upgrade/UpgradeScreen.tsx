@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { BrandHeading } from '../../components/brand/BrandHeading';
 import { BrandTile } from '../../components/BrandTile';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { CenteredContent } from '../../components/layout/CenteredContent';
+import { Headline } from '../../components/layout/Headline';
 import { Notice } from '../../components/Notice';
 import { Row, type RowProps } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -18,7 +19,7 @@ const FEATURES: RowProps[] = [
     tileIcon: 'albums',
     tone: 'blue',
     title: 'Read without converting',
-    caption: 'Mail, events, contacts, notes',
+    caption: 'Emails, events, contacts, notes',
   },
   {
     tileIcon: 'search',
@@ -42,7 +43,7 @@ const FEATURES: RowProps[] = [
     tileIcon: 'grid',
     tone: 'blue',
     title: 'Spreadsheets',
-    caption: 'Email, contacts and calendars as CSV',
+    caption: 'Emails, events, contacts as CSV',
   },
   {
     tileIcon: 'hand-left',
@@ -56,11 +57,11 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
   const theme = useTheme();
   const { billing } = useServiceContext();
   const isOwned = useContinueAfterUnlock();
-  const close = (): void => navigation.goBack();
+  const closeScreen = (): void => navigation.goBack();
 
   function renderFooter(): ReactElement {
     if (isOwned) {
-      return <Button label="Done" onPress={close} />;
+      return <Button label="Done" onPress={closeScreen} />;
     }
     if (billing.isSupported) {
       return <PurchaseActions />;
@@ -72,7 +73,7 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
           title="Pro is for iPhone and iPad"
           detail="Converting email, calendars, contacts and notes is free on this device."
         />
-        <Button variant="secondary" label="Done" onPress={close} />
+        <Button variant="secondary" label="Done" onPress={closeScreen} />
       </>
     );
   }
@@ -81,22 +82,24 @@ export function UpgradeScreen({ navigation }: ScreenProps<'Upgrade'>): ReactElem
     <Screen
       hasBackButton={false}
       actions={
-        <IconButton icon="close" label="Close" color={theme.textSecondary} onPress={close} />
+        <IconButton icon="close" label="Close" color={theme.textSecondary} onPress={closeScreen} />
       }
       footer={renderFooter()}
     >
-      <BrandHeading
-        emblem={<BrandTile icon={isOwned ? 'checkmark-circle' : 'lock-open'} size={72} />}
-        title="Mailtrunk Pro"
-        caption={
-          isOwned ? 'Everything is unlocked. Thank you.' : 'Pay once. Converting stays free.'
-        }
-      />
-      <Card>
-        {FEATURES.map((feature) => (
-          <Row key={feature.title} {...feature} />
-        ))}
-      </Card>
+      <CenteredContent>
+        <Headline
+          illustration={<BrandTile icon={isOwned ? 'checkmark-circle' : 'lock-open'} size={72} />}
+          title="Mailtrunk Pro"
+          caption={
+            isOwned ? 'Everything is unlocked. Thank you.' : 'Pay once. Converting stays free.'
+          }
+        />
+        <Card>
+          {FEATURES.map((feature) => (
+            <Row key={feature.title} {...feature} />
+          ))}
+        </Card>
+      </CenteredContent>
     </Screen>
   );
 }

@@ -15,8 +15,8 @@ interface StoreRequests {
   /** Null until the store has answered. */
   displayPrice: string | null;
   status: StoreStatus;
-  buy: () => void;
-  restore: () => void;
+  startPurchase: () => void;
+  startRestore: () => void;
 }
 
 /** The app is inactive while the store's own sheet is open, and the delay is then the user's. */
@@ -57,7 +57,7 @@ export function useStoreRequests(): StoreRequests {
   return {
     displayPrice,
     status,
-    buy: () => startRequest(buyUnlock, 'buying'),
-    restore: () => startRequest(restoreUnlock, 'restoring'),
+    startPurchase: () => startRequest(buyUnlock, 'buying'),
+    startRestore: () => startRequest(restoreUnlock, 'restoring'),
   };
 }

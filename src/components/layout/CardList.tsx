@@ -1,15 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING } from '../../constants/layout';
-import { useTheme } from '../../contexts/ThemeContext';
+import { SPACING } from '../../constants/layout';
+import { CardSegment } from './CardSegment';
 
 interface CardListProps<Value> {
   rows: Value[];
-  getKey: (row: Value) => number;
+  getKey: (row: Value) => number | string;
   renderRow: (row: Value) => ReactElement;
-  header: ReactElement;
+  header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
   /** True when nothing below the list keeps it clear of the home indicator. */
@@ -28,7 +27,6 @@ export function CardList<Value>({
   hasBottomInset,
   onEndReached,
 }: CardListProps<Value>): ReactElement {
-  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.lg + (hasBottomInset ? insets.bottom : 0);
   return (
@@ -37,16 +35,9 @@ export function CardList<Value>({
       data={rows}
       keyExtractor={(row) => String(getKey(row))}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            { backgroundColor: theme.card, borderColor: theme.border },
-            index === 0 && styles.firstRow,
-            index === rows.length - 1 && styles.lastRow,
-          ]}
-        >
+        <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
           {renderRow(item)}
-        </View>
+        </CardSegment>
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -57,13 +48,3 @@ export function CardList<Value>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { borderWidth: StyleSheet.hairlineWidth, borderTopWidth: 0 },
-  firstRow: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-});
