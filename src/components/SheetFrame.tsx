@@ -18,12 +18,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
 import { useBackAction } from '../hooks/useBackAction';
+import { useIsLargeWindow } from '../hooks/useIsLargeWindow';
 import { useScreenReaderFocus } from '../hooks/useScreenReaderFocus';
 
 const MAX_SHEET_WIDTH = 560;
 const MAX_SHEET_HEIGHT = 760;
-/** In a window this wide and this tall, a sheet is a centred card. */
-const MIN_CARD_WINDOW_SIZE = 700;
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 
@@ -36,7 +35,7 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
-/** The scrim, motion and ways to dismiss of a bottom sheet. */
+/** The scrim, motion and ways to dismiss of a bottom sheet, which a large window centres. */
 export function SheetFrame({
   label,
   onClose,
@@ -46,8 +45,8 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const isCard = Math.min(windowWidth, windowHeight) >= MIN_CARD_WINDOW_SIZE;
+  const windowHeight = useWindowDimensions().height;
+  const isCard = useIsLargeWindow();
   const sheetRef = useScreenReaderFocus(label, SLIDE_TIMING.duration);
   const offset = useSharedValue(windowHeight / 2);
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
