@@ -1,28 +1,27 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../constants/layout';
-import { useTheme } from '../../contexts/ThemeContext';
 import { isItemSelected, type ItemSelector } from '../../hooks/useItemSelection';
-import { useAppNavigation } from '../../navigation/routes';
 import { parseSearchTerms } from '../../services/search/searchTerms';
 import type { Item } from '../../types/model';
-import type { ItemQuery, ListEntry } from '../../types/query';
-import { AppText } from '../AppText';
+import type { ListEntry } from '../../types/query';
 import { ExportItemSheet } from '../exports/ExportItemSheet';
+import type { ReadingPane } from '../reader/useReadingPane';
 import { SkeletonRows } from '../SkeletonRows';
 import { InteractiveItemRow } from './InteractiveItemRow';
+import { ListHeading } from './ListHeading';
 import { buildListRows, type HeaderStyle, type ListRow } from './listRows';
 import type { RowLayout } from './rowText';
 
 export interface EntryListProps {
   entries: ListEntry[];
-  /** Gives the terms to highlight, and the viewer's previous and next. */
-  query?: ItemQuery;
+  pane: ReadingPane;
+  /** Its terms are highlighted. */
+  searchText?: string;
   headerStyle: HeaderStyle;
   layout?: RowLayout;
-  currentItemId?: number;
+  /** The item that the user came from. The list starts at its row and marks it. */
+  initialItemId?: number;
   selector?: ItemSelector;
   getLocation?: (item: Item) => string | undefined;
   /** Scrolls with the rows. */
@@ -31,45 +30,43 @@ export interface EntryListProps {
   onEndReached?: () => void;
 }
 
-function ListHeader({ title }: { title: string }): ReactElement {
-  return (
-    <View style={[styles.header, { backgroundColor: useTheme().controlFill }]}>
-      <AppText role="heading" variant="caption" color="neutral" style={styles.headerTitle}>
-        {title}
-      </AppText>
-    </View>
-  );
-}
-
 /** The list of every reader screen. A row opens the viewer or, in select mode, toggles. */
 export function EntryList({
   entries,
-  query,
+  pane: { shownItem, showItem },
+  searchText = '',
   headerStyle,
   layout,
-  currentItemId,
+  initialItemId,
   selector,
   getLocation,
   header,
   onEndReached,
 }: EntryListProps): ReactElement {
-  const navigation = useAppNavigation();
+  const listRef = useRef<FlashListRef<ListRow>>(null);
   const insets = useSafeAreaInsets();
   const [exportedItem, setExportedItem] = useState<Item | null>(null);
-  const terms = useMemo(() => parseSearchTerms(query?.text ?? ''), [query]);
+  const terms = useMemo(() => parseSearchTerms(searchText), [searchText]);
   const rows = useMemo(() => buildListRows(entries, headerStyle), [entries, headerStyle]);
   const headerIndexes = useMemo(
     () => rows.flatMap(({ type }, index) => (type === 'header' ? [index] : [])),
     [rows],
   );
-  const openItem = useCallback(
-    (item: Item) => navigation.push('ItemViewer', { itemId: item.id, query }),
-    [navigation, query],
-  );
+  const openItem = useCallback((item: Item) => showItem(item.id), [showItem]);
+  const currentItemId = selector?.state ? undefined : (shownItem?.itemId ?? initialItemId);
+
+  function scrollToInitialItem(): void {
+    const index = rows.findIndex(
+      (row) => row.type === 'entry' && row.entry.item.id === initialItemId,
+    );
+    if (index > 0) {
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+  }
 
   function renderRow({ item: row }: { item: ListRow }): ReactElement {
     if (row.type === 'header') {
-      return <ListHeader title={row.title} />;
+      return <ListHeading title={row.title} />;
     }
     const { item } = row.entry;
     return (
@@ -89,6 +86,8 @@ export function EntryList({
   return (
     <>
       <FlashList
+        ref={listRef}
+        onLoad={scrollToInitialItem}
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
@@ -106,8 +105,3 @@ export function EntryList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingVertical: 5 },
-  headerTitle: { fontWeight: '600' },
-});

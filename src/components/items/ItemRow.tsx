@@ -26,7 +26,7 @@ export interface ItemRowProps extends Pick<
   location?: string;
   /** Makes the row a checkbox. Absent outside select mode. */
   isChecked?: boolean;
-  /** Marks the item that the user came from. */
+  /** Marks the item in the reading pane, or the one that the user came from. */
   isCurrent?: boolean;
 }
 
@@ -63,6 +63,7 @@ export function ItemRow({
   const markers = listMarkers(entry);
   const displayDate = getDisplayDate(entry);
   const lineCount = hasLargeText ? 2 : 1;
+  const isDateStacked = hasLargeText && date !== '';
   const label = [
     isUnread && 'Unread',
     title,
@@ -97,11 +98,11 @@ export function ItemRow({
         </View>
       )}
       <View style={styles.text}>
-        <View style={!hasLargeText && styles.line}>
+        <View style={!isDateStacked && styles.line}>
           <AppText
             variant="row"
             numberOfLines={lineCount}
-            style={[!hasLargeText && styles.fill, isUnread && styles.unreadTitle]}
+            style={[!isDateStacked && styles.fill, isUnread && styles.unreadTitle]}
           >
             <HighlightedText text={title} terms={terms} />
           </AppText>

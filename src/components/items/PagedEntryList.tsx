@@ -4,7 +4,10 @@ import { SkeletonRows } from '../SkeletonRows';
 import { ErrorState } from '../StateView';
 import { EntryList, type EntryListProps } from './EntryList';
 
-interface PagedEntryListProps extends Omit<EntryListProps, 'entries' | 'query' | 'onEndReached'> {
+interface PagedEntryListProps extends Omit<
+  EntryListProps,
+  'entries' | 'searchText' | 'onEndReached'
+> {
   pages: ItemPages;
   emptyState: ReactElement;
 }
@@ -30,7 +33,7 @@ export function PagedEntryList({
       key={JSON.stringify(loaded.query)}
       {...listProps}
       entries={loaded.entries}
-      query={loaded.query}
+      searchText={loaded.query.text}
       onEndReached={loaded.nextCursor === null ? undefined : loadNextPage}
     />
   );

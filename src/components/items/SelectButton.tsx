@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import type { ItemSelector } from '../../hooks/useItemSelection';
 import { Button } from '../Button';
 
+interface SelectButtonProps {
+  isSelecting: boolean;
+  onStart: () => void;
+  onEnd: () => void;
+}
+
 /** The header action that starts and ends select mode. */
-export function SelectButton({ selector }: { selector: ItemSelector }): ReactElement {
+export function SelectButton({ isSelecting, onStart, onEnd }: SelectButtonProps): ReactElement {
   function startSelection(): void {
     Keyboard.dismiss();
-    selector.resetSelection(false);
+    onStart();
   }
 
-  return selector.state ? (
-    <Button variant="text" label="Done" onPress={selector.endSelection} />
+  return isSelecting ? (
+    <Button variant="text" label="Done" onPress={onEnd} />
   ) : (
     <Button variant="text" label="Select" onPress={startSelection} />
   );

@@ -1,84 +1,42 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
-import { useServiceContext } from '../../contexts/AppContext';
-import type { ItemSelector, SelectionState } from '../../hooks/useItemSelection';
-import { listMatchingKinds } from '../../services/browse/itemQueries';
-import { ITEM_KINDS, type ItemKind } from '../../types/model';
-import type { ItemSelection } from '../../types/query';
+import type { PressHandler } from '../../hooks/useAsyncPress';
 import { formatNumber } from '../../utils/format';
 import { Button } from '../Button';
-import { ExportSelectionSheet } from '../exports/ExportSelectionSheet';
 
 interface SelectionBarProps {
-  archiveId: number;
-  selector: ItemSelector;
-  /** The number of items in the list; null until they are counted. */
+  /** Both counts are null while all rows are selected and not yet counted. */
+  selectedCount: number | null;
   totalCount: number | null;
-}
-
-interface ExportedSelection {
-  selection: ItemSelection;
-  kinds: ItemKind[];
-}
-
-function countSelectedItems(state: SelectionState, totalCount: number | null): number | null {
-  if (!state.isAllSelected) {
-    return state.toggledItems.size;
-  }
-  return totalCount === null ? null : totalCount - state.toggledItems.size;
+  /** Selects everything or nothing. */
+  onReset: (isAllSelected: boolean) => void;
+  /** `selectedCount` is appended to its label. */
+  action: { icon: IconName; label: string; onPress: PressHandler };
 }
 
 /** The footer of a list in select mode. */
 export function SelectionBar({
-  archiveId,
-  selector: { state, resetSelection, endSelection },
+  selectedCount,
   totalCount,
-}: SelectionBarProps): ReactElement | null {
-  const context = useServiceContext();
-  const [exported, setExported] = useState<ExportedSelection | null>(null);
-  if (!state) {
-    return null;
-  }
-  const selectedCount = countSelectedItems(state, totalCount);
-  const isEverythingSelected = selectedCount === totalCount;
-
-  async function describeSelection({
-    query,
-    isAllSelected,
-    toggledItems,
-  }: SelectionState): Promise<ExportedSelection> {
-    const itemIds = [...toggledItems.keys()];
-    if (isAllSelected) {
-      const kinds = await listMatchingKinds(context, query);
-      return { selection: { type: 'query', query, excludedItemIds: itemIds }, kinds };
-    }
-    const selectedKinds = new Set([...toggledItems.values()].map(({ kind }) => kind));
-    const kinds = ITEM_KINDS.filter((kind) => selectedKinds.has(kind));
-    return { selection: { type: 'items', itemIds }, kinds };
-  }
-
+  onReset,
+  action,
+}: SelectionBarProps): ReactElement {
+  const isAllSelected = selectedCount === totalCount;
   return (
     <View style={styles.bar}>
       <Button
         variant="text"
-        label={isEverythingSelected ? 'Select none' : 'Select all'}
-        onPress={() => resetSelection(!isEverythingSelected)}
+        label={isAllSelected ? 'Select none' : 'Select all'}
+        onPress={() => onReset(!isAllSelected)}
         style={styles.selectAll}
       />
       <Button
-        icon="share-outline"
-        label={selectedCount ? `Export ${formatNumber(selectedCount)}` : 'Export'}
+        {...action}
+        label={selectedCount ? `${action.label} ${formatNumber(selectedCount)}` : action.label}
         isDisabled={selectedCount === 0}
-        onPress={async () => setExported(await describeSelection(state))}
-        style={styles.export}
-      />
-      <ExportSelectionSheet
-        archiveId={archiveId}
-        selection={exported?.selection ?? null}
-        kinds={exported?.kinds ?? []}
-        onClose={() => setExported(null)}
-        onStart={endSelection}
+        style={styles.action}
       />
     </View>
   );
@@ -87,5 +45,5 @@ export function SelectionBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: SPACING.md },
   selectAll: { flex: 2 },
-  export: { flex: 3 },
+  action: { flex: 3 },
 });

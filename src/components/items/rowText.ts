@@ -1,10 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { recoverLocalDate } from '../../calendar/wallTime';
-import { KIND_STYLES } from '../../constants/itemKinds';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import type { Item } from '../../types/model';
 import type { ListEntry } from '../../types/query';
 import { formatDate, formatDayAndMonth, formatTime } from '../../utils/format';
+import { SNIPPET_LENGTH } from '../../utils/htmlToText';
 
 /** `outgoing` names a mail's recipients first, and `conversation` omits the common subject. */
 export type RowLayout = 'standard' | 'outgoing' | 'conversation';
@@ -30,13 +31,13 @@ export function getDisplayDate({ item, event }: ListEntry): Date | null {
 }
 
 export function getRowText(entry: ListEntry, layout: RowLayout): RowText {
-  const { item, snippet } = entry;
+  const { item } = entry;
   const displayDate = getDisplayDate(entry);
-  const title = item.subject || `Untitled ${KIND_STYLES[item.kind].noun}`;
+  const title = getItemTitle(item.kind, item.subject);
   const text = {
     title,
     subtitle: '',
-    preview: snippet || (item.errorCode ? 'This item is damaged in the archive.' : ''),
+    preview: getPreview(entry),
     date: displayDate ? formatDayAndMonth(displayDate) : '',
     avatarName: title,
   };
@@ -50,9 +51,16 @@ export function getRowText(entry: ListEntry, layout: RowLayout): RowText {
   }
 }
 
+function getPreview({ item, snippet }: ListEntry): string {
+  if (snippet === '' && item.errorCode) {
+    return 'This item is damaged in the archive.';
+  }
+  return snippet.length >= SNIPPET_LENGTH ? `${snippet.trimEnd()}…` : snippet;
+}
+
 function getMailText(item: Item, layout: RowLayout): Partial<RowText> {
   const sender = item.sender || (item.errorCode ? 'Damaged email' : 'No sender');
-  const subject = item.subject || (item.errorCode ? '' : 'No subject');
+  const subject = item.errorCode ? item.subject : getItemTitle('mail', item.subject);
   const [firstRecipient] = item.recipients;
   const recipients = `To: ${item.recipients.slice(0, MAX_RECIPIENT_COUNT).join(', ')}`;
   const bySender = { title: sender, subtitle: subject, avatarName: item.sender ?? '' };

@@ -1,58 +1,93 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { StepSwipe } from '../../components/gestures/StepSwipe';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { RADIUS } from '../../constants/layout';
+import { KIND_STYLES } from '../../constants/itemKinds';
+import { RADIUS, SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import { useShareAnchor } from '../../hooks/useShareAnchor';
 import { useAppNavigation } from '../../navigation/routes';
 import { openAttachment } from '../../services/reader/attachmentFiles';
 import type { GalleryEntry } from '../../types/gallery';
 import { AttachmentPreview, hasPreview } from './AttachmentPreview';
-import { describeEntry } from './GalleryCells';
+import { describeSizeAndDate } from './entryText';
+
+/** Leaves room for the row below the image on a small phone. */
+const PREVIEW_WINDOW_FRACTION = 0.36;
+
+interface AttachmentSheetProps {
+  entry: GalleryEntry;
+  hasPrevious: boolean;
+  hasNext: boolean;
+  onStep: (step: number) => void;
+  onClose: () => void;
+}
 
 export function AttachmentSheet({
   entry,
+  hasPrevious,
+  hasNext,
+  onStep,
   onClose,
-}: {
-  entry: GalleryEntry;
-  onClose: () => void;
-}): ReactElement {
+}: AttachmentSheetProps): ReactElement {
   const context = useServiceContext();
   const navigation = useAppNavigation();
   const anchor = useShareAnchor();
-
-  function showItem(): void {
-    onClose();
-    navigation.push('ItemViewer', { itemId: entry.itemId });
-  }
-
+  const previewHeight = useWindowDimensions().height * PREVIEW_WINDOW_FRACTION;
+  const { icon, tone, noun } = KIND_STYLES[entry.itemKind];
   return (
     <Sheet
       isVisible
       onClose={onClose}
       title={entry.fileName}
-      message={describeEntry(entry)}
+      message={describeSizeAndDate(entry)}
       footer={
-        <Button
-          icon="share-outline"
-          label="Open or save"
-          onPress={() => openAttachment(context, entry.itemId, entry.attachmentIndex, anchor)}
-        />
+        <View style={styles.footer}>
+          <IconButton
+            icon="chevron-back"
+            label="Previous attachment"
+            isDisabled={!hasPrevious}
+            onPress={() => onStep(-1)}
+          />
+          <Button
+            icon="share-outline"
+            label="Open or save"
+            onPress={() => openAttachment(context, entry.itemId, entry.attachmentIndex, anchor)}
+            style={styles.openButton}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label="Next attachment"
+            isDisabled={!hasNext}
+            onPress={() => onStep(1)}
+          />
+        </View>
       }
     >
       {hasPreview(entry) && (
-        <AttachmentPreview entry={entry} contentFit="contain" style={styles.preview} />
+        <StepSwipe onStep={onStep}>
+          <AttachmentPreview
+            entry={entry}
+            contentFit="contain"
+            style={[styles.preview, { height: previewHeight }]}
+          />
+        </StepSwipe>
       )}
       <Card>
         <Row
-          icon="attach"
-          title={entry.itemSubject || 'No subject'}
-          titleLineCount={2}
-          caption="Show where it came from"
-          onPress={showItem}
+          tileIcon={icon}
+          tone={tone}
+          title={getItemTitle(entry.itemKind, entry.itemSubject)}
+          titleLineCount={1}
+          caption={
+            entry.itemSender ? `Show the ${noun} from ${entry.itemSender}` : `Show the ${noun}`
+          }
+          onPress={() => navigation.push('ItemViewer', { itemId: entry.itemId })}
         />
       </Card>
     </Sheet>
@@ -60,5 +95,7 @@ export function AttachmentSheet({
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', aspectRatio: 4 / 3, borderRadius: RADIUS.card },
+  preview: { borderRadius: RADIUS.card, pointerEvents: 'none' },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  openButton: { flex: 1 },
 });

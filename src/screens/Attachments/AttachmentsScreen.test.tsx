@@ -1,10 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressButton, pressControl } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 
 const MAIL = {
   subject: 'Signed lease',
+  from: { name: 'Bo Chen' },
   attachments: [{ name: 'Lease.pdf' }, { name: 'Rent.xlsx', mimeType: 'application/octet-stream' }],
 };
 
@@ -15,8 +17,6 @@ async function renderGallery(mail = MAIL) {
   return context;
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 test('an archive without attachments shows the empty state', async () => {
   await renderGallery({});
 
@@ -26,7 +26,7 @@ test('an archive without attachments shows the empty state', async () => {
 test('a type filter hides the other types', async () => {
   await renderGallery();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'PDFs' }));
+  await pressControl('radio', 'PDFs');
 
   expect(await screen.findByText('Lease.pdf')).toBeOnTheScreen();
   expect(screen.queryByText('Rent.xlsx')).toBeNull();
@@ -35,8 +35,8 @@ test('a type filter hides the other types', async () => {
 test('an attachment opens through the system', async () => {
   const context = await renderGallery();
 
-  pressButton(/^Lease\.pdf/);
-  pressButton('Open or save');
+  await pressButton(/^Lease\.pdf/);
+  await pressButton('Open or save');
 
   await waitFor(() => expect(context.sharing.shares[0].path).toMatch(/\/Lease\.pdf$/));
 });
@@ -44,17 +44,35 @@ test('an attachment opens through the system', async () => {
 test('an attachment leads to its item', async () => {
   await renderGallery();
 
-  pressButton(/^Lease\.pdf/);
-  pressButton(/Show where it came from/);
+  await pressButton(/^Lease\.pdf/);
+  await pressButton(/Show the email from Bo Chen/);
 
   expect(await screen.findByTestId('html-view')).toBeOnTheScreen();
+});
+
+test('a row names the sender and subject of its mail', async () => {
+  await renderGallery();
+
+  expect(screen.getByRole('button', { name: /^Lease\.pdf/ })).toHaveTextContent(
+    /Bo Chen · Signed lease/,
+  );
+});
+
+test('next shows the following attachment of the list', async () => {
+  await renderGallery();
+  await pressButton(/^Rent\.xlsx/);
+
+  await pressButton('Next attachment');
+
+  expect(screen.getByRole('heading', { name: 'Lease.pdf' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next attachment' })).toBeDisabled();
 });
 
 test('select all covers every attachment of the filter', async () => {
   await renderGallery();
 
-  pressButton('Select');
-  pressButton('Select all');
+  await pressButton('Select');
+  await pressButton('Select all');
 
   expect(await screen.findByRole('button', { name: 'Save 2' })).toBeEnabled();
 });

@@ -1,25 +1,28 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { SelectButton } from '../../components/items/SelectButton';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useBackAction } from '../../hooks/useBackAction';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { listCategoryTotals } from '../../services/gallery/galleryQueries';
-import type { GalleryEntry, GalleryQuery } from '../../types/gallery';
+import type { GalleryQuery } from '../../types/gallery';
 import { formatBytes, formatCount } from '../../utils/format';
-import { AttachmentSheet } from './AttachmentSheet';
 import { GalleryFilters } from './GalleryFilters';
 import { GalleryList } from './GalleryList';
-import { CATEGORY_OPTIONS, ORDER_LABELS } from './galleryOptions';
+import { DEFAULT_ORDER } from './galleryOptions';
 import { SaveSelectionBar } from './SaveSelectionBar';
 import { useAttachmentSelection } from './useAttachmentSelection';
 
-export function AttachmentsScreen({ route }: ScreenProps<'Attachments'>): ReactElement {
+export function AttachmentsScreen({ route, navigation }: ScreenProps<'Attachments'>): ReactElement {
   const { archiveId } = route.params;
   const totals = useServiceQuery(listCategoryTotals, [archiveId]);
-  const [query, setQuery] = useState<GalleryQuery>({ archiveId, category: null, order: 'newest' });
-  const [openEntry, setOpenEntry] = useState<GalleryEntry | null>(null);
+  const [query, setQuery] = useState<GalleryQuery>({
+    archiveId,
+    category: null,
+    order: DEFAULT_ORDER,
+  });
   const selection = useAttachmentSelection();
   useBackAction(selection.keys && (() => selection.setKeys(null)));
 
@@ -30,6 +33,7 @@ export function AttachmentsScreen({ route }: ScreenProps<'Attachments'>): ReactE
           icon="attach"
           title="No attachments"
           message="Photos and documents appear here when an archive’s emails or events have them."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </Screen>
     );
@@ -50,14 +54,23 @@ export function AttachmentsScreen({ route }: ScreenProps<'Attachments'>): ReactE
   return (
     <Screen
       title="Attachments"
-      subtitle={`${formatCount(totalCount, 'file')} · ${formatBytes(totalBytes)} · ${ORDER_LABELS[query.order]}`}
+      subtitle={`${formatCount(totalCount, 'file')} · ${formatBytes(totalBytes)}`}
       isScrollable={false}
       actions={
-        <Button
-          variant="text"
-          label={selection.keys ? 'Done' : 'Select'}
-          onPress={() => selection.setKeys(selection.keys ? null : [])}
-        />
+        <>
+          {!selection.keys && (
+            <IconButton
+              icon="search"
+              label="Search by file name"
+              onPress={() => navigation.push('Search', { archiveId })}
+            />
+          )}
+          <SelectButton
+            isSelecting={selection.keys !== null}
+            onStart={() => selection.setKeys([])}
+            onEnd={() => selection.setKeys(null)}
+          />
+        </>
       }
       footer={
         selection.keys && (
@@ -71,16 +84,7 @@ export function AttachmentsScreen({ route }: ScreenProps<'Attachments'>): ReactE
       }
     >
       <GalleryFilters query={query} totals={totals} onChange={changeQuery} />
-      <GalleryList
-        key={`${query.category}/${query.order}`}
-        query={query}
-        isGrid={CATEGORY_OPTIONS.some(
-          ({ category, isGrid }) => isGrid && category === query.category,
-        )}
-        selection={selection}
-        onOpenEntry={setOpenEntry}
-      />
-      {openEntry && <AttachmentSheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+      <GalleryList key={`${query.category}/${query.order}`} query={query} selection={selection} />
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Separator } from '../../components/Card';
+import { AppText } from '../../components/AppText';
 import { Checkbox } from '../../components/Checkbox';
-import { Row } from '../../components/Row';
-import { Touchable } from '../../components/Touchable';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { GalleryEntry } from '../../types/gallery';
-import { formatBytes, formatDate } from '../../utils/format';
 import { AttachmentPreview } from './AttachmentPreview';
+import { describeSizeAndDate, describeSource } from './entryText';
 
 interface CellProps {
   entry: GalleryEntry;
@@ -17,45 +17,60 @@ interface CellProps {
   onPress: () => void;
 }
 
-export function describeEntry({ size, itemDate }: GalleryEntry): string {
-  return itemDate === null ? formatBytes(size) : `${formatBytes(size)} · ${formatDate(itemDate)}`;
-}
-
-export function PhotoCell({ entry, isChecked, onPress }: CellProps): ReactElement {
-  const theme = useTheme();
+function CellTouchable({
+  entry,
+  isChecked,
+  ...touchableProps
+}: CellProps & Pick<TouchableProps, 'style' | 'children'>): ReactElement {
   return (
     <Touchable
-      aria-label={`${entry.fileName}, ${describeEntry(entry)}`}
+      {...touchableProps}
+      aria-label={`${entry.fileName}, ${describeSource(entry)}, ${describeSizeAndDate(entry)}`}
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      onPress={onPress}
-      style={styles.photoCell}
-    >
+    />
+  );
+}
+
+export function PhotoCell(props: CellProps): ReactElement {
+  const { entry, isChecked } = props;
+  const theme = useTheme();
+  return (
+    <CellTouchable {...props} style={styles.photoCell}>
       <AttachmentPreview entry={entry} style={styles.photo} />
       {isChecked !== undefined && (
         <View style={[styles.photoCheckbox, { backgroundColor: theme.onPrimary }]}>
           <Checkbox isChecked={isChecked} isRound />
         </View>
       )}
-    </Touchable>
+    </CellTouchable>
   );
 }
 
-export function DocumentCell({ entry, isChecked, onPress }: CellProps): ReactElement {
+export function DocumentCell(props: CellProps): ReactElement {
+  const { entry, isChecked } = props;
+  const theme = useTheme();
+  const lineCount = useHasLargeText() ? 2 : 1;
+  const backgroundColor = isChecked ? theme.tones.blue.fill : theme.card;
   return (
-    <View style={{ backgroundColor: useTheme().card }}>
-      <Row
-        title={entry.fileName}
-        titleLineCount={1}
-        caption={describeEntry(entry)}
-        leading={<AttachmentPreview entry={entry} style={styles.thumbnail} />}
-        trailing={isChecked === undefined ? undefined : <Checkbox isChecked={isChecked} isRound />}
-        role={isChecked === undefined ? 'button' : 'checkbox'}
-        aria-checked={isChecked}
-        onPress={onPress}
-      />
-      <Separator />
-    </View>
+    <CellTouchable
+      {...props}
+      style={[styles.documentCell, { backgroundColor, borderColor: theme.border }]}
+    >
+      <AttachmentPreview entry={entry} style={styles.thumbnail} />
+      <View style={styles.text}>
+        <AppText variant="row" numberOfLines={lineCount} ellipsizeMode="middle">
+          {entry.fileName}
+        </AppText>
+        <AppText variant="caption" numberOfLines={lineCount}>
+          {describeSource(entry)}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {describeSizeAndDate(entry)}
+        </AppText>
+      </View>
+      {isChecked !== undefined && <Checkbox isChecked={isChecked} isRound />}
+    </CellTouchable>
   );
 }
 
@@ -69,5 +84,14 @@ const styles = StyleSheet.create({
     padding: 1,
     borderRadius: RADIUS.pill,
   },
-  thumbnail: { width: 44, height: 44, borderRadius: RADIUS.field },
+  documentCell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  thumbnail: { width: 52, height: 52, borderRadius: RADIUS.field },
+  text: { flex: 1 },
 });

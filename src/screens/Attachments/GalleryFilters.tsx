@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OptionSheet } from '../../components/filters/OptionSheet';
+import { SheetPill } from '../../components/filters/SheetPill';
 import { Pill, PillBar } from '../../components/Pill';
-import { Sheet } from '../../components/Sheet';
+import { SPACING } from '../../constants/layout';
 import type { CategoryTotal, GalleryOrder, GalleryQuery } from '../../types/gallery';
-import { CATEGORY_OPTIONS, ORDER_LABELS } from './galleryOptions';
+import { CATEGORY_OPTIONS, DEFAULT_ORDER, ORDER_OPTIONS } from './galleryOptions';
 
 interface GalleryFiltersProps {
   query: GalleryQuery;
@@ -13,27 +14,27 @@ interface GalleryFiltersProps {
 }
 
 export function GalleryFilters({ query, totals, onChange }: GalleryFiltersProps): ReactElement {
-  const [isSorting, setIsSorting] = useState(false);
-  const options = CATEGORY_OPTIONS.filter(({ category }) =>
+  const categoryOptions = CATEGORY_OPTIONS.filter(({ category }) =>
     totals.some((total) => total.category === category),
   );
-
-  function changeOrder(order: GalleryOrder): void {
-    setIsSorting(false);
-    onChange({ ...query, order });
-  }
-
+  const orderTitle = ORDER_OPTIONS.find(({ value }) => value === query.order)?.title;
   return (
-    <>
+    <View style={styles.filters}>
       <PillBar>
-        <Pill
-          label="Sort"
-          accessibilityLabel={`Sort: ${ORDER_LABELS[query.order]}`}
-          trailingIcon="chevron-down"
-          isSelected={false}
-          onPress={() => setIsSorting(true)}
+        <SheetPill
+          name="Sort"
+          value={query.order === DEFAULT_ORDER ? null : orderTitle}
+          renderSheet={(sheetProps) => (
+            <OptionSheet<GalleryOrder>
+              {...sheetProps}
+              title="Sort attachments"
+              options={ORDER_OPTIONS}
+              selectedValue={query.order}
+              onChange={(order) => onChange({ ...query, order })}
+            />
+          )}
         />
-        {[{ category: null, label: 'All' }, ...options].map(({ category, label }) => (
+        {[{ category: null, label: 'All' }, ...categoryOptions].map(({ category, label }) => (
           <Pill
             key={label}
             label={label}
@@ -42,19 +43,10 @@ export function GalleryFilters({ query, totals, onChange }: GalleryFiltersProps)
           />
         ))}
       </PillBar>
-      <Sheet isVisible={isSorting} onClose={() => setIsSorting(false)} title="Sort attachments">
-        <Card>
-          {(Object.keys(ORDER_LABELS) as GalleryOrder[]).map((order) => (
-            <ChoiceRow
-              key={order}
-              control="radio"
-              title={ORDER_LABELS[order]}
-              isChecked={order === query.order}
-              onChange={() => changeOrder(order)}
-            />
-          ))}
-        </Card>
-      </Sheet>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingBottom: SPACING.xs },
+});

@@ -3,56 +3,65 @@ import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '../../constants/layout';
-import { useServiceContext } from '../../contexts/AppContext';
-import { listGalleryPage } from '../../services/gallery/galleryQueries';
-import type { GalleryEntry, GalleryQuery } from '../../types/gallery';
+import type { GalleryQuery } from '../../types/gallery';
+import { AttachmentSheet } from './AttachmentSheet';
 import { DocumentCell, PhotoCell } from './GalleryCells';
+import { CATEGORY_OPTIONS } from './galleryOptions';
 import type { AttachmentSelection } from './useAttachmentSelection';
+import { useGalleryEntries } from './useGalleryEntries';
 
-const MIN_PHOTO_WIDTH = 105;
+const PHOTO_WIDTH = 140;
+const MIN_COLUMN_COUNT = 3;
 
 interface GalleryListProps {
   /** The list keeps its loaded pages, so a new query needs a new `key`. */
   query: GalleryQuery;
-  isGrid: boolean;
   selection: AttachmentSelection;
-  onOpenEntry: (entry: GalleryEntry) => void;
 }
 
-export function GalleryList({
-  query,
-  isGrid,
-  selection,
-  onOpenEntry,
-}: GalleryListProps): ReactElement {
-  const context = useServiceContext();
+export function GalleryList({ query, selection }: GalleryListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const listWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const [entries, setEntries] = useState(() => listGalleryPage(context, query, null));
+  const { entries, loadNextPage } = useGalleryEntries(query);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const isGrid = CATEGORY_OPTIONS.find(({ category }) => category === query.category)?.isGrid;
   const Cell = isGrid ? PhotoCell : DocumentCell;
 
-  function loadNextPage(): void {
-    const page = listGalleryPage(context, query, entries.at(-1) ?? null);
-    if (page.length > 0) {
-      setEntries([...entries, ...page]);
+  function openEntry(index: number): void {
+    if (index === entries.length - 1) {
+      loadNextPage();
+    }
+    if (entries[index]) {
+      setOpenIndex(index);
     }
   }
 
   return (
-    <FlashList
-      data={entries}
-      numColumns={isGrid ? Math.floor(listWidth / MIN_PHOTO_WIDTH) : 1}
-      keyExtractor={({ id }) => String(id)}
-      renderItem={({ item: entry }) => (
-        <Cell
-          entry={entry}
-          isChecked={selection.isSelected(entry)}
-          onPress={() => (selection.keys ? selection.toggleKey(entry) : onOpenEntry(entry))}
+    <>
+      <FlashList
+        data={entries}
+        numColumns={isGrid ? Math.max(MIN_COLUMN_COUNT, Math.floor(listWidth / PHOTO_WIDTH)) : 1}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item: entry, index }) => (
+          <Cell
+            entry={entry}
+            isChecked={selection.isSelected(entry)}
+            onPress={() => (selection.keys ? selection.toggleKey(entry) : openEntry(index))}
+          />
+        )}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      />
+      {openIndex !== null && (
+        <AttachmentSheet
+          entry={entries[openIndex]!}
+          hasPrevious={openIndex > 0}
+          hasNext={openIndex < entries.length - 1}
+          onStep={(step) => openEntry(openIndex + step)}
+          onClose={() => setOpenIndex(null)}
         />
       )}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
-    />
+    </>
   );
 }

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { SPACING } from '../../constants/layout';
+import { SelectionBar } from '../../components/items/SelectionBar';
 import { useServiceContext } from '../../contexts/AppContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { listAttachmentKeys } from '../../services/gallery/galleryQueries';
 import { startAttachmentJob } from '../../services/gallery/saveAttachments';
 import type { AttachmentKey, GalleryQuery } from '../../types/gallery';
-import { formatNumber } from '../../utils/format';
 
 interface SaveSelectionBarProps {
   query: GalleryQuery;
@@ -24,7 +21,6 @@ export function SaveSelectionBar({
 }: SaveSelectionBarProps): ReactElement {
   const context = useServiceContext();
   const navigation = useAppNavigation();
-  const isAllSelected = keys.length === totalCount;
 
   async function saveSelection(): Promise<void> {
     const job = await startAttachmentJob(context, query.archiveId, keys);
@@ -33,26 +29,11 @@ export function SaveSelectionBar({
   }
 
   return (
-    <View style={styles.bar}>
-      <Button
-        variant="text"
-        label={isAllSelected ? 'Select none' : 'Select all'}
-        onPress={() => onChange(isAllSelected ? [] : listAttachmentKeys(context, query))}
-        style={styles.selectAll}
-      />
-      <Button
-        icon="download-outline"
-        label={keys.length > 0 ? `Save ${formatNumber(keys.length)}` : 'Save'}
-        isDisabled={keys.length === 0}
-        onPress={saveSelection}
-        style={styles.save}
-      />
-    </View>
+    <SelectionBar
+      selectedCount={keys.length}
+      totalCount={totalCount}
+      onReset={(isAllSelected) => onChange(isAllSelected ? listAttachmentKeys(context, query) : [])}
+      action={{ icon: 'download-outline', label: 'Save', onPress: saveSelection }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: SPACING.md },
-  selectAll: { flex: 2 },
-  save: { flex: 3 },
-});

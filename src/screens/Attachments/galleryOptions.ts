@@ -9,8 +9,10 @@ export const CATEGORY_OPTIONS: { category: AttachmentCategory; label: string; is
     { category: 'inlineImage', label: 'Small images', isGrid: true },
   ];
 
-export const ORDER_LABELS: Record<GalleryOrder, string> = {
-  newest: 'Newest first',
-  oldest: 'Oldest first',
-  largest: 'Largest first',
-};
+export const DEFAULT_ORDER: GalleryOrder = 'newest';
+
+export const ORDER_OPTIONS: { value: GalleryOrder; title: string }[] = [
+  { value: 'newest', title: 'Newest first' },
+  { value: 'oldest', title: 'Oldest first' },
+  { value: 'largest', title: 'Largest first' },
+];

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { importIntoNewContext } from '../../../tests/support/importContexts';
+import { pressControl } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 
 async function renderBrowse(description) {
@@ -24,7 +25,7 @@ test('folders are in the order of a mail app', async () => {
 
 test('a type pill shows only its folders', async () => {
   await renderBrowse({ mails: [{}], contacts: [{}] });
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Contacts' })));
+  await pressControl('radio', 'Contacts');
   expect(listFolderLabels()).toEqual(['Contacts, 1 contact']);
 });
 

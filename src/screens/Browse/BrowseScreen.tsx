@@ -42,6 +42,10 @@ function BrowsedFolders({
         icon="folder-open"
         title="Nothing to browse"
         message="This archive has no emails, events, contacts or notes. Convert it to get its tasks."
+        action={{
+          label: 'Convert',
+          onPress: () => navigation.navigate('Convert', { archiveId: archive.id }),
+        }}
       />
     );
   }

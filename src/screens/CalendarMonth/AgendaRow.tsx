@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import type { AgendaEntry } from '../../services/calendar/calendarQueries';
 import { formatTime } from '../../utils/format';
 
@@ -14,6 +15,8 @@ interface AgendaRowProps {
   day: DayNumber;
   /** Shown when the agenda mixes calendars. */
   calendarName: string | undefined;
+  /** Marks the event in the reading pane. */
+  isCurrent: boolean;
   onPress: () => void;
 }
 
@@ -35,10 +38,16 @@ function listTimeLines({ times, firstDay, lastDay }: AgendaEntry, day: DayNumber
     : [formatTime(times.start)];
 }
 
-export function AgendaRow({ entry, day, calendarName, onPress }: AgendaRowProps): ReactElement {
+export function AgendaRow({
+  entry,
+  day,
+  calendarName,
+  isCurrent,
+  onPress,
+}: AgendaRowProps): ReactElement {
   const theme = useTheme();
   const { subject, location, isInSeries } = entry.event;
-  const title = subject || 'Untitled event';
+  const title = getItemTitle('event', subject);
   const caption = [location, calendarName].filter(Boolean).join(' · ');
   const timeLines = listTimeLines(entry, day);
   return (
@@ -47,7 +56,13 @@ export function AgendaRow({ entry, day, calendarName, onPress }: AgendaRowProps)
         .filter(Boolean)
         .join(', ')}
       onPress={onPress}
-      style={[styles.row, { backgroundColor: theme.card, borderColor: theme.border }]}
+      style={[
+        styles.row,
+        {
+          backgroundColor: isCurrent ? theme.tones.blue.fill : theme.card,
+          borderColor: theme.border,
+        },
+      ]}
     >
       <View style={styles.times}>
         <AppText variant="label">{timeLines[0]}</AppText>

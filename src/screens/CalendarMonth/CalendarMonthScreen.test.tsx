@@ -1,5 +1,6 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressButton } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 
@@ -16,15 +17,11 @@ async function renderMonth(events) {
   await renderApp(context, { name: 'CalendarMonth', params: { archiveId: archive.id } });
 }
 
-async function pressButton(name) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
-}
-
 test('it opens at the event closest to today', async () => {
   await renderMonth([OLD, WEEKLY]);
 
-  expect(screen.getByText('4 events in March')).toBeTruthy();
-  expect(screen.getByRole('button', { name: /^Choir/ })).toBeTruthy();
+  expect(screen.getByText('4 events in March')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Choir/ })).toBeOnTheScreen();
 });
 
 test('a day without events says so', async () => {
@@ -32,7 +29,7 @@ test('a day without events says so', async () => {
 
   await pressButton(/^Tuesday, (5 Mar|Mar 5)/);
 
-  expect(screen.getByText(/^No events on this day/)).toBeTruthy();
+  expect(screen.getByText(/^No events on this day/)).toBeOnTheScreen();
 });
 
 test('the next month shows its first day with events', async () => {
@@ -40,7 +37,7 @@ test('the next month shows its first day with events', async () => {
 
   await pressButton('Next month');
 
-  expect(screen.getByRole('heading', { name: /^Tuesday, (2 Apr|Apr 2)/ })).toBeTruthy();
+  expect(screen.getByRole('heading', { name: /^Tuesday, (2 Apr|Apr 2)/ })).toBeOnTheScreen();
 });
 
 test('any month of the archive is two taps from the month picker', async () => {
@@ -50,7 +47,7 @@ test('any month of the archive is two taps from the month picker', async () => {
   await pressButton('2005');
   await pressButton('June 2005');
 
-  expect(screen.getByRole('button', { name: /^Interview/ })).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Interview/ })).toBeOnTheScreen();
 });
 
 test('an empty month leads to one with events', async () => {
@@ -59,7 +56,7 @@ test('an empty month leads to one with events', async () => {
 
   await pressButton('Go to June 2005');
 
-  expect(screen.getByRole('button', { name: /^Interview/ })).toBeTruthy();
+  expect(screen.getByRole('button', { name: /^Interview/ })).toBeOnTheScreen();
 });
 
 test('an occurrence opens in the viewer with its own date', async () => {
@@ -74,5 +71,5 @@ test('an occurrence opens in the viewer with its own date', async () => {
 test('an archive without events has an empty state', async () => {
   await renderMonth([]);
 
-  expect(screen.getByText('No events here')).toBeTruthy();
+  expect(screen.getByText('No events here')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export function CalendarMonthScreen({
           icon="calendar"
           tone="amber"
           title="No events here"
-          message="To bring your events along, tick Calendar when you export from Outlook."
+          message="To bring your events along, select Calendar when you export from Outlook."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </Screen>

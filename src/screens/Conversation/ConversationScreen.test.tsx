@@ -1,5 +1,6 @@
 import fs from 'node:fs';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { importAndIndex, listAllResults } from '../../../tests/support/searchFixtures';
 import { createTemporaryDirectory, createTestContext } from '../../../tests/support/testContext';
@@ -30,6 +31,15 @@ test('shows the thread oldest first, with the folder of each mail', async () => 
   expect(secondRow).toHaveTextContent(/The answer.*Archive/);
 });
 
+test('next in the viewer follows the thread', async () => {
+  await renderConversation([QUESTION, ANSWER]);
+  await pressButton(/The question/);
+
+  await pressButton('Next item');
+
+  await waitFor(() => expect(screen.getByTestId('html-view').props.html).toContain('The answer'));
+});
+
 test('says when a mail is alone', async () => {
   await renderConversation([QUESTION]);
 
@@ -51,7 +61,7 @@ test('prints the thread as one document', async () => {
     }),
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Export as one PDF' }));
+  await pressButton('Export as one PDF');
 
   await waitFor(() => expect(listRecentJobs(context)).toMatchObject([{ state: 'done' }]));
   expect(documents).toEqual([expect.stringMatching(/The question[^]*The answer/)]);

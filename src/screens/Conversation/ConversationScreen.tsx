@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EntryList } from '../../components/items/EntryList';
 import { IndexNotice } from '../../components/items/IndexNotice';
+import { SplitView } from '../../components/reader/SplitView';
+import { useReadingPane } from '../../components/reader/useReadingPane';
 import { Screen } from '../../components/Screen';
 import { SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { getConversation } from '../../services/browse/conversation';
@@ -28,6 +31,11 @@ export function ConversationScreen({
   );
   const progress = useServiceQuery(getIndexProgress, [archiveId], ['index']);
   const folderLabels = useServiceQuery(getFolderLabels, [archiveId]);
+  const listedItems = useMemo(() => {
+    const itemIds = entries.map(({ item }) => item.id);
+    return itemIds.map((listedItemId) => ({ itemId: listedItemId, itemIds }));
+  }, [entries]);
+  const pane = useReadingPane(listedItems, itemId);
   const isSingle = entries.length === 1;
 
   async function exportPdf(): Promise<void> {
@@ -42,42 +50,36 @@ export function ConversationScreen({
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      title="Conversation"
-      subtitle={isSingle ? '1 email' : `${formatCount(entries.length, 'email')} · Oldest first`}
-      footer={<Button icon="document-text-outline" label="Export as one PDF" onPress={exportPdf} />}
-    >
-      <IndexNotice progress={progress} title="Some emails may be missing" />
-      <EntryList
-        entries={entries}
-        headerStyle="none"
-        layout="conversation"
-        currentItemId={isSingle ? undefined : itemId}
-        getLocation={({ folderId }) => folderLabels.get(folderId)}
-        header={
-          <>
-            <AppText
-              role="heading"
-              variant="figure"
-              numberOfLines={4}
-              style={[styles.text, styles.subject]}
-            >
-              {subject || 'No subject'}
-            </AppText>
-            {isSingle && progress.isComplete && (
-              <AppText color="secondary" style={styles.text}>
+    <SplitView pane={pane}>
+      <Screen
+        isScrollable={false}
+        title={getItemTitle('mail', subject)}
+        subtitle={`Conversation · ${formatCount(entries.length, 'email')}`}
+        footer={
+          <Button icon="document-text-outline" label="Export as one PDF" onPress={exportPdf} />
+        }
+      >
+        <IndexNotice progress={progress} title="Some emails may be missing" />
+        <EntryList
+          entries={entries}
+          pane={pane}
+          headerStyle="none"
+          layout="conversation"
+          initialItemId={isSingle ? undefined : itemId}
+          getLocation={({ folderId }) => folderLabels.get(folderId)}
+          header={
+            isSingle && progress.isComplete ? (
+              <AppText color="secondary" style={styles.note}>
                 No other email in this archive belongs to this conversation.
               </AppText>
-            )}
-          </>
-        }
-      />
-    </Screen>
+            ) : null
+          }
+        />
+      </Screen>
+    </SplitView>
   );
 }
 
 const styles = StyleSheet.create({
-  subject: { paddingTop: SPACING.sm },
-  text: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  note: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

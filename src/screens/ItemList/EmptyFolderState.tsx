@@ -3,30 +3,34 @@ import { StateView } from '../../components/StateView';
 import { FOLDER_STYLES, KIND_STYLES } from '../../constants/itemKinds';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Folder } from '../../types/model';
-import type { ItemFlag } from '../../types/query';
+import type { ListFilters } from './ItemListFilters';
 
 const FILTER_STATES = {
   unread: { icon: 'mail-open', title: 'Nothing unread' },
   flagged: { icon: 'flag', title: 'Nothing flagged' },
   attachments: { icon: 'attach', title: 'No attachments' },
+  dateRange: { icon: 'calendar', title: 'Nothing on these dates' },
 } as const;
 
 interface EmptyFolderStateProps {
   folder: Folder;
-  /** The filter that left nothing, if any. */
-  flag?: ItemFlag;
+  filters: ListFilters;
   onShowAll: () => void;
 }
 
-export function EmptyFolderState({ folder, flag, onShowAll }: EmptyFolderStateProps): ReactElement {
+export function EmptyFolderState({
+  folder,
+  filters: { flag, dateRange },
+  onShowAll,
+}: EmptyFolderStateProps): ReactElement {
   const navigation = useAppNavigation();
   const { icon, itemKind } = FOLDER_STYLES[folder.kind];
   const { tone, noun } = KIND_STYLES[itemKind];
 
-  if (flag) {
+  if (flag || dateRange) {
     return (
       <StateView
-        {...FILTER_STATES[flag]}
+        {...FILTER_STATES[flag ?? 'dateRange']}
         tone={tone}
         message={`No ${noun} in this folder matches the filter.`}
         action={{ label: 'Show all', onPress: onShowAll }}

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressButton, pressControl } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import { listFolders } from '../../services/archives/archiveQueries';
@@ -15,14 +16,10 @@ async function renderFolder(description, contextOptions = {}) {
   return context;
 }
 
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 test('a row opens its item', async () => {
   await renderFolder({ mails: [{ subject: 'Lease', text: 'Both copies' }] });
 
-  await press('button', /Lease/);
+  await pressButton(/Lease/);
 
   expect((await screen.findByTestId('html-view')).props.html).toContain('Both copies');
 });
@@ -35,7 +32,7 @@ test('the unread filter hides read mail', async () => {
     ],
   });
 
-  await press('radio', 'Unread');
+  await pressControl('radio', 'Unread');
 
   await waitFor(() => expect(screen.queryByText('Old news')).toBeNull());
   expect(screen.getByText('Fresh news')).toBeOnTheScreen();
@@ -43,11 +40,27 @@ test('the unread filter hides read mail', async () => {
 
 test('a filter that matches nothing offers to show all', async () => {
   await renderFolder({ mails: [{ subject: 'Lease' }] });
-  await press('radio', 'Flagged');
+  await pressControl('radio', 'Flagged');
 
-  await press('button', 'Show all');
+  await pressButton('Show all');
 
   expect(await screen.findByText('Lease')).toBeOnTheScreen();
+});
+
+test('the date filter leaves the mail of one year', async () => {
+  await renderFolder({
+    mails: [
+      { subject: 'Old news', sentTime: '2009-06-01T12:00:00' },
+      { subject: 'Fresh news', sentTime: '2012-06-01T12:00:00' },
+    ],
+  });
+
+  await pressButton('Date');
+  await pressButton('2009');
+  await pressButton(/^Apply/);
+
+  expect(screen.queryByText('Fresh news')).toBeNull();
+  expect(screen.getByText('Old news')).toBeOnTheScreen();
 });
 
 test('sent mail is listed by its recipient', async () => {
@@ -58,12 +71,12 @@ test('sent mail is listed by its recipient', async () => {
 
 test('select all exports the rows that are not loaded, without a deselected one', async () => {
   const context = await renderFolder({ mails: createRecords(120) });
-  await press('button', 'Select');
-  await press('button', 'Select all');
+  await pressButton('Select');
+  await pressButton('Select all');
   fireEvent.press(screen.getAllByRole('checkbox')[0]);
 
-  await press('button', 'Export 119');
-  await press('button', /MBOX/);
+  await pressButton('Export 119');
+  await pressButton(/MBOX/);
 
   await waitFor(() =>
     expect(listRecentJobs(context)).toMatchObject([{ state: 'done', processed: 119 }]),
@@ -72,9 +85,9 @@ test('select all exports the rows that are not loaded, without a deselected one'
 
 test('changing the filter ends select mode', async () => {
   await renderFolder({ mails: [{ isFlagged: true }] });
-  await press('button', 'Select');
+  await pressButton('Select');
 
-  await press('radio', 'Flagged');
+  await pressControl('radio', 'Flagged');
 
   expect(await screen.findByRole('button', { name: 'Select' })).toBeOnTheScreen();
 });
@@ -90,7 +103,7 @@ test('a long press offers Export item where there is no drag', async () => {
 test('a calendar leads to its month view', async () => {
   await renderFolder({ events: [{}] });
 
-  await press('button', 'Month view');
+  await pressButton('Month view');
 
   expect(await screen.findByRole('button', { name: /Next month/ })).toBeOnTheScreen();
 });
@@ -109,10 +122,10 @@ test('a failed read can be tried again', async () => {
     },
   });
   await renderFolder({ mails: [{ subject: 'Lease' }] }, { wrapAdapters });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await screen.findByRole('button', { name: 'Try again' });
   isFailing = false;
 
-  fireEvent.press(retryButton);
+  await pressButton('Try again');
 
   expect(await screen.findByText('Lease')).toBeOnTheScreen();
 });

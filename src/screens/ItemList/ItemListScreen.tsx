@@ -2,10 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
 import { IconButton } from '../../components/IconButton';
+import { ItemSelectionBar } from '../../components/items/ItemSelectionBar';
 import { PagedEntryList } from '../../components/items/PagedEntryList';
 import { SelectButton } from '../../components/items/SelectButton';
-import { SelectionBar } from '../../components/items/SelectionBar';
-import { Pill, PillBar } from '../../components/Pill';
+import { usePagedReadingPane } from '../../components/items/usePagedReadingPane';
+import { SplitView } from '../../components/reader/SplitView';
 import { Screen } from '../../components/Screen';
 import { FOLDER_STYLES, KIND_STYLES } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
@@ -18,16 +19,9 @@ import { getArchive, listFolders } from '../../services/archives/archiveQueries'
 import { listItemPage } from '../../services/browse/itemQueries';
 import { AppError } from '../../types/errors';
 import type { FolderKind } from '../../types/model';
-import type { ItemFlag } from '../../types/query';
 import { formatCount } from '../../utils/format';
 import { EmptyFolderState } from './EmptyFolderState';
-
-const FILTERS: { flag?: ItemFlag; label: string; folderKinds: FolderKind[] }[] = [
-  { label: 'All', folderKinds: ['mail', 'calendar'] },
-  { flag: 'unread', label: 'Unread', folderKinds: ['mail'] },
-  { flag: 'flagged', label: 'Flagged', folderKinds: ['mail'] },
-  { flag: 'attachments', label: 'Attachments', folderKinds: ['mail', 'calendar'] },
-];
+import { ItemListFilters, type ListFilters } from './ItemListFilters';
 
 /** A calendar's header has one more button, and no room for the order. */
 const ORDER_SUFFIXES: Partial<Record<FolderKind, string>> = {
@@ -43,12 +37,13 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
   const { archiveId, folderId } = route.params;
   const folder = useServiceQuery(listFolders, [archiveId]).find(({ id }) => id === folderId);
   const { isIncomplete } = useServiceQuery(getArchive, [archiveId]);
-  const [flag, setFlag] = useState<ItemFlag>();
+  const [filters, setFilters] = useState<ListFilters>({});
   const query = useMemo(
-    () => ({ archiveId, folderIds: [folderId], flag }),
-    [archiveId, folderId, flag],
+    () => ({ archiveId, folderIds: [folderId], ...filters }),
+    [archiveId, folderId, filters],
   );
   const pages = useItemPages(listItemPage, query);
+  const pane = usePagedReadingPane(pages);
   const filteredCount = useItemCount(query);
   const selector = useItemSelection(query);
 
@@ -59,7 +54,6 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
   const { noun } = KIND_STYLES[FOLDER_STYLES[folder.kind].itemKind];
   const subtitle = formatCount(count, noun) + (ORDER_SUFFIXES[folder.kind] ?? '');
   const isListed = folder.itemCount > 0 && folder.kind !== 'tasks';
-  const filters = FILTERS.filter(({ folderKinds }) => folderKinds.includes(folder.kind));
 
   const actions = (
     <>
@@ -77,61 +71,60 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
           onPress={() => navigation.push('Search', { archiveId, folderId })}
         />
       )}
-      {count > 0 && <SelectButton selector={selector} />}
+      {count > 0 && (
+        <SelectButton
+          isSelecting={selector.state !== null}
+          onStart={() => selector.resetSelection(false)}
+          onEnd={selector.endSelection}
+        />
+      )}
     </>
   );
 
   return (
-    <Screen
-      isScrollable={false}
-      title={folder.name}
-      subtitle={isListed ? subtitle : undefined}
-      actions={isListed && actions}
-      footer={
-        selector.state && (
-          <SelectionBar archiveId={archiveId} selector={selector} totalCount={filteredCount} />
-        )
-      }
-    >
-      {isListed && filters.length > 0 && (
-        <View role="radiogroup" aria-label="Show" style={styles.filters}>
-          <PillBar>
-            {filters.map((filter) => (
-              <Pill
-                key={filter.label}
-                label={filter.label}
-                isSelected={filter.flag === flag}
-                onPress={() => setFlag(filter.flag)}
-              />
-            ))}
-          </PillBar>
-        </View>
-      )}
-      <PagedEntryList
-        pages={pages}
-        headerStyle="monthOrInitial"
-        layout={OUTGOING_FOLDER_NAME.test(folder.name) ? 'outgoing' : 'standard'}
-        selector={selector}
-        header={
-          isIncomplete ? (
-            <View style={styles.notice}>
-              <IncompleteNotice />
-            </View>
-          ) : null
+    <SplitView pane={pane}>
+      <Screen
+        isScrollable={false}
+        title={folder.name}
+        subtitle={isListed ? subtitle : undefined}
+        actions={isListed && actions}
+        footer={
+          selector.state && (
+            <ItemSelectionBar
+              archiveId={archiveId}
+              selector={selector}
+              totalCount={filteredCount}
+            />
+          )
         }
-        emptyState={
-          <EmptyFolderState
-            folder={folder}
-            flag={pages.loaded?.query.flag}
-            onShowAll={() => setFlag(undefined)}
-          />
-        }
-      />
-    </Screen>
+      >
+        {isListed && <ItemListFilters folder={folder} filters={filters} onChange={setFilters} />}
+        <PagedEntryList
+          pages={pages}
+          pane={pane}
+          headerStyle="monthOrInitial"
+          layout={OUTGOING_FOLDER_NAME.test(folder.name) ? 'outgoing' : 'standard'}
+          selector={selector}
+          header={
+            isIncomplete ? (
+              <View style={styles.notice}>
+                <IncompleteNotice />
+              </View>
+            ) : null
+          }
+          emptyState={
+            <EmptyFolderState
+              folder={folder}
+              filters={pages.loaded?.query ?? filters}
+              onShowAll={() => setFilters({})}
+            />
+          }
+        />
+      </Screen>
+    </SplitView>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  filters: { paddingBottom: SPACING.xs },
 });

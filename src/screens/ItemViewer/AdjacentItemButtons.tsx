@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
+import type { ViewerParams } from '../../components/reader/ItemViewer';
 import { useAsyncServiceQuery } from '../../hooks/useAsyncServiceQuery';
 import { getAdjacentItemIds } from '../../services/browse/itemQueries';
-import type { ItemQuery } from '../../types/query';
+import type { ServiceContext } from '../../services/serviceContext';
 
 interface AdjacentItemButtonsProps {
-  query: ItemQuery;
-  itemId: number;
+  params: ViewerParams;
   onSelect: (itemId: number) => void;
 }
 
-export function AdjacentItemButtons({
-  query,
-  itemId,
-  onSelect,
-}: AdjacentItemButtonsProps): ReactElement {
-  const result = useAsyncServiceQuery(getAdjacentItemIds, [query, itemId]);
+async function findAdjacentItemIds(
+  context: ServiceContext,
+  { itemId, query, itemIds = [] }: ViewerParams,
+): ReturnType<typeof getAdjacentItemIds> {
+  if (query) {
+    return getAdjacentItemIds(context, query, itemId);
+  }
+  const index = itemIds.indexOf(itemId);
+  return { previousId: itemIds[index - 1] ?? null, nextId: itemIds[index + 1] ?? null };
+}
+
+export function AdjacentItemButtons({ params, onSelect }: AdjacentItemButtonsProps): ReactElement {
+  const result = useAsyncServiceQuery(findAdjacentItemIds, [params]);
   const { previousId, nextId } =
     result.status === 'done' ? result.value : { previousId: null, nextId: null };
   return (

@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { createFakeDragSource } from '../../../dev/fakeDragSource';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressButton } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import { deleteArchive } from '../../services/archives/deleteArchive';
@@ -13,23 +14,12 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const BO = { name: 'Bo Chen', address: 'bo@example.com' };
 
-let context;
-
-const waitForReads = () =>
-  waitFor(() => expect(context.tasks.hasTask({ kind: 'read' })).toBe(false));
-
 async function renderViewer(description, { params = {}, views = {}, unlocked = true } = {}) {
-  context = await createTestContext({ unlocked });
+  const context = await createTestContext({ unlocked });
   const archive = await importFixture(context, description);
   await buildSearchIndex(context, archive.id);
   await renderApp(context, { name: 'ItemViewer', params: { itemId: 1, ...params } }, views);
-  await waitForReads();
   return context;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await waitForReads();
 }
 
 const getHtmlView = () => screen.getByTestId('html-view');
@@ -235,7 +225,7 @@ describe('states', () => {
   });
 
   test('deleting the archive replaces the open mail with a message', async () => {
-    await renderViewer({ mails: [{}] });
+    const context = await renderViewer({ mails: [{}] });
 
     await act(() => deleteArchive(context, 1));
 

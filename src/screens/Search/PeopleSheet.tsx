@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SearchField } from '../../components/SearchField';
@@ -11,6 +11,9 @@ import { findPeople } from '../../services/search/people';
 import type { Mailbox } from '../../types/recordParts';
 import { PersonRow } from './PersonRow';
 import { hasPerson, togglePerson } from './searchFilters';
+
+/** In a lower window, a footer above the keyboard would leave no room for the field. */
+const MIN_FOOTER_WINDOW_HEIGHT = 500;
 
 interface PeoplePickerProps {
   archiveId?: number;
@@ -64,13 +67,14 @@ export function PeopleSheet({
   onClose,
   ...pickerProps
 }: PeopleSheetProps): ReactElement {
+  const hasFooter = useWindowDimensions().height >= MIN_FOOTER_WINDOW_HEIGHT;
   return (
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
       title="People"
       isFullHeight
-      footer={<Button label="Show results" onPress={onClose} />}
+      footer={hasFooter && <Button label="Show results" onPress={onClose} />}
     >
       <PeoplePicker {...pickerProps} />
     </Sheet>

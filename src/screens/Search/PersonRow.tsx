@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { getAddressCaption } from '../../components/reader/addressCaption';
 import { Row } from '../../components/Row';
 import type { Person } from '../../types/query';
-import { formatNumber } from '../../utils/format';
-import { getMailboxLabel, isInternetAddress } from '../../utils/mailbox';
+import { getMailboxLabel } from '../../utils/mailbox';
 
 interface PersonRowProps {
   person: Person;
@@ -14,16 +14,16 @@ interface PersonRowProps {
 }
 
 export function PersonRow({ person, isChecked, onPress }: PersonRowProps): ReactElement {
-  const { name, address, itemCount } = person;
   const title = getMailboxLabel(person);
   const rowProps = {
     title,
     titleLineCount: 1,
-    caption: name && isInternetAddress(address) ? address : undefined,
+    caption: getAddressCaption(person),
+    captionLineCount: 1,
     leading: <Avatar name={title} />,
   };
   return isChecked === undefined ? (
-    <Row {...rowProps} value={formatNumber(itemCount)} onPress={onPress} />
+    <Row {...rowProps} onPress={onPress} />
   ) : (
     <ChoiceRow {...rowProps} control="checkbox" isChecked={isChecked} onChange={onPress} />
   );

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { DateRangeSheet } from '../../components/dates/DateRangeSheet';
-import { describeDateRange } from '../../components/dates/describeDateRange';
+import type { ReactElement } from 'react';
+import { DatePill } from '../../components/filters/DatePill';
+import { OptionSheet } from '../../components/filters/OptionSheet';
+import { SheetPill } from '../../components/filters/SheetPill';
 import { FolderPickerSheet } from '../../components/folders/FolderPickerSheet';
 import { Pill, PillBar } from '../../components/Pill';
 import { KIND_STYLES } from '../../constants/itemKinds';
@@ -8,11 +9,9 @@ import { getPersonKey } from '../../services/search/personKey';
 import { ITEM_KINDS, type Archive, type ItemKind } from '../../types/model';
 import { formatCount } from '../../utils/format';
 import { getMailboxLabel } from '../../utils/mailbox';
-import { OptionSheet } from './OptionSheet';
+import { ArchiveSheet } from './ArchiveSheet';
 import { PeopleSheet } from './PeopleSheet';
 import { togglePerson, type SearchFilters } from './searchFilters';
-
-type SheetName = 'Archive' | 'Type' | 'Folder' | 'Date' | 'People';
 
 const KIND_OPTIONS = [
   { value: null, title: 'Everything', icon: 'apps' as const },
@@ -42,91 +41,78 @@ export function SearchFilterBar({
   onChange,
 }: SearchFilterBarProps): ReactElement {
   const { archiveId, kind, folderIds, dateRange, people } = filters;
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const update = (changes: Partial<SearchFilters>): void => onChange({ ...filters, ...changes });
-  const getSheetProps = (name: SheetName): { isVisible: boolean; onClose: () => void } => ({
-    isVisible: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
-
-  function renderPill(name: SheetName, value?: string | null): ReactElement {
-    return (
-      <Pill
-        label={value ?? name}
-        accessibilityLabel={value ? `${name}: ${value}` : name}
-        isSelected={Boolean(value)}
-        trailingIcon="chevron-down"
-        onPress={() => setOpenSheet(name)}
-      />
-    );
-  }
-
+  const changeFilters = (changes: Partial<SearchFilters>): void =>
+    onChange({ ...filters, ...changes });
   return (
-    <>
-      <PillBar>
-        {people.map((person) => (
-          <Pill
-            key={getPersonKey(person)}
-            label={getMailboxLabel(person)}
-            accessibilityLabel={`Remove ${getMailboxLabel(person)}`}
-            isSelected
-            trailingIcon="close"
-            onPress={() => update({ people: togglePerson(people, person) })}
-          />
-        ))}
-        {people.length === 0 ? (
-          renderPill('People')
-        ) : (
-          <Pill
-            label="Add person"
-            isSelected={false}
-            trailingIcon="add"
-            onPress={() => setOpenSheet('People')}
+    <PillBar>
+      {people.map((person) => (
+        <Pill
+          key={getPersonKey(person)}
+          label={getMailboxLabel(person)}
+          accessibilityLabel={`Remove ${getMailboxLabel(person)}`}
+          isSelected
+          trailingIcon="close"
+          onPress={() => changeFilters({ people: togglePerson(people, person) })}
+        />
+      ))}
+      <SheetPill
+        name={people.length === 0 ? 'People' : 'Add person'}
+        trailingIcon={people.length === 0 ? 'chevron-down' : 'add'}
+        renderSheet={(sheetProps) => (
+          <PeopleSheet
+            {...sheetProps}
+            archiveId={archiveId}
+            people={people}
+            onChange={(chosenPeople) => changeFilters({ people: chosenPeople })}
           />
         )}
-        {archives.length > 1 &&
-          renderPill('Archive', archives.find(({ id }) => id === archiveId)?.displayName)}
-        {archiveId !== undefined &&
-          renderPill('Folder', folderIds && describeFolders(folderIds, folderLabels))}
-        {renderPill('Type', kind && KIND_STYLES[kind].countLabel)}
-        {renderPill('Date', dateRange && describeDateRange(dateRange))}
-      </PillBar>
-      <PeopleSheet
-        {...getSheetProps('People')}
-        archiveId={archiveId}
-        people={people}
-        onChange={(chosenPeople) => update({ people: chosenPeople })}
       />
-      <OptionSheet<number | undefined>
-        {...getSheetProps('Archive')}
-        title="Archive"
-        options={[
-          { value: undefined, title: 'All archives' },
-          ...archives.map(({ id, displayName }) => ({ value: id, title: displayName })),
-        ]}
-        selectedValue={archiveId}
-        onChange={(chosenId) => update({ archiveId: chosenId, folderIds: null })}
-      />
-      {archiveId !== undefined && (
-        <FolderPickerSheet
-          {...getSheetProps('Folder')}
-          archiveId={archiveId}
-          selectedFolderIds={folderIds}
-          onChange={(chosenIds) => update({ folderIds: chosenIds })}
+      {archives.length > 1 && (
+        <SheetPill
+          name="Archive"
+          value={archives.find(({ id }) => id === archiveId)?.displayName}
+          renderSheet={(sheetProps) => (
+            <ArchiveSheet
+              {...sheetProps}
+              archives={archives}
+              filters={filters}
+              onChange={onChange}
+            />
+          )}
         />
       )}
-      <OptionSheet<ItemKind | null>
-        {...getSheetProps('Type')}
-        title="Type"
-        options={KIND_OPTIONS}
-        selectedValue={kind}
-        onChange={(chosenKind) => update({ kind: chosenKind })}
-      />
-      <DateRangeSheet
-        {...getSheetProps('Date')}
+      {archiveId !== undefined && (
+        <SheetPill
+          name="Folder"
+          value={folderIds && describeFolders(folderIds, folderLabels)}
+          renderSheet={(sheetProps) => (
+            <FolderPickerSheet
+              {...sheetProps}
+              archiveId={archiveId}
+              selectedFolderIds={folderIds}
+              onChange={(chosenIds) => changeFilters({ folderIds: chosenIds })}
+            />
+          )}
+        />
+      )}
+      <DatePill
+        archiveId={archiveId}
         value={dateRange}
-        onChange={(chosenRange) => update({ dateRange: chosenRange })}
+        onChange={(chosenRange) => changeFilters({ dateRange: chosenRange })}
       />
-    </>
+      <SheetPill
+        name="Type"
+        value={kind && KIND_STYLES[kind].countLabel}
+        renderSheet={(sheetProps) => (
+          <OptionSheet<ItemKind | null>
+            {...sheetProps}
+            title="Type"
+            options={KIND_OPTIONS}
+            selectedValue={kind}
+            onChange={(chosenKind) => changeFilters({ kind: chosenKind })}
+          />
+        )}
+      />
+    </PillBar>
   );
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressButton, pressControl } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createIndexedArchive, importAndIndex } from '../../../tests/support/searchFixtures';
 import { createTestContext } from '../../../tests/support/testContext';
@@ -24,10 +25,6 @@ function typeText(text) {
   fireEvent.changeText(screen.getByLabelText('Words, names or files'), text);
 }
 
-async function press(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 test('results appear while typing, with the matching word set apart', async () => {
   await renderSearch();
 
@@ -42,8 +39,8 @@ test('the type filter narrows the results', async () => {
   typeText('kyoto');
   await screen.findByText('Lease');
 
-  await press('button', 'Type');
-  await press('radio', 'Notes');
+  await pressButton('Type');
+  await pressControl('radio', 'Notes');
 
   await waitFor(() => expect(screen.queryByText('Lease')).toBeNull());
   expect(screen.getByText('Packing list')).toBeOnTheScreen();
@@ -53,7 +50,7 @@ test('when the filters leave nothing, they can be cleared', async () => {
   await renderSearch({ people: [BO] });
   typeText('lunch');
 
-  await press('button', 'Clear filters');
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('Lunch')).toBeOnTheScreen();
 });
@@ -62,9 +59,9 @@ test('a name-only sender can be added to a person', async () => {
   await renderSearch({ people: [BO] });
   await screen.findByText(/^1 result/);
 
-  await press('button', 'Add person');
-  await press('checkbox', /^Maya Okafor/);
-  await press('button', 'Show results');
+  await pressButton('Add person');
+  await pressControl('checkbox', /^Maya Okafor/);
+  await pressButton('Show results');
 
   expect(await screen.findByText(/^2 results/)).toBeOnTheScreen();
 });
@@ -72,10 +69,10 @@ test('a name-only sender can be added to a person', async () => {
 test('the items of a person can be exported', async () => {
   const context = await renderSearch({ people: [BO] });
 
-  await press('button', 'Select');
-  await press('button', 'Select all');
-  await press('button', 'Export 1');
-  await press('button', /MBOX/);
+  await pressButton('Select');
+  await pressButton('Select all');
+  await pressButton('Export 1');
+  await pressButton(/MBOX/);
 
   await waitFor(() =>
     expect(listRecentJobs(context)).toMatchObject([{ state: 'done', processed: 1 }]),
@@ -93,6 +90,18 @@ test('a search of all archives names the archive of each result', async () => {
   expect(screen.getByText('Old job › Inbox')).toBeOnTheScreen();
 });
 
+test('Select in a search of all archives asks for one archive', async () => {
+  const { context } = await createIndexedArchive(DESCRIPTION);
+  await importAndIndex(context, { mails: [{ subject: 'Kyoto' }] }, 'Old job.olm');
+  await renderApp(context, { name: 'Search', params: {} });
+  typeText('kyoto');
+
+  await pressButton('Select');
+  await pressControl('radio', 'Old job');
+
+  expect(await screen.findByText('1 result · Old job')).toBeOnTheScreen();
+});
+
 test('results say that they are incomplete, and fill in when indexing resumes', async () => {
   const context = await createTestContext({ unlocked: true });
   await importFixture(context, DESCRIPTION);
@@ -100,7 +109,7 @@ test('results say that they are incomplete, and fill in when indexing resumes', 
   typeText('studio');
   await screen.findByText('No results yet');
 
-  await press('button', 'Resume');
+  await pressButton('Resume');
 
   expect(await screen.findByText('Lease')).toBeOnTheScreen();
   expect(screen.queryByText('Results may be incomplete')).toBeNull();

@@ -1,9 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IndexNotice } from '../../components/items/IndexNotice';
+import { ItemSelectionBar } from '../../components/items/ItemSelectionBar';
 import { PagedEntryList } from '../../components/items/PagedEntryList';
 import { SelectButton } from '../../components/items/SelectButton';
-import { SelectionBar } from '../../components/items/SelectionBar';
+import { usePagedReadingPane } from '../../components/items/usePagedReadingPane';
+import { SplitView } from '../../components/reader/SplitView';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SPACING } from '../../constants/layout';
@@ -19,6 +21,7 @@ import { getIndexProgress } from '../../services/search/indexing';
 import { searchItems } from '../../services/search/searchItems';
 import type { Person } from '../../types/query';
 import { formatCount } from '../../utils/format';
+import { ArchiveSheet } from './ArchiveSheet';
 import { NoResultsState } from './NoResultsState';
 import { SearchFilterBar } from './SearchFilterBar';
 import { buildItemQuery, hasFilters, NO_FILTERS, type SearchFilters } from './searchFilters';
@@ -47,11 +50,21 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): Reac
   const pages = useItemPages(searchItems, query, progress.indexedCount);
   // Counting reads the whole index, so it starts only when the first page is on screen.
   const count = useItemCount(pages.loaded?.query === query ? query : null, progress.indexedCount);
+  const pane = usePagedReadingPane(pages);
   const selector = useItemSelection(query);
+  const [isChoosingArchive, setIsChoosingArchive] = useState(false);
 
   const scopeName = archives.find(({ id }) => id === archiveId)?.displayName ?? 'All archives';
-  // An export belongs to one archive.
-  const canSelect = archiveId !== undefined && Boolean(pages.loaded?.entries.length);
+  const hasResults = Boolean(pages.loaded?.entries.length);
+
+  /** An export belongs to one archive. */
+  function startSelection(): void {
+    if (archiveId === undefined) {
+      setIsChoosingArchive(true);
+    } else {
+      selector.resetSelection(false);
+    }
+  }
 
   function showPerson(person: Person): void {
     Keyboard.dismiss();
@@ -59,56 +72,75 @@ export function SearchScreen({ route: { params } }: ScreenProps<'Search'>): Reac
   }
 
   return (
-    <Screen
-      isScrollable={false}
-      title="Search"
-      subtitle={count === null ? scopeName : `${formatCount(count, 'result')} · ${scopeName}`}
-      actions={canSelect && <SelectButton selector={selector} />}
-      footer={
-        canSelect &&
-        selector.state && (
-          <SelectionBar archiveId={archiveId} selector={selector} totalCount={count} />
-        )
-      }
-    >
-      <View style={styles.field}>
-        <SearchField
-          label="Words, names or files"
-          value={text}
-          onChangeText={setText}
-          autoFocus={!params.people}
-        />
-      </View>
-      <View style={styles.filters}>
-        <SearchFilterBar
+    <SplitView pane={pane}>
+      <Screen
+        isScrollable={false}
+        title="Search"
+        subtitle={count === null ? scopeName : `${formatCount(count, 'result')} · ${scopeName}`}
+        actions={
+          hasResults && (
+            <SelectButton
+              isSelecting={selector.state !== null}
+              onStart={startSelection}
+              onEnd={selector.endSelection}
+            />
+          )
+        }
+        footer={
+          archiveId !== undefined &&
+          selector.state && (
+            <ItemSelectionBar archiveId={archiveId} selector={selector} totalCount={count} />
+          )
+        }
+      >
+        <View style={styles.field}>
+          <SearchField
+            label="Words, names or files"
+            value={text}
+            onChangeText={setText}
+            autoFocus={!params.people}
+          />
+        </View>
+        <View style={styles.filters}>
+          <SearchFilterBar
+            filters={filters}
+            archives={params.archiveId === undefined ? archives : []}
+            folderLabels={folderLabels}
+            onChange={setFilters}
+          />
+        </View>
+        <IndexNotice progress={progress} title="Results may be incomplete" />
+        {query ? (
+          <PagedEntryList
+            pages={pages}
+            pane={pane}
+            headerStyle="monthOrKind"
+            selector={selector}
+            getLocation={({ folderId }) =>
+              filters.folderIds?.length === 1 ? undefined : folderLabels.get(folderId)
+            }
+            emptyState={
+              <NoResultsState
+                isIndexComplete={progress.isComplete}
+                onClearFilters={
+                  hasFilters(filters) ? () => setFilters({ ...NO_FILTERS, archiveId }) : undefined
+                }
+              />
+            }
+          />
+        ) : (
+          <SearchStart archiveId={archiveId} onPersonPress={showPerson} />
+        )}
+        <ArchiveSheet
+          isVisible={isChoosingArchive}
+          onClose={() => setIsChoosingArchive(false)}
+          message="Results are exported one archive at a time. Choose one, then select its results."
+          archives={archives}
           filters={filters}
-          archives={params.archiveId === undefined ? archives : []}
-          folderLabels={folderLabels}
           onChange={setFilters}
         />
-      </View>
-      <IndexNotice progress={progress} title="Results may be incomplete" />
-      {query ? (
-        <PagedEntryList
-          pages={pages}
-          headerStyle="monthOrKind"
-          selector={selector}
-          getLocation={({ folderId }) =>
-            filters.folderIds?.length === 1 ? undefined : folderLabels.get(folderId)
-          }
-          emptyState={
-            <NoResultsState
-              isIndexComplete={progress.isComplete}
-              onClearFilters={
-                hasFilters(filters) ? () => setFilters({ ...NO_FILTERS, archiveId }) : undefined
-              }
-            />
-          }
-        />
-      ) : (
-        <SearchStart archiveId={archiveId} onPersonPress={showPerson} />
-      )}
-    </Screen>
+      </Screen>
+    </SplitView>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../AppText';
 import { SPACING } from '../../constants/layout';
 
 /** A longer title is set smaller, so that it is shown whole and leaves room for the body. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
 import type { IconName } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';

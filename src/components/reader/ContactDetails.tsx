@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
 import { SPACING } from '../../constants/layout';
 import { describePosition, listContactFields } from '../../formats/description/contactFields';
 import type { ContactRecord } from '../../types/contactRecords';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { describeRecurrence } from '../../calendar/describeRecurrence';
 import { parseLocalDate } from '../../calendar/localDays';
 import { listOccurrences } from '../../calendar/occurrences';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Section } from '../Section';
 import {
   AVAILABILITY_LABELS,
   describeExceptions,
@@ -13,6 +13,7 @@ import {
   describeReminder,
   ROLE_LABELS,
 } from '../../formats/description/eventText';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import {
   convertDayToDate,
   DEVICE_TIME_ZONE,
@@ -135,7 +136,7 @@ export function EventDetails({
     <>
       <ItemTitle
         leading={<DateTile date={date} />}
-        title={event.summary || 'Untitled event'}
+        title={getItemTitle('event', event.summary)}
         caption={event.isPrivate ? `${folderName} · Private` : folderName}
       />
       <EventFacts event={event} times={times} />

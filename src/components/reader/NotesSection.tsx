@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Section } from '../../components/Section';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Section } from '../Section';
 import { splitTextAtLinks } from '../../formats/html/links';
 import { useViewerActions } from './viewerActions';
 

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { useAppNavigation } from '../../navigation/routes';
 import { countConversationMails } from '../../services/browse/conversation';
 import { formatCount } from '../../utils/format';
+import { useViewerActions } from './viewerActions';
 
 /** Appears once the search index knows of another email in the thread. */
 export function ConversationButton({ itemId }: { itemId: number }): ReactElement | null {
-  const navigation = useAppNavigation();
+  const { showConversation } = useViewerActions();
   const { fill, text } = useTheme().tones.blue;
   const mailCount = useServiceQuery(countConversationMails, [itemId], ['index']);
-  if (mailCount < 2) {
+  if (mailCount < 2 || !showConversation) {
     return null;
   }
   const countText = formatCount(mailCount, 'email');
   return (
     <Touchable
       aria-label={`Conversation, ${countText}`}
-      onPress={() => navigation.navigate('Conversation', { itemId })}
+      onPress={showConversation}
       style={styles.target}
     >
       <View style={[styles.pill, { backgroundColor: fill }]}>

@@ -11,6 +11,8 @@ export interface ViewerActions {
   showLink(url: string): void;
   /** Opens Search for the mail and events of `people`. */
   searchPeople(people: Mailbox[]): void;
+  /** Null when the item was opened from its conversation. */
+  showConversation: (() => void) | null;
   /** Reports whether the item's title has scrolled off the screen. */
   setIsTitleHidden(isTitleHidden: boolean): void;
 }

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Draggable } from '../../components/drag/Draggable';
-import { IconTile } from '../../components/IconTile';
-import { getAttachmentStyle } from '../../components/reader/attachmentStyle';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { Draggable } from '../drag/Draggable';
+import { IconTile } from '../IconTile';
+import { getAttachmentStyle } from './attachmentStyle';
+import { Touchable } from '../Touchable';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { describeAttachmentSize } from '../../formats/description/attachmentText';
 import { showErrorToast } from '../../hooks/feedback';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useShareAnchor } from '../../hooks/useShareAnchor';
 import {
   openAttachment,
@@ -31,21 +32,25 @@ function AttachmentChip({
   const context = useServiceContext();
   const theme = useTheme();
   const anchor = useShareAnchor();
+  const maxWidth = useHasLargeText() ? 300 : 230;
   const { fileName, mimeType, content } = attachment;
   const isIntact = content.type === 'bytes' || (content.type === 'range' && !content.isDamaged);
   const sizeText = describeAttachmentSize(attachment);
-  const open = (): Promise<void> => openAttachment(context, itemId, attachmentIndex, anchor);
+  const openFile = (): Promise<void> => openAttachment(context, itemId, attachmentIndex, anchor);
   return (
     <Draggable
       createFile={() => writeAttachmentToTemporaryFile(context, itemId, attachmentIndex)}
-      onFallback={() => void open().catch(showErrorToast)}
+      onFallback={() => void openFile().catch(showErrorToast)}
     >
       {(onLongPress) => (
         <Touchable
           aria-label={`Attachment ${fileName}, ${sizeText}`}
-          onPress={open}
+          onPress={openFile}
           onLongPress={onLongPress}
-          style={[styles.chip, { backgroundColor: theme.card, borderColor: theme.border }]}
+          style={[
+            styles.chip,
+            { maxWidth, backgroundColor: theme.card, borderColor: theme.border },
+          ]}
         >
           {(isPending) => (
             <>
@@ -110,7 +115,6 @@ const styles = StyleSheet.create({
   stripContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   chip: {
     minWidth: 140,
-    maxWidth: 230,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

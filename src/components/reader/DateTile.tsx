@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText } from '../AppText';
 import { LIGHT_THEME } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '../../components/IconTile';
+import { IconTile } from '../IconTile';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import { describeRecord } from '../../formats/description/describeRecord';
 import type { OpenedItem } from '../../services/reader/openItem';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import type { IconName } from '../../constants/itemKinds';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';

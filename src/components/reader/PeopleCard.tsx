@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Row';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
 import { showErrorToast } from '../../hooks/feedback';
 import type { Mailbox } from '../../types/recordParts';
 import { formatNumber } from '../../utils/format';
-import { getMailboxLabel, isInternetAddress } from '../../utils/mailbox';
+import { getMailboxLabel } from '../../utils/mailbox';
+import { getAddressCaption } from './addressCaption';
 import { copyText, useViewerActions } from './viewerActions';
 
 const INITIAL_ROW_COUNT = 8;
@@ -18,12 +19,6 @@ export interface PersonEntry {
   headerLabel?: string;
   /** Shown in place of the address, such as "Organizer". */
   roleLabel?: string;
-}
-
-/** Returns the address unless it is the label already, or an X.500 path that tells nobody anything. */
-export function getAddressCaption(person: Mailbox): string {
-  const { address } = person;
-  return address !== getMailboxLabel(person) && isInternetAddress(address) ? address : '';
 }
 
 function PersonRow({ person, headerLabel, roleLabel }: PersonEntry): ReactElement {

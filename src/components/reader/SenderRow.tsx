@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { SPACING } from '../../constants/layout';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { MailRecord } from '../../types/mailRecords';
 import { formatDate, formatDateTime, formatTime } from '../../utils/format';
 import { getMailboxLabel } from '../../utils/mailbox';
-import { getAddressCaption } from './PeopleCard';
+import { getAddressCaption } from './addressCaption';
 import { useViewerActions } from './viewerActions';
 
 function SentTime({ mail, isStacked }: { mail: MailRecord; isStacked: boolean }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
 import { SPACING } from '../../constants/layout';
 import type { Field } from '../../formats/description/describeRecord';
 import { useHasLargeText } from '../../hooks/useHasLargeText';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { Touchable } from '../../components/Touchable';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Touchable } from '../Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import { listAddressHeaders, listMailDetails } from '../../formats/description/describeRecord';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import type { OpenedItem } from '../../services/reader/openItem';
 import type { MailRecord } from '../../types/mailRecords';
 import { formatNumber } from '../../utils/format';
@@ -41,7 +41,7 @@ export function MailDetails({
   );
   return (
     <>
-      <ItemTitle title={mail.subject || 'No subject'} />
+      <ItemTitle title={getItemTitle('mail', mail.subject)} />
       <View style={styles.addresses}>
         <SenderRow mail={mail} />
         <View style={styles.summaryRow}>
@@ -74,11 +74,6 @@ export function MailDetails({
           title="Only the beginning of this email is in the archive"
           detail="Let Outlook finish syncing, then export it again to get the rest."
         />
-      )}
-      {!body && (
-        <Card isPadded>
-          <AppText color="secondary">This email has no text.</AppText>
-        </Card>
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Sheet } from '../../components/Sheet';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Sheet } from '../Sheet';
 import { getLinkDestination } from '../../formats/html/links';
 import { copyText, openUrl } from './viewerActions';
 

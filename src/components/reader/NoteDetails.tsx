@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
+import { AppText } from '../AppText';
+import { IconTile } from '../IconTile';
 import { KIND_STYLES } from '../../constants/itemKinds';
+import { getItemTitle } from '../../formats/description/itemTitle';
 import type { OpenedItem } from '../../services/reader/openItem';
 import type { NoteRecord } from '../../types/mailRecords';
 import { formatDate, formatDateTime } from '../../utils/format';
 import { ItemTitle } from './ItemTitle';
 
-export function NoteDetails({
-  record: note,
-  folderName,
-  body,
-}: OpenedItem<NoteRecord>): ReactElement {
+export function NoteDetails({ record: note, folderName }: OpenedItem<NoteRecord>): ReactElement {
   const { createdAt, modifiedAt, categories } = note;
   const { icon, tone } = KIND_STYLES.note;
   const dates = [
@@ -23,18 +19,13 @@ export function NoteDetails({
     <>
       <ItemTitle
         leading={<IconTile icon={icon} tone={tone} size={52} />}
-        title={note.title || 'Untitled note'}
+        title={getItemTitle('note', note.title)}
         caption={[folderName, ...categories].join(' · ')}
       />
       {dates.length > 0 && (
         <AppText variant="caption" color="secondary">
           {dates.join(' · ')}
         </AppText>
-      )}
-      {!body && (
-        <Card isPadded>
-          <AppText color="secondary">This note has no text.</AppText>
-        </Card>
       )}
     </>
   );

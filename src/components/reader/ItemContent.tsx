@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../components/Notice';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import type { OpenedItem } from '../../services/reader/openItem';
 import type { Timestamp } from '../../types/time';
@@ -34,6 +36,7 @@ function renderDetails({ openedItem, occurrenceStart }: ItemContentProps): React
 export function ItemContent(props: ItemContentProps): ReactElement {
   const { item, record, body } = props.openedItem;
   const { noun } = KIND_STYLES[record.kind];
+  const isBodyMissing = !body && (record.kind === 'mail' || record.kind === 'note');
   return (
     <ItemLayout body={body} bodyLabel={`Text of the ${noun}`}>
       {item.errorCode === 'checksumMismatch' && (
@@ -44,6 +47,11 @@ export function ItemContent(props: ItemContentProps): ReactElement {
         />
       )}
       {renderDetails(props)}
+      {isBodyMissing && (
+        <Card isPadded>
+          <AppText color="secondary">This {noun} has no text.</AppText>
+        </Card>
+      )}
     </ItemLayout>
   );
 }

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import type { RowProps } from '../../components/Row';
-import { Sheet, type SheetProps } from '../../components/Sheet';
+import { Card } from '../Card';
+import { ChoiceRow } from '../ChoiceRow';
+import type { RowProps } from '../Row';
+import { Sheet, type SheetProps } from '../Sheet';
 
 interface Option<Value> extends Pick<RowProps, 'title' | 'icon' | 'tone'> {
   value: Value;
 }
 
-interface OptionSheetProps<Value> extends Pick<SheetProps, 'isVisible' | 'onClose' | 'title'> {
+interface OptionSheetProps<Value> extends Pick<
+  SheetProps,
+  'isVisible' | 'onClose' | 'title' | 'message'
+> {
   options: Option<Value>[];
   selectedValue: Value;
   onChange: (value: Value) => void;

@@ -1,9 +1,9 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { SPACING } from '../../constants/layout';
 import type { ViewerBody } from '../../formats/html/viewerDocument';
 import { formatCount } from '../../utils/format';
@@ -43,6 +43,8 @@ export function ItemLayout({ body, bodyLabel, children }: ItemLayoutProps): Reac
   const isBodyScrolledRef = useRef(false);
   const isTitleHiddenRef = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
+
+  useEffect(() => () => setIsTitleHidden(false), [setIsTitleHidden]);
 
   function handleBodyScroll(offsetY: number): void {
     const isBodyScrolled = offsetY > 0;
