@@ -1,6 +1,7 @@
 import type { RecordKind } from '../../types/model';
 import { toBinaryString } from '../../utils/bytes';
 import { XmlElement } from '../xml/xmlElement';
+import { isInArchiveTree } from './entryNames';
 
 const TITLE_PATTERN =
   /<OPF(?:MessageCopySubject|CalendarEventCopySummary|(?:Contact|Group)CopyDisplayName|NoteCopyTitle|TaskCopyName)(?:\s[^<>]{0,100})?>([^<]{0,500})/;
@@ -24,9 +25,8 @@ export function salvageTitle(xml: string): string {
 
 /** Returns the kind that Outlook stores under this name, for a file whose root is unreadable. */
 export function guessCollectionKind(entryName: string): RecordKind | null {
-  const isInArchiveTree = /^(?:Local|Accounts)\//.test(entryName);
   const fileName = entryName.slice(entryName.lastIndexOf('/') + 1);
-  return isInArchiveTree ? (KINDS_BY_FILE_NAME.get(fileName) ?? null) : null;
+  return isInArchiveTree(entryName) ? (KINDS_BY_FILE_NAME.get(fileName) ?? null) : null;
 }
 
 /** Returns the `elementCount` of a file's root, or 0. Finding fewer records means that some are lost. */

@@ -21,6 +21,11 @@ export function normalizeEntryName(name: string): string {
   return (root?.[1] ? path.slice(root.index + 1) : path).normalize('NFC');
 }
 
+/** True for a name below `Local` or `Accounts`, with or without a wrapping directory. */
+export function isInArchiveTree(name: string): boolean {
+  return ROOT_DIRECTORY_PATTERN.test(normalizeEntryName(name));
+}
+
 export function isSystemFile(name: string): boolean {
   return SYSTEM_FILE_PATTERN.test(name);
 }
@@ -37,7 +42,8 @@ export function getEntryRole(name: string): EntryRole | null {
     return isInMail && !path.endsWith(`/${MESSAGES_DIRECTORY}/`) ? 'mailFolder' : null;
   }
   if (name.slice(-4).toLowerCase() !== '.xml') {
-    return 'unrecognized';
+    // An attachment URL can name any entry. A payload that no record names is logged too.
+    return isInArchiveTree(name) ? 'payload' : 'unrecognized';
   }
   return isInMail ? 'message' : 'collection';
 }

@@ -3,6 +3,7 @@ import type { ZipEntry } from '../../types/zipEntry';
 import { findCentralDirectory } from './endRecords';
 import {
   createView,
+  findDecodingError,
   parseHeader,
   readExactly,
   UINT32_RANGE,
@@ -66,6 +67,10 @@ export function* readCentralDirectory(source: ZipSource): Generator<ZipEntry, bo
             ? statedOffset
             : unwrapOffset(statedOffset, previousOffset, directory),
       });
+      const decodingError = findDecodingError(entry);
+      if (decodingError) {
+        throw decodingError;
+      }
       if (Math.max(entry.headerOffset, entry.compressedSize) > directory.offset) {
         return false;
       }

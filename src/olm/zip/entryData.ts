@@ -9,6 +9,7 @@ export type EntryCondition = 'intact' | 'damaged' | 'truncated';
 const STORED_CHUNK_LENGTH = 256 * 1024;
 const INFLATED_CHUNK_LENGTH = 64 * 1024;
 const MIN_INPUT_LENGTH = 256;
+const UNKNOWN_RATIO_INPUT_LENGTH = 2048;
 
 /** Returns how much input decodes to about one chunk. */
 function getInputLength(entry: ZipEntry): number {
@@ -17,6 +18,32 @@ function getInputLength(entry: ZipEntry): number {
   }
   const compressionRatio = Math.max(1, entry.size / Math.max(1, entry.compressedSize));
   return Math.max(MIN_INPUT_LENGTH, Math.ceil(INFLATED_CHUNK_LENGTH / compressionRatio));
+}
+
+/** Yields a chunk, which can be empty, for each `inputLength` bytes. Stops at invalid data. */
+function* decodeChunks(
+  source: ZipSource,
+  entry: ZipEntry,
+  dataOffset: number,
+  inputLength: number,
+): Generator<Uint8Array, void> {
+  const decoder = entry.method === METHOD_STORED ? new UnzipPassThrough() : new UnzipInflate();
+  const chunks: Uint8Array[] = [];
+  let hasFailed = false;
+  decoder.ondata = (error, chunk) => {
+    if (error) {
+      hasFailed = true;
+    } else {
+      chunks.push(chunk);
+    }
+  };
+  const dataEnd = dataOffset + entry.compressedSize;
+  const readEnd = Math.min(dataEnd, source.size);
+  for (let offset = dataOffset; offset < readEnd && !hasFailed; offset += inputLength) {
+    const length = Math.min(inputLength, readEnd - offset);
+    decoder.push(readExactly(source, offset, length), offset + length === dataEnd);
+    yield* chunks.splice(0);
+  }
 }
 
 /**
@@ -28,36 +55,39 @@ export function* decodeEntry(
   entry: ZipEntry,
   dataOffset: number,
 ): Generator<Uint8Array, EntryCondition> {
-  const decoder = entry.method === METHOD_STORED ? new UnzipPassThrough() : new UnzipInflate();
-  const chunks: Uint8Array[] = [];
-  let hasFailed = false;
-  decoder.ondata = (error, chunk) => {
-    if (error) {
-      hasFailed = true;
-    } else {
-      chunks.push(chunk);
-    }
-  };
-
-  const dataEnd = dataOffset + entry.compressedSize;
-  const readEnd = Math.min(dataEnd, source.size);
-  const inputLength = getInputLength(entry);
   let crc = 0;
   let decodedLength = 0;
-  for (let offset = dataOffset; offset < readEnd && !hasFailed; offset += inputLength) {
-    const length = Math.min(inputLength, readEnd - offset);
-    decoder.push(readExactly(source, offset, length), offset + length === dataEnd);
-    for (const chunk of chunks.splice(0)) {
-      decodedLength += chunk.length;
-      if (decodedLength > entry.size) {
-        return 'damaged';
-      }
-      crc = source.codecs.updateCrc32(crc, chunk);
-      yield chunk;
+  for (const chunk of decodeChunks(source, entry, dataOffset, getInputLength(entry))) {
+    decodedLength += chunk.length;
+    if (decodedLength > entry.size) {
+      return 'damaged';
     }
+    crc = source.codecs.updateCrc32(crc, chunk);
+    yield chunk;
   }
-  if (readEnd < dataEnd) {
+  if (dataOffset + entry.compressedSize > source.size) {
     return 'truncated';
   }
-  return !hasFailed && decodedLength === entry.size && crc === entry.crc ? 'intact' : 'damaged';
+  return decodedLength === entry.size && crc === entry.crc ? 'intact' : 'damaged';
+}
+
+/**
+ * Returns the decoded length of `entry`, or the first length above `maxSize`. It ignores
+ * `entry.size`, and yields null after each chunk.
+ */
+export function* measureEntry(
+  source: ZipSource,
+  entry: ZipEntry,
+  dataOffset: number,
+  maxSize: number,
+): Generator<null, number> {
+  let size = 0;
+  for (const chunk of decodeChunks(source, entry, dataOffset, UNKNOWN_RATIO_INPUT_LENGTH)) {
+    size += chunk.length;
+    if (size > maxSize) {
+      break;
+    }
+    yield null;
+  }
+  return size;
 }

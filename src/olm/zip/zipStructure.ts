@@ -12,6 +12,10 @@ export interface ZipSource {
   codecs: ByteCodecs;
 }
 
+export interface ZipHeader extends ZipEntry {
+  isEncrypted: boolean;
+}
+
 export const METHOD_STORED = 0;
 const METHOD_DEFLATE = 8;
 
@@ -76,11 +80,11 @@ export function parseHeader(
   codecs: ByteCodecs,
   view: DataView,
   layout: { flagsOffset: number; nameOffset: number; headerOffset: number },
-): ZipEntry {
+): ZipHeader {
   const { flagsOffset, nameOffset, headerOffset } = layout;
   const nameLength = view.getUint16(flagsOffset + 20, true);
   const extraLength = view.getUint16(flagsOffset + 22, true);
-  const entry: ZipEntry = {
+  const entry: ZipHeader = {
     name: codecs.decodeUtf8(new Uint8Array(view.buffer, view.byteOffset + nameOffset, nameLength)),
     method: view.getUint16(flagsOffset + 2, true),
     modifiedAt: convertDosTime(
@@ -91,15 +95,24 @@ export function parseHeader(
     compressedSize: view.getUint32(flagsOffset + 12, true),
     size: view.getUint32(flagsOffset + 16, true),
     headerOffset,
+    isEncrypted: (view.getUint16(flagsOffset, true) & FLAG_ENCRYPTED) !== 0,
   };
   const extraOffset = nameOffset + nameLength;
   applyZip64Extra(entry, view, extraOffset, extraOffset + extraLength);
-
-  if (view.getUint16(flagsOffset, true) & FLAG_ENCRYPTED) {
-    throw new AppError('encryptedZip', `The entry at headerOffset ${headerOffset} is encrypted`);
-  }
-  if (entry.method !== METHOD_STORED && entry.method !== METHOD_DEFLATE) {
-    throw new AppError('unsupportedCompression', `An entry has the method ${entry.method}`);
-  }
   return entry;
+}
+
+/** Returns the reason why an entry's data cannot be decoded, if there is one. */
+export function findDecodingError({
+  isEncrypted,
+  method,
+  headerOffset,
+}: ZipHeader): AppError | null {
+  if (isEncrypted) {
+    return new AppError('encryptedZip', `The entry at headerOffset ${headerOffset} is encrypted`);
+  }
+  if (method !== METHOD_STORED && method !== METHOD_DEFLATE) {
+    return new AppError('unsupportedCompression', `An entry has the method ${method}`);
+  }
+  return null;
 }

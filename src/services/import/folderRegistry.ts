@@ -32,12 +32,12 @@ export class FolderRegistry {
     let folderId = this.idsByDirectory.get(key);
     if (folderId === undefined) {
       const { accountName, names } = getFolderLocation(directoryName);
-      const lastName = names.slice(MAX_FOLDER_DEPTH - 1).join('/') || names.pop();
+      const parentNames = names.slice(0, -1).slice(0, MAX_FOLDER_DEPTH - 1);
       let parentId: number | null = null;
-      for (const name of names.slice(0, MAX_FOLDER_DEPTH - 1)) {
+      for (const name of parentNames) {
         parentId = this.resolveChildId(kind, accountName, parentId, name);
       }
-      const name = lastName ?? DEFAULT_FOLDER_NAMES[kind];
+      const name = names.slice(parentNames.length).join('/') || DEFAULT_FOLDER_NAMES[kind];
       folderId = this.resolveChildId(kind, accountName, parentId, name);
       this.idsByDirectory.set(key, folderId);
     }

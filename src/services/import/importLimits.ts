@@ -31,8 +31,12 @@ export function assertFreeSpace(
   }
 }
 
+export function getExpansionLimit(sourceBytes: number): number {
+  return Math.max(EXPANSION_ALLOWANCE_BYTES, sourceBytes * MAX_EXPANSION_RATIO);
+}
+
 export function assertExpansionLimit(contentBytes: number, sourceBytes: number): void {
-  if (contentBytes > Math.max(EXPANSION_ALLOWANCE_BYTES, sourceBytes * MAX_EXPANSION_RATIO)) {
+  if (contentBytes > getExpansionLimit(sourceBytes)) {
     throw new AppError('expansionLimit', `${sourceBytes} bytes expand to ${contentBytes} bytes`);
   }
 }

@@ -71,6 +71,7 @@ export class RecordScanner {
     const { range } = this.stored;
     const isWithinLimit = range.length <= MAX_RECORD_BYTES;
     const bytes = isWithinLimit ? this.dependencies.entryStore.readEntry(this.stored) : null;
+    await this.dependencies.task.yieldIfDue();
     if (!(await this.scanRecord('mail', range, bytes))) {
       await this.scanCollection();
     }

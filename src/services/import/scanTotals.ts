@@ -20,13 +20,17 @@ export class ScanTotals {
   private attachmentBytes = 0;
   private attachmentCount = 0;
   private damagedItemCount = 0;
+  private readableItemCount = 0;
 
   addItem(item: NewItem, record: ItemRecord | null): void {
     this.counts[item.kind] += 1;
     this.recordBytes[item.kind] += item.sourceRange.length;
     this.attachmentBytes += item.attachmentBytes;
-    this.attachmentCount += getRecordAttachments(record).length;
+    this.attachmentCount += getRecordAttachments(record).filter(
+      ({ content }) => content.type !== 'missing',
+    ).length;
     this.damagedItemCount += Number(item.errorCode !== null);
+    this.readableItemCount += Number(record !== null);
     this.previewOnlyCount += Number(record?.kind === 'mail' && record.isPreviewOnly);
     if (item.dateUtc === null || item.kind === 'note') {
       return;
@@ -46,7 +50,7 @@ export class ScanTotals {
   }
 
   getReadableItemCount(): number {
-    return Object.values(this.counts).reduce((sum, count) => sum + count, -this.damagedItemCount);
+    return this.readableItemCount;
   }
 
   getResult(): Omit<ScanResult, 'outlookVersion' | 'isIncomplete'> {

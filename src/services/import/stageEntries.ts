@@ -9,13 +9,14 @@ import {
 } from '../../olm/entries/entryNames';
 import { refineOutlookVersion } from '../../olm/entries/outlookVersion';
 import { readCentralDirectory } from '../../olm/zip/centralDirectory';
-import { walkLocalHeaders } from '../../olm/zip/localHeaders';
+import { recoverEntries } from '../../olm/zip/entryRecovery';
 import { METHOD_STORED, type ZipSource } from '../../olm/zip/zipStructure';
 import type { Database } from '../../types/database';
 import type { Archive } from '../../types/model';
 import type { Task } from '../../types/task';
 import type { ZipEntry } from '../../types/zipEntry';
 import { repeatBatch } from '../../utils/batches';
+import { getExpansionLimit } from './importLimits';
 
 const BATCH_SIZE = 200;
 
@@ -103,5 +104,6 @@ export async function stageEntries(
     return summary;
   }
   await deleteStagedEntries(database, archiveId, task);
-  return stageListedEntries(database, archiveId, walkLocalHeaders(source), task);
+  const recoveredEntries = recoverEntries(source, getExpansionLimit(source.size));
+  return stageListedEntries(database, archiveId, recoveredEntries, task);
 }
