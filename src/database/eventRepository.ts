@@ -20,6 +20,17 @@ export interface EventLink {
   masterItemId: number | null;
 }
 
+interface OverrideRow {
+  folderId: number;
+  sourceUid: string;
+  recurrenceId: Timestamp;
+}
+
+interface SeriesRow {
+  itemId: number;
+  uid: string;
+}
+
 export function insertEventDetail(database: Database, detail: NewEventDetail): void {
   const { event } = detail;
   database.runStatement(
@@ -68,23 +79,36 @@ export function listOverrideItems(database: Database, masterItemId: number): Ite
     .map(mapItemRow);
 }
 
+const SERIES_WITH_UUID = `SELECT item_id AS itemId, uid, start_utc, series_end_utc
+  FROM event_details INDEXED BY event_details_by_series
+  WHERE folder_id = ? AND source_uid = ? AND rrule IS NOT NULL AND recurrence_id IS NULL`;
+
+/** Keeps linking linear when thousands of series in one calendar share a UUID. */
+const MAX_CANDIDATE_SERIES_COUNT = 32;
+
 /**
  * Links a modified occurrence to the series with its UUID in the same calendar, and gives it that
- * series' UID. Of several such series, one that spans the occurrence wins. Without any, the record
- * stays an event of its own.
+ * series' UID. Of several such series, the first that spans the occurrence wins, or else the
+ * earliest. Without any, the record stays an event of its own.
  */
 export function linkOverride(database: Database, itemId: number): void {
-  const master = database.getFirstRow<{ itemId: number; uid: string }>(
-    `SELECT master.item_id AS itemId, master.uid
-     FROM event_details AS override JOIN event_details AS master INDEXED BY event_details_by_series
-       ON master.folder_id = override.folder_id AND master.source_uid = override.source_uid
-     WHERE override.item_id = ? AND master.rrule IS NOT NULL AND master.recurrence_id IS NULL
-     ORDER BY override.recurrence_id + ${DAY_MS} < master.start_utc
-       OR override.recurrence_id > coalesce(master.series_end_utc, override.recurrence_id),
-       master.item_id
-     LIMIT 1`,
+  const { folderId, sourceUid, recurrenceId } = database.getFirstRow<OverrideRow>(
+    `SELECT folder_id AS folderId, source_uid AS sourceUid, recurrence_id AS recurrenceId
+     FROM event_details WHERE item_id = ?`,
     [itemId],
-  );
+  )!;
+  // A recurrence ID can be the local midnight before the occurrence's start.
+  const master =
+    database.getFirstRow<SeriesRow>(
+      `SELECT itemId, uid FROM (${SERIES_WITH_UUID} AND start_utc <= ?
+         ORDER BY start_utc DESC LIMIT ${MAX_CANDIDATE_SERIES_COUNT})
+       WHERE series_end_utc IS NULL OR series_end_utc >= ? ORDER BY itemId LIMIT 1`,
+      [folderId, sourceUid, recurrenceId + DAY_MS, recurrenceId],
+    ) ??
+    database.getFirstRow<SeriesRow>(`${SERIES_WITH_UUID} ORDER BY start_utc LIMIT 1`, [
+      folderId,
+      sourceUid,
+    ]);
   if (master) {
     database.runStatement(
       'UPDATE event_details SET master_item_id = ?, uid = ? WHERE item_id = ?',

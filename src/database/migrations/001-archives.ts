@@ -79,8 +79,8 @@ export const CREATE_ARCHIVES = `
   CREATE INDEX event_details_by_start ON event_details (folder_id, start_utc);
   CREATE INDEX event_details_by_end ON event_details (folder_id, series_end_utc, start_utc);
   CREATE INDEX event_details_by_uid ON event_details (folder_id, uid);
-  CREATE INDEX event_details_by_series ON event_details (folder_id, source_uid)
-    WHERE rrule IS NOT NULL;
+  CREATE INDEX event_details_by_series ON event_details (folder_id, source_uid, start_utc)
+    WHERE rrule IS NOT NULL AND recurrence_id IS NULL;
   CREATE INDEX event_details_by_master ON event_details (master_item_id)
     WHERE master_item_id IS NOT NULL;
 

@@ -50,6 +50,18 @@ test('of two series with one UUID, an override joins the one that spans it', asy
   expect(override.series).toMatchObject({ uid: master.series.uid, master: { summary: 'Weekly' } });
 });
 
+test('of 100 series with one UUID, each override joins the one that spans it', async () => {
+  const years = Array.from({ length: 100 }, (_value, index) => 1950 + index);
+  const events = await importEvents(
+    years.flatMap((year) => [
+      { ...MASTER, summary: `${year}`, start: `${year}-03-04T09:00:00` },
+      { ...OVERRIDE, recurrenceId: `${year}-03-11T09:00:00` },
+    ]),
+  );
+  const overrides = events.filter(({ summary }) => summary === 'Moved');
+  expect(overrides.map(({ series }) => Number(series.master.summary))).toEqual(years);
+});
+
 describe('events with a shared or empty UUID', () => {
   const events = [{ uid: 'same' }, { uid: 'same' }, { uid: null }, { uid: null }];
   const importUids = async () => (await importEvents(events)).map((event) => event.series.uid);
