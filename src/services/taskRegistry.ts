@@ -5,9 +5,13 @@ import type { Task } from '../types/task';
 const TIME_BUDGET_MS = 12;
 
 export interface TaskLabel {
-  kind: 'import' | 'job' | 'index' | 'systemSearch' | 'deletion' | 'share' | 'read';
+  /** An `importRequest` includes the wait for earlier imports; an `import` is the running one. */
+  kind:
+    'importRequest' | 'import' | 'job' | 'index' | 'systemSearch' | 'deletion' | 'share' | 'read';
   archiveId?: number;
   jobId?: number;
+  /** The path or URI of the file to import. */
+  sourceLocation?: string;
 }
 
 interface RunningTask {

@@ -2,9 +2,28 @@ import type { ServiceContext } from './serviceContext';
 
 let directoryCount = 0;
 
-/** Creates an empty directory for files that are handed to another app. The next launch deletes it. */
-export function createTemporaryDirectory({ fileSystem }: ServiceContext): string {
-  const path = `${fileSystem.directories.temporary}/${Date.now()}-${directoryCount++}`;
-  fileSystem.createDirectory(path);
+function getParentDirectory({ fileSystem }: ServiceContext, archiveId: number): string {
+  return `${fileSystem.directories.temporary}/archive-${archiveId}`;
+}
+
+/**
+ * Creates an empty directory for files that are handed to another app. It lasts until the next
+ * launch, or until the archive that the files come from is deleted.
+ */
+export function createTemporaryDirectory(context: ServiceContext, archiveId: number): string {
+  const path = `${getParentDirectory(context, archiveId)}/${Date.now()}-${directoryCount++}`;
+  context.fileSystem.createDirectory(path);
   return path;
+}
+
+export function deleteArchiveTemporaryFiles(
+  context: ServiceContext,
+  archiveId: number,
+): Promise<void> {
+  return context.fileSystem.deleteDirectory(getParentDirectory(context, archiveId));
+}
+
+export async function deleteAllTemporaryFiles({ fileSystem }: ServiceContext): Promise<void> {
+  await fileSystem.deleteDirectory(fileSystem.directories.temporary);
+  fileSystem.createDirectory(fileSystem.directories.temporary);
 }

@@ -6,6 +6,9 @@ import { openArchiveReader } from '../../src/services/archives/archiveReader';
 import { concatenateBytes } from '../../src/utils/bytes';
 import { getFolderPath } from '../../src/utils/folderTree';
 
+/** A task that never yields and is never cancelled. */
+export const IDLE_TASK = { yieldIfDue: async () => {} };
+
 const ARCHIVE_TABLES = [
   'archives',
   'folders',
@@ -25,7 +28,7 @@ export function listItems(context, archiveId) {
 
 /** Returns `{ item, record, attachmentBytes }` for each item that the import could read. */
 export async function readAllItems(context, archiveId) {
-  const reader = openArchiveReader(context, archiveId);
+  const reader = openArchiveReader(context, archiveId, IDLE_TASK);
   const readBytes = ({ content }) =>
     content.type === 'missing' ? null : concatenateBytes([...reader.readAttachment(content)]);
   const results = [];
@@ -60,6 +63,17 @@ export function listAppFiles({ rootDirectory }) {
     .filter((name) => !/\.db(-wal|-shm)?$/.test(name))
     .filter((name) => fs.statSync(path.join(rootDirectory, name)).isFile())
     .sort();
+}
+
+/** Returns the relative paths, the database's included, with `text` in their name or content. */
+export function listFilesContaining({ rootDirectory }, text) {
+  return fs.readdirSync(rootDirectory, { recursive: true }).filter((name) => {
+    const filePath = path.join(rootDirectory, name);
+    return (
+      name.includes(text) ||
+      (fs.statSync(filePath).isFile() && fs.readFileSync(filePath).includes(text))
+    );
+  });
 }
 
 /** Returns the files, and the names of the tables with rows, that an import can leave behind. */

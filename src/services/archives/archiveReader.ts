@@ -8,6 +8,7 @@ import type { AttachmentReader } from '../../types/exporter';
 import type { Attachment, Item } from '../../types/model';
 import type { AttachmentContent, AttachmentResolver } from '../../types/recordParts';
 import type { ArchiveItem, ItemRecord } from '../../types/records';
+import type { Task } from '../../types/task';
 import type { ServiceContext } from '../serviceContext';
 import { readRange, readRangeChunks } from './archiveFile';
 import { resolveStoragePath } from './archivePaths';
@@ -36,13 +37,20 @@ function createAttachmentResolver(context: ServiceContext, item: Item): Attachme
 }
 
 /** The only way from an archive's bytes to a record. It does not check the entitlement. */
-export function openArchiveReader(context: ServiceContext, archiveId: number): ArchiveReader {
+export function openArchiveReader(
+  context: ServiceContext,
+  archiveId: number,
+  task?: Task,
+): ArchiveReader {
   const { storagePath } = getArchive(context, archiveId);
   const file = context.fileSystem.openFile(resolveStoragePath(context, storagePath), 'read');
 
-  function parseItem(item: Item): ItemRecord {
+  /** Each step is a few native passes over the record, which take long for one of many megabytes. */
+  async function parseItem(item: Item): Promise<ItemRecord> {
     const bytes = removeRepeatedBody(readRange(file, item.sourceRange), item.repeatedBodyRange);
+    await task?.yieldIfDue();
     const xml = decodeXmlBytes(bytes, context.codecs);
+    await task?.yieldIfDue();
     const record = parseRecord(item.kind, xml, {
       resolveAttachment: createAttachmentResolver(context, item),
       fallbackDate: item.dateUtc ?? 0,
@@ -53,13 +61,16 @@ export function openArchiveReader(context: ServiceContext, archiveId: number): A
     return record;
   }
 
-  const seriesReader = new SeriesReader(context.database, (item) => parseItem(item) as EventRecord);
+  const seriesReader = new SeriesReader(
+    context.database,
+    (item) => parseItem(item) as Promise<EventRecord>,
+  );
 
   async function readItem(item: Item): Promise<ArchiveItem> {
     if (item.errorCode !== null && item.errorCode !== 'checksumMismatch') {
       throw new AppError(item.errorCode, `The import could not read itemId ${item.id}`);
     }
-    const record = item.kind === 'event' ? seriesReader.readEvent(item) : parseItem(item);
+    const record = await (item.kind === 'event' ? seriesReader.readEvent(item) : parseItem(item));
     return { item, record };
   }
 

@@ -1,7 +1,13 @@
 import fs from 'node:fs';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
 import { STANDARD_ARCHIVE } from '../../../dev/fixtures/standardArchive';
-import { listStoredData, readAllItems, waitUntilIdle } from '../../../tests/support/archiveState';
+import {
+  listFilesContaining,
+  listItems,
+  listStoredData,
+  readAllItems,
+  waitUntilIdle,
+} from '../../../tests/support/archiveState';
 import { createFaultInjector } from '../../../tests/support/faultInjection';
 import { createSourceFile, exportFixture, importFixture } from '../../../tests/support/fixtures';
 import {
@@ -9,9 +15,12 @@ import {
   importIntoNewContext,
 } from '../../../tests/support/importContexts';
 import { createTestContext, disposeTestContexts } from '../../../tests/support/testContext';
+import { AppError } from '../../types/errors';
 import { isUnlocked } from '../entitlement/gate';
+import { exportItemToTemporaryFile } from '../export/exportItem';
 import { runJob } from '../export/startJob';
 import { importArchive } from '../import/importArchive';
+import { writeAttachmentToTemporaryFile } from '../reader/attachmentFiles';
 import { buildSearchIndex } from '../search/indexing';
 import { listArchives } from './archiveQueries';
 import { clearAllData, deleteArchive } from './deleteArchive';
@@ -32,15 +41,6 @@ const SECRET_ARCHIVE = {
   events: [{ summary: SECRET, location: SECRET }],
   contacts: [{ firstName: SECRET }],
 };
-
-function readDatabaseFiles({ fileSystem }) {
-  const directory = fileSystem.directories.data;
-  return fs
-    .readdirSync(directory)
-    .filter((name) => name.includes('.db'))
-    .map((name) => fs.readFileSync(`${directory}/${name}`, 'latin1'))
-    .join();
-}
 
 /** Imports an archive, and runs `interrupt` in the middle of the next work that reads it. */
 async function importWithInterruption(interrupt) {
@@ -70,16 +70,16 @@ test('other archives are untouched', async () => {
   expect(await readAllItems(context, otherArchive.id)).toHaveLength(68);
 });
 
-test('no text of a deleted archive stays in the database files', async () => {
+test('no text of a deleted archive stays in any file', async () => {
   const { context } = await importIntoNewContext(STANDARD_ARCHIVE);
   const archive = await importFixture(context, SECRET_ARCHIVE, `${SECRET}.olm`);
   await importFixture(context, STANDARD_ARCHIVE);
   for (const { id } of listArchives(context)) {
     await buildSearchIndex(context, id);
   }
-  expect(readDatabaseFiles(context).includes(SECRET)).toBe(true);
+  expect(listFilesContaining(context, SECRET)).not.toEqual([]);
   await deleteArchive(context, archive.id);
-  expect(readDatabaseFiles(context).includes(SECRET)).toBe(false);
+  expect(listFilesContaining(context, SECRET)).toEqual([]);
 });
 
 test('the database shrinks to its size before the import', async () => {
@@ -94,6 +94,57 @@ test('finished exports outlive their archive', async () => {
   const exportedFiles = listFiles();
   await deleteArchive(context, archive.id);
   expect(listFiles()).toEqual(exportedFiles);
+});
+
+describe('temporary files', () => {
+  const DESCRIPTION = { mails: [{ attachments: [{ name: 'Plan.txt', content: 'data' }] }] };
+
+  async function writeTemporaryFiles(context) {
+    const archive = await importFixture(context, DESCRIPTION);
+    const [item] = listItems(context, archive.id);
+    const files = [
+      await writeAttachmentToTemporaryFile(context, item.id, 0),
+      await exportItemToTemporaryFile(context, item.id, 'native'),
+    ];
+    return { archive, paths: files.map(({ path }) => path) };
+  }
+
+  test('are deleted with their archive', async () => {
+    const context = await createTestContext({ unlocked: true });
+    const { archive } = await writeTemporaryFiles(context);
+    await deleteArchive(context, archive.id);
+    expect(listStoredData(context)).toEqual([]);
+  });
+
+  test('of another archive stay', async () => {
+    const context = await createTestContext({ unlocked: true });
+    const { archive } = await writeTemporaryFiles(context);
+    const { paths } = await writeTemporaryFiles(context);
+    await deleteArchive(context, archive.id);
+    expect(paths.map((path) => fs.existsSync(path))).toEqual([true, true]);
+  });
+});
+
+test('an archive can be deleted when its file has filled the disk', async () => {
+  let archivePath = null;
+  const { context, archive } = await importIntoNewContext(STANDARD_ARCHIVE, {
+    wrapAdapters: ({ database }) => ({
+      database: {
+        ...database,
+        runStatement(sql, parameters) {
+          if (archivePath !== null && fs.existsSync(archivePath)) {
+            throw new AppError('diskFull', 'Simulated SQLITE_FULL');
+          }
+          return database.runStatement(sql, parameters);
+        },
+      },
+    }),
+  });
+  archivePath = `${context.fileSystem.directories.data}/${archive.storagePath}`;
+
+  await deleteArchive(context, archive.id);
+
+  expect(listStoredData(context)).toEqual([]);
 });
 
 test('deleting twice at once is safe', async () => {
@@ -152,12 +203,44 @@ describe('clearing all data', () => {
     expect(listStoredData(context)).toEqual([]);
   });
 
-  test('cancels a running import', async () => {
+  test('leaves no subject, name or text in any file', async () => {
+    const context = await createTestContext({ unlocked: true });
+    const skippedMail = { xml: `<email><OPFMessageCopySubject>${SECRET}</OPFMessageCopySubject>` };
+    const description = { ...SECRET_ARCHIVE, mails: [...SECRET_ARCHIVE.mails, skippedMail] };
+    const { id: archiveId } = await importFixture(context, description, `${SECRET}.olm`);
+    await buildSearchIndex(context, archiveId);
+    await runJob(context, { archiveId, outputs: ['mbox', 'ics', 'csvAddresses', 'attachments'] });
+    const mail = listItems(context, archiveId).find(({ hasAttachments }) => hasAttachments);
+    await writeAttachmentToTemporaryFile(context, mail.id, 0);
+
+    await clearAllData(context);
+
+    expect(listFilesContaining(context, SECRET)).toEqual([]);
+  });
+
+  test('cancels a queued import', async () => {
     const context = await createTestContext();
+    const imports = Promise.allSettled([
+      importFixture(context, STANDARD_ARCHIVE),
+      importFixture(context, STANDARD_ARCHIVE),
+    ]);
+    await clearAllData(context);
+    await imports;
+    expect(listStoredData(context)).toEqual([]);
+  });
+
+  test('cancels a running import', async () => {
+    let readCount = 0;
+    let clearing;
+    const context = await createReadObservingContext(() => {
+      if (++readCount === 20) {
+        clearing = Promise.resolve().then(() => clearAllData(context));
+      }
+    });
     const [result] = await Promise.allSettled([
       importArchive(context, createSourceFile(STANDARD_ARCHIVE)),
-      clearAllData(context),
     ]);
+    await clearing;
     expect(result.reason.code).toBe('cancelled');
     expect(listStoredData(context)).toEqual([]);
   });

@@ -4,7 +4,12 @@ import {
   releaseFreePageBatch,
   truncateWriteAheadLog,
 } from '../../database/archiveDeletionRepository';
-import { deleteArchiveRow, markArchiveDeleted } from '../../database/archiveRepository';
+import {
+  deleteArchiveRow,
+  markArchiveDeleted,
+  markImportEnded,
+} from '../../database/archiveRepository';
+import type { ErrorCode } from '../../types/errors';
 import type { Task } from '../../types/task';
 import { repeatBatch } from '../../utils/batches';
 import type { ServiceContext } from '../serviceContext';
@@ -28,6 +33,16 @@ export async function deleteArchiveContent(
 export async function compactDatabase({ database }: ServiceContext, task: Task): Promise<void> {
   await repeatBatch(task, () => releaseFreePageBatch(database));
   truncateWriteAheadLog(database);
+}
+
+/** The file goes first: on a full disk, the database cannot record anything until it has gone. */
+export async function endImport(
+  context: ServiceContext,
+  archiveId: number,
+  errorCode: ErrorCode,
+): Promise<void> {
+  await context.fileSystem.deleteDirectory(getArchiveDirectory(context, archiveId));
+  markImportEnded(context.database, archiveId, errorCode);
 }
 
 /** Removes an archive that never became ready, and so has no jobs and no search index. */

@@ -3,18 +3,17 @@ import {
   listDeletedArchives,
   listInterruptedArchives,
   markArchiveDeleted,
-  markImportEnded,
 } from '../../database/archiveRepository';
 import type { Archive } from '../../types/model';
 import type { ServiceContext } from '../serviceContext';
 import { getArchivesDirectory, resolveStoragePath } from './archivePaths';
 import { deleteArchive } from './deleteArchive';
-import { compactDatabase, deleteArchiveContent } from './discardArchive';
+import { compactDatabase, deleteArchiveContent, endImport } from './discardArchive';
 
-function repairArchiveState(context: ServiceContext, archive: Archive): void {
+async function repairArchiveState(context: ServiceContext, archive: Archive): Promise<void> {
   const { database, fileSystem } = context;
   if (archive.state === 'importing') {
-    markImportEnded(database, archive.id, 'importInterrupted');
+    await endImport(context, archive.id, 'importInterrupted');
     return;
   }
   // A backup can restore the database without the files. Only an interrupted import is explained.
@@ -58,7 +57,9 @@ function deleteInterruptedContent(context: ServiceContext, archiveId: number): P
 export async function recoverArchives(context: ServiceContext): Promise<void> {
   const { database } = context;
   const archives = listAllArchives(database);
-  archives.forEach((archive) => repairArchiveState(context, archive));
+  for (const archive of archives) {
+    await repairArchiveState(context, archive);
+  }
   await deleteOrphanedDirectories(context, archives);
   void Promise.allSettled([
     ...listDeletedArchives(database).map(({ id }) => deleteArchive(context, id)),

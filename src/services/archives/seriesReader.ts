@@ -21,24 +21,24 @@ export class SeriesReader {
 
   constructor(
     private readonly database: Database,
-    private readonly parseEvent: (item: Item) => EventRecord,
+    private readonly parseEvent: (item: Item) => Promise<EventRecord>,
   ) {}
 
-  readEvent(item: Item): EventRecord {
+  async readEvent(item: Item): Promise<EventRecord> {
     const link = getEventLink(this.database, item.id);
     const master = link?.masterItemId ? getItem(this.database, link.masterItemId) : item;
     if (!link || !master) {
       throw new AppError('itemNotFound', `No event has itemId ${item.id}`);
     }
-    const series = this.cache.get(master.id) ?? this.parseSeries(master, link.uid);
+    const series = this.cache.get(master.id) ?? (await this.parseSeries(master, link.uid));
     if (series.membersByItemId.size > 1) {
       this.cacheSeries(master.id, series);
     }
     return series.membersByItemId.get(item.id)!;
   }
 
-  private parseSeries(masterItem: Item, uid: string): ParsedSeries {
-    const master = this.parseEvent(masterItem);
+  private async parseSeries(masterItem: Item, uid: string): Promise<ParsedSeries> {
+    const master = await this.parseEvent(masterItem);
     // An override without a master is an event of its own.
     master.recurrenceId = null;
     master.series = { uid, master: null, overrides: [] };
@@ -47,7 +47,7 @@ export class SeriesReader {
       sourceBytes: masterItem.sourceRange.length,
     };
     for (const item of master.recurrence ? listOverrideItems(this.database, masterItem.id) : []) {
-      const override = this.parseEvent(item);
+      const override = await this.parseEvent(item);
       override.series = { uid, master, overrides: [] };
       master.series.overrides.push(override);
       series.membersByItemId.set(item.id, override);

@@ -113,5 +113,5 @@ test('a released preview leaves no file', async () => {
 
   await releasePreview();
 
-  expect(fs.readdirSync(context.fileSystem.directories.temporary)).toEqual([]);
+  expect(fs.readdirSync(`${context.fileSystem.directories.temporary}/archive-1`)).toEqual([]);
 });

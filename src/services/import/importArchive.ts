@@ -1,10 +1,9 @@
-import { insertArchive, markArchiveReady, markImportEnded } from '../../database/archiveRepository';
+import { insertArchive, markArchiveReady } from '../../database/archiveRepository';
 import { AppError, getErrorCode } from '../../types/errors';
 import type { Archive } from '../../types/model';
 import type { SourceFile } from '../../types/platform';
-import { getArchiveDirectory } from '../archives/archivePaths';
 import { getArchive } from '../archives/archiveQueries';
-import { discardArchive } from '../archives/discardArchive';
+import { discardArchive, endImport } from '../archives/discardArchive';
 import { normalizeArchiveName } from '../archives/renameArchive';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
@@ -42,16 +41,11 @@ async function discardImport(
   archiveId: number,
   cause: unknown,
 ): Promise<void> {
-  // The file goes first: on a full disk, the database cannot record anything until it has gone.
-  await context.fileSystem.deleteDirectory(getArchiveDirectory(context, archiveId));
-  markImportEnded(context.database, archiveId, getErrorCode(cause));
+  await endImport(context, archiveId, getErrorCode(cause));
   await discardArchive(context, archiveId);
 }
 
-async function importExclusively(context: ServiceContext, source: SourceFile): Promise<Archive> {
-  if (context.store.getState().importProgress !== null) {
-    throw new AppError('importInProgress', 'importProgress is not null');
-  }
+async function importWithProgress(context: ServiceContext, source: SourceFile): Promise<Archive> {
   context.store.setState({
     importProgress: {
       fileName: source.name,
@@ -71,20 +65,32 @@ async function importExclusively(context: ServiceContext, source: SourceFile): P
 
 /**
  * Adds `source` as a ready archive, or rejects and leaves no archive and no file behind. It consumes
- * a temporary copy either way, and only reads any other source. One import runs at a time.
+ * a temporary copy either way, and only reads any other source. Imports run one at a time, in the
+ * order of the calls. A repeated call for a file that is queued or being imported is refused.
  */
 export async function importArchive(context: ServiceContext, source: SourceFile): Promise<Archive> {
-  try {
-    return await importExclusively(context, source);
-  } catch (error) {
-    if (source.access === 'temporaryCopy') {
-      context.fileSystem.deleteFile(source.path);
-    }
-    if (getErrorCode(error) === 'fileNotFound') {
-      throw new AppError('sourceMissing', 'The source file does not exist', { cause: error });
-    }
-    throw error;
+  const { fileSystem, tasks } = context;
+  const sourceLocation = source.access === 'uri' ? source.uri : source.path;
+  const label = { kind: 'importRequest', sourceLocation } as const;
+  if (tasks.hasTask(label)) {
+    throw new AppError('importInProgress', 'An earlier import request has the same source');
   }
+  const earlierRequests = tasks.waitForTasks({ kind: 'importRequest' });
+  return tasks.runTask(label, async (task) => {
+    try {
+      await earlierRequests;
+      await task.yieldIfDue();
+      return await importWithProgress(context, source);
+    } catch (error) {
+      if (source.access === 'temporaryCopy') {
+        fileSystem.deleteFile(source.path);
+      }
+      if (getErrorCode(error) === 'fileNotFound') {
+        throw new AppError('sourceMissing', 'The source file does not exist', { cause: error });
+      }
+      throw error;
+    }
+  });
 }
 
 /** Resolves when the running import has stopped. Its own promise rejects with `cancelled`. */

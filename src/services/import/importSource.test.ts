@@ -181,3 +181,35 @@ test('a source that is handed over twice at once is imported once', async () => 
   expect(listArchives(context)).toEqual([first.value]);
   expect(second.reason).toMatchObject({ code: 'importInProgress' });
 });
+
+describe('a second file during an import', () => {
+  const importBoth = (context, firstBytes) =>
+    Promise.allSettled([
+      importArchive(context, createTemporaryCopy(firstBytes, 'First.olm')),
+      importArchive(context, createTemporaryCopy(ARCHIVE_BYTES, 'Second.olm')),
+    ]);
+  const listNames = (context) => listArchives(context).map(({ displayName }) => displayName);
+
+  test('is imported after the first', async () => {
+    const context = await createTestContext();
+    await importBoth(context, ARCHIVE_BYTES);
+    expect(listNames(context)).toEqual(['Second', 'First']);
+  });
+
+  test('is imported when the first fails', async () => {
+    const context = await createTestContext();
+    await importBoth(context, new Uint8Array(10));
+    expect(listNames(context)).toEqual(['Second']);
+  });
+
+  test('is imported when the first is cancelled', async () => {
+    let readCount = 0;
+    const context = await createReadObservingContext(() => {
+      if (++readCount === 100) {
+        void cancelImport(context);
+      }
+    });
+    await importBoth(context, ARCHIVE_BYTES);
+    expect(listNames(context)).toEqual(['Second']);
+  });
+});

@@ -25,7 +25,7 @@ test('a name with a path stays inside the temporary directory', async () => {
   const file = await writeAttachmentToTemporaryFile(context, 1, 0);
 
   expect(path.relative(context.fileSystem.directories.temporary, file.path)).toMatch(
-    /^[\d-]+\/見積書\.pdf$/,
+    /^archive-1\/[\d-]+\/見積書\.pdf$/,
   );
 });
 
@@ -35,7 +35,7 @@ test('a missing attachment is reported and leaves no file', async () => {
   await expect(writeAttachmentToTemporaryFile(context, 1, 0)).rejects.toMatchObject({
     code: 'attachmentMissing',
   });
-  expect(fs.readdirSync(context.fileSystem.directories.temporary)).toEqual([]);
+  expect(fs.readdirSync(`${context.fileSystem.directories.temporary}/archive-1`)).toEqual([]);
 });
 
 test('a free user cannot read an attachment', async () => {

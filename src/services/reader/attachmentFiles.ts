@@ -38,7 +38,7 @@ export function writeAttachmentToTemporaryFile(
   attachmentIndex: number,
 ): Promise<AttachmentFile> {
   const { fileSystem } = context;
-  return runWithItem(context, itemId, async ({ record }, { readAttachment, task }) => {
+  return runWithItem(context, itemId, async ({ item, record }, { readAttachment, task }) => {
     const attachment = 'attachments' in record ? record.attachments[attachmentIndex] : undefined;
     if (!attachment) {
       throw new AppError(
@@ -46,7 +46,7 @@ export function writeAttachmentToTemporaryFile(
         `itemId ${itemId} has no attachmentIndex ${attachmentIndex}`,
       );
     }
-    const directory = createTemporaryDirectory(context);
+    const directory = createTemporaryDirectory(context, item.archiveId);
     const path = `${directory}/${sanitizeFileName(attachment.fileName)}`;
     try {
       await writeChunks(fileSystem, path, readAttachment(attachment.content), task);

@@ -18,7 +18,7 @@ export async function runWithItem<Result>(
     throw new AppError('itemNotFound', `itemId ${itemId} does not exist`);
   }
   return context.tasks.runTask({ kind: 'read', archiveId: item.archiveId }, async (task) => {
-    const reader = openArchiveReader(context, item.archiveId);
+    const reader = openArchiveReader(context, item.archiveId, task);
     try {
       const renderContext = { readAttachment: reader.readAttachment, codecs: context.codecs, task };
       return await work(await reader.readItem(item), renderContext);
