@@ -6,20 +6,26 @@ export interface NewPerson extends Omit<Person, 'itemCount'> {
   searchText: string;
 }
 
-/** Counts one item for each of `people`, whose keys must be distinct, and returns their IDs. */
-export function upsertPeople(database: Database, archiveId: number, people: NewPerson[]): number[] {
-  return database
-    .getAllRows<{ id: number }>(
-      `INSERT INTO people (archive_id, key, name, address, search_text, item_count)
-       SELECT ?, value ->> 'key', value ->> 'name', value ->> 'address', value ->> 'searchText', 1
-       FROM json_each(?) WHERE true
-       ON CONFLICT DO UPDATE SET item_count = item_count + 1,
-         name = iif(name = '', excluded.name, name),
-         search_text = iif(name = '', excluded.search_text, search_text)
-       RETURNING id`,
-      [archiveId, JSON.stringify(people)],
-    )
-    .map((row) => row.id);
+/** Returns the ID of the person with this key. A known person without a name gets this one. */
+export function upsertPerson(database: Database, archiveId: number, person: NewPerson): number {
+  return database.getFirstRow<{ id: number }>(
+    `INSERT INTO people (archive_id, key, name, address, search_text, item_count)
+     VALUES (?, ?, ?, ?, ?, 0)
+     ON CONFLICT DO UPDATE SET name = iif(name = '', excluded.name, name),
+       search_text = iif(name = '', excluded.search_text, search_text)
+     RETURNING id`,
+    [archiveId, person.key, person.name, person.address, person.searchText],
+  )!.id;
+}
+
+/** Counts one item for each time that an ID is in `personIds`. */
+export function addItemCounts(database: Database, personIds: number[]): void {
+  database.runStatement(
+    `UPDATE people SET item_count = item_count + added.count
+     FROM (SELECT value AS id, count(*) AS count FROM json_each(?) GROUP BY value) AS added
+     WHERE people.id = added.id`,
+    [JSON.stringify(personIds)],
+  );
 }
 
 export function listPersonIds(database: Database, archiveId: number, keys: string[]): number[] {

@@ -1,20 +1,24 @@
 import type { Database } from '../types/database';
+import { runInTransaction } from './transaction';
 
 /**
  * An archive's index is a sequence of small FTS5 tables, each holding consecutive items in list
  * order. A search reads them in turn, so it stops when its page is full and can yield in between.
  * Their size also bounds a segment merge and a `DROP TABLE`, and dropping leaves no token behind,
  * whereas deleting rows from one contentless table only adds tombstones.
+ *
+ * An item that is too long for one transaction has a partition of its own, with a row per passage.
  */
 export interface SearchPartition {
   id: number;
   lastItemId: number;
   itemCount: number;
   textLength: number;
+  hasPassages: 0 | 1;
 }
 
 /** Partition `n` owns the rowids from `n * MAX_PARTITION_ITEMS`. Stored data depends on it. */
-const MAX_PARTITION_ITEMS = 4096;
+export const MAX_PARTITION_ITEMS = 4096;
 const MAX_PARTITION_TEXT_LENGTH = 4_000_000;
 
 /** The most documents that one call of `appendDocuments` takes. */
@@ -28,7 +32,8 @@ export function getPartitionTable(partitionId: number): string {
 
 export function getLastPartition(database: Database, archiveId: number): SearchPartition | null {
   return database.getFirstRow<SearchPartition>(
-    `SELECT id, last_item_id AS lastItemId, item_count AS itemCount, text_length AS textLength
+    `SELECT id, last_item_id AS lastItemId, item_count AS itemCount, text_length AS textLength,
+       has_passages AS hasPassages
      FROM search_partitions WHERE archive_id = ? ORDER BY id DESC LIMIT 1`,
     [archiveId],
   );
@@ -44,44 +49,59 @@ export function appendDocuments(
   documents: { itemId: number; text: string }[],
 ): void {
   const [firstDocument] = documents;
-  const lastDocument = documents.at(-1);
-  if (!firstDocument || !lastDocument) {
+  if (!firstDocument) {
     return;
   }
   const lastPartition = getLastPartition(database, archiveId);
   const partition =
     lastPartition && !isPartitionFull(lastPartition)
       ? lastPartition
-      : createPartition(database, archiveId, firstDocument.itemId);
-  const firstRowId = partition.id * MAX_PARTITION_ITEMS + partition.itemCount;
+      : createPartition(database, archiveId, firstDocument.itemId, 0);
+  const itemIds = documents.map(({ itemId }) => itemId);
+  const textLength = documents.reduce((length, { text }) => length + text.length, 0);
+  addEntries(database, partition, itemIds, textLength);
+  // FTS5 writes a segment whenever another statement opens a savepoint, so none runs in between.
+  documents.forEach(({ text }, index) => {
+    insertText(database, partition.id, partition.itemCount + index, text);
+  });
+}
 
+/** `text` is a sequence of folded tokens. */
+export function insertText(
+  database: Database,
+  partitionId: number,
+  rowIndex: number,
+  text: string,
+): void {
+  const sql = `INSERT INTO ${getPartitionTable(partitionId)} (rowid, text) VALUES (?, ?)`;
+  database.runStatement(sql, [partitionId * MAX_PARTITION_ITEMS + rowIndex, text]);
+}
+
+/** Makes `itemIds` the partition's next items. Their text matches no search before this. */
+export function addEntries(
+  database: Database,
+  partition: SearchPartition,
+  itemIds: number[],
+  textLength: number,
+): void {
   database.runStatement(
     `INSERT INTO search_entries
      SELECT ? + item_ids.key, items.id, sort_key, folder_id, kind, date_utc, is_read, is_flagged,
        has_attachments
      FROM json_each(?) AS item_ids CROSS JOIN items ON items.id = item_ids.value`,
-    [firstRowId, JSON.stringify(documents.map(({ itemId }) => itemId))],
+    [partition.id * MAX_PARTITION_ITEMS + partition.itemCount, JSON.stringify(itemIds)],
   );
-  // FTS5 writes a segment whenever another statement opens a savepoint, so none runs in between.
-  const insertSql = `INSERT INTO ${getPartitionTable(partition.id)} (rowid, text) VALUES (?, ?)`;
-  documents.forEach(({ text }, index) => {
-    database.runStatement(insertSql, [firstRowId + index, text]);
-  });
   database.runStatement(
     `UPDATE search_partitions
      SET last_item_id = ?, item_count = item_count + ?, text_length = text_length + ?
      WHERE id = ?`,
-    [
-      lastDocument.itemId,
-      documents.length,
-      documents.reduce((length, { text }) => length + text.length, 0),
-      partition.id,
-    ],
+    [itemIds.at(-1) ?? partition.lastItemId, itemIds.length, textLength, partition.id],
   );
 }
 
-export function isPartitionFull({ itemCount, textLength }: SearchPartition): boolean {
+export function isPartitionFull({ itemCount, textLength, hasPassages }: SearchPartition): boolean {
   return (
+    hasPassages === 1 ||
     itemCount + MAX_APPENDED_DOCUMENTS > MAX_PARTITION_ITEMS ||
     textLength >= MAX_PARTITION_TEXT_LENGTH
   );
@@ -100,10 +120,16 @@ export function mergePartitionSegments(database: Database, partitionId: number):
   return countChanges() - changeCount >= 2;
 }
 
-function createPartition(database: Database, archiveId: number, itemId: number): SearchPartition {
+export function createPartition(
+  database: Database,
+  archiveId: number,
+  itemId: number,
+  hasPassages: 0 | 1,
+): SearchPartition {
   const id = database.runStatement(
-    'INSERT INTO search_partitions (archive_id, first_item_id, last_item_id) VALUES (?, ?, ?)',
-    [archiveId, itemId, itemId],
+    `INSERT INTO search_partitions (archive_id, first_item_id, last_item_id, has_passages)
+     VALUES (?, ?, ?, ?)`,
+    [archiveId, itemId, itemId, hasPassages],
   ).lastInsertRowId;
   const table = getPartitionTable(id);
   // The ascii tokenizer only splits at ASCII punctuation and spaces: the caller does the folding.
@@ -113,17 +139,19 @@ function createPartition(database: Database, archiveId: number, itemId: number):
       USING fts5(text, content = '', columnsize = 0, tokenize = 'ascii', prefix = '1 2');
     INSERT INTO ${table} (${table}, rank) VALUES ('automerge', 0), ('crisismerge', 1000);
   `);
-  return { id, lastItemId: itemId, itemCount: 0, textLength: 0 };
+  return { id, lastItemId: itemId, itemCount: 0, textLength: 0, hasPassages };
 }
 
 export function deletePartition(database: Database, partitionId: number): void {
   const firstRowId = partitionId * MAX_PARTITION_ITEMS;
-  database.executeScript(`DROP TABLE ${getPartitionTable(partitionId)}`);
-  database.runStatement('DELETE FROM search_entries WHERE id >= ? AND id < ?', [
-    firstRowId,
-    firstRowId + MAX_PARTITION_ITEMS,
-  ]);
-  database.runStatement('DELETE FROM search_partitions WHERE id = ?', [partitionId]);
+  runInTransaction(database, () => {
+    database.executeScript(`DROP TABLE ${getPartitionTable(partitionId)}`);
+    database.runStatement('DELETE FROM search_entries WHERE id >= ? AND id < ?', [
+      firstRowId,
+      firstRowId + MAX_PARTITION_ITEMS,
+    ]);
+    database.runStatement('DELETE FROM search_partitions WHERE id = ?', [partitionId]);
+  });
 }
 
 export function countIndexedItems(database: Database, archiveId: number): number {

@@ -10,7 +10,13 @@ import {
   type ItemWindow,
   type SqlCondition,
 } from './itemQueryConditions';
-import { getPartitionTable } from './searchPartitionRepository';
+import {
+  getPartitionTable,
+  MAX_PARTITION_ITEMS,
+  type SearchPartition,
+} from './searchPartitionRepository';
+
+export type QueriedPartition = Pick<SearchPartition, 'id' | 'hasPassages'>;
 
 /** Matches the items that pass `filter` and contain at least one term of every group. */
 export interface IndexQuery {
@@ -27,14 +33,30 @@ function formatTermGroup(terms: SearchTerm[]): string {
   return `(${terms.map(formatTerm).join(' OR ')})`;
 }
 
+/** Each group can match in another passage. The item's entry has the partition's first rowid. */
+function buildPassageMatches(partitionId: number, expressions: string[]): SqlCondition {
+  const table = getPartitionTable(partitionId);
+  const conditions = expressions.map(() => `EXISTS (SELECT 1 FROM ${table}(?))`).join(' AND ');
+  return {
+    sql: `(SELECT ${partitionId * MAX_PARTITION_ITEMS} AS rowid WHERE ${conditions})`,
+    parameters: expressions,
+  };
+}
+
 /** Returns the text after FROM that selects a partition's matches. */
-function buildMatchSource(partitionId: number, { termGroups, filter }: IndexQuery): SqlCondition {
-  const expression = termGroups.map(formatTermGroup).join(' AND ');
+function buildMatchSource(
+  { id, hasPassages }: QueriedPartition,
+  { termGroups, filter }: IndexQuery,
+): SqlCondition {
+  const expressions = termGroups.map(formatTermGroup);
+  const matches = hasPassages
+    ? buildPassageMatches(id, expressions)
+    : { sql: `${getPartitionTable(id)}(?)`, parameters: [expressions.join(' AND ')] };
   const { sql, parameters } = buildFilterCondition(filter, 'search_entries.item_id');
   return {
-    sql: `${getPartitionTable(partitionId)}(?) AS matches
+    sql: `${matches.sql} AS matches
       CROSS JOIN search_entries ON search_entries.id = matches.rowid WHERE ${sql}`,
-    parameters: [expression, ...parameters],
+    parameters: [...matches.parameters, ...parameters],
   };
 }
 
@@ -42,12 +64,12 @@ function buildMatchSource(partitionId: number, { termGroups, filter }: IndexQuer
  * Returns the partition that follows `previousId` in the window's direction and has items inside
  * the window. A null `previousId` starts at the edge.
  */
-export function findNextPartitionId(
+export function findNextPartition(
   database: Database,
   archiveId: number,
   window: Omit<ItemWindow, 'limit'>,
   previousId: number | null,
-): number | null {
+): QueriedPartition | null {
   const { operator, order } = DIRECTION_SQL[window.direction];
   const farItemColumn = window.direction === 'forward' ? 'last_item_id' : 'first_item_id';
   const { sql, parameters } = joinConditions([
@@ -57,13 +79,12 @@ export function findNextPartitionId(
       : { sql: `partitions.id ${operator} ?`, parameters: [previousId] },
     buildKeysetCondition(window, 'items.id'),
   ]);
-  const row = database.getFirstRow<{ id: number }>(
-    `SELECT partitions.id FROM search_partitions AS partitions
+  return database.getFirstRow<QueriedPartition>(
+    `SELECT partitions.id, has_passages AS hasPassages FROM search_partitions AS partitions
      CROSS JOIN items ON items.id = partitions.${farItemColumn}
      WHERE ${sql} ORDER BY partitions.id ${order} LIMIT 1`,
     parameters,
   );
-  return row?.id ?? null;
 }
 
 /**
@@ -83,15 +104,15 @@ function lacksLongestTerm(database: Database, partitionId: number, query: IndexQ
 
 export function listMatchingKeys(
   database: Database,
-  partitionId: number,
+  partition: QueriedPartition,
   query: IndexQuery,
   window: ItemWindow,
 ): ItemKey[] {
-  if (lacksLongestTerm(database, partitionId, query)) {
+  if (lacksLongestTerm(database, partition.id, query)) {
     return [];
   }
   const { sql, parameters } = joinConditions([
-    buildMatchSource(partitionId, query),
+    buildMatchSource(partition, query),
     buildKeysetCondition(window, 'item_id'),
   ]);
   return database.getAllRows<ItemKey>(
@@ -101,11 +122,15 @@ export function listMatchingKeys(
   );
 }
 
-export function countMatches(database: Database, partitionId: number, query: IndexQuery): number {
-  if (lacksLongestTerm(database, partitionId, query)) {
+export function countMatches(
+  database: Database,
+  partition: QueriedPartition,
+  query: IndexQuery,
+): number {
+  if (lacksLongestTerm(database, partition.id, query)) {
     return 0;
   }
-  const { sql, parameters } = buildMatchSource(partitionId, query);
+  const { sql, parameters } = buildMatchSource(partition, query);
   const countSql = `SELECT count(*) AS count FROM ${sql}`;
   return database.getFirstRow<{ count: number }>(countSql, parameters)?.count ?? 0;
 }

@@ -1,8 +1,12 @@
 import { decodeHTML } from 'entities';
 import type { Body } from '../types/recordParts';
+import type { Task } from '../types/task';
 import { collapseWhitespace, truncateText } from './text';
 
 export const SNIPPET_LENGTH = 160;
+
+/** A few milliseconds of work without a JIT. */
+const STEP_LENGTH = 64 * 1024;
 
 /** What the text from `<` to the next `>` does. A pattern finds the end of hidden content. */
 type TagEffect =
@@ -108,17 +112,19 @@ function getTagEffect(tag: string): TagEffect {
   return hiddenContentEnd ?? (BLOCK_NAME.test(name) ? 'block' : 'none');
 }
 
-/**
- * Returns the displayed text with one line per block, for search, snippets and plain-text fields.
- * It takes linear time, and stops at the first line that ends past `sufficientLength` characters.
- */
-export function convertHtmlToText(html: string, sufficientLength = Infinity): string {
+/** Yields after each `STEP_LENGTH` characters of `html`, and returns the text. */
+function* convertInSteps(html: string, sufficientLength: number): Generator<void, string> {
   const collector = new LineCollector();
   // Editors repeat a few tags many times.
   const effectsByTag = new Map<string, TagEffect>();
   let isPreformatted = false;
   let position = 0;
+  let stepEnd = STEP_LENGTH;
   while (position < html.length && collector.length < sufficientLength) {
+    if (position > stepEnd) {
+      stepEnd = position + STEP_LENGTH;
+      yield;
+    }
     const tagStart = findMarkup(html, position);
     if (isPreformatted) {
       collector.addPreformattedText(html.slice(position, tagStart));
@@ -161,6 +167,33 @@ export function convertHtmlToText(html: string, sufficientLength = Infinity): st
   }
   collector.endBlock();
   return collector.lines.join('\n').trimEnd();
+}
+
+/**
+ * Returns the displayed text with one line per block, for search, snippets and plain-text fields.
+ * It takes linear time, and stops at the first line that ends past `sufficientLength` characters.
+ */
+export function convertHtmlToText(html: string, sufficientLength = Infinity): string {
+  const steps = convertInSteps(html, sufficientLength);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
+
+/** Like `getBodyText`, and lets the UI run during a long body. */
+export async function readBodyText(body: Body, task: Task): Promise<string> {
+  if (body.format !== 'html') {
+    return body.content;
+  }
+  const steps = convertInSteps(body.content, Infinity);
+  let step = steps.next();
+  while (!step.done) {
+    await task.yieldIfDue();
+    step = steps.next();
+  }
+  return step.value;
 }
 
 export function getBodyText(body: Body, sufficientLength = Infinity): string {

@@ -17,7 +17,8 @@ export const CREATE_SEARCH = `
     first_item_id INTEGER NOT NULL,
     last_item_id INTEGER NOT NULL,
     item_count INTEGER NOT NULL DEFAULT 0,
-    text_length INTEGER NOT NULL DEFAULT 0
+    text_length INTEGER NOT NULL DEFAULT 0,
+    has_passages INTEGER NOT NULL
   );
   CREATE INDEX search_partitions_by_archive ON search_partitions (archive_id);
 
@@ -32,6 +33,13 @@ export const CREATE_SEARCH = `
     is_read INTEGER NOT NULL,
     is_flagged INTEGER NOT NULL,
     has_attachments INTEGER NOT NULL
+  );
+
+  -- The items that were being indexed when the process was killed.
+  CREATE TABLE search_interruptions (
+    item_id INTEGER PRIMARY KEY,
+    archive_id INTEGER NOT NULL,
+    interruption_count INTEGER NOT NULL
   );
 
   CREATE TABLE people (

@@ -4,9 +4,10 @@ import { countFilteredItems, listItemKeys } from '../../database/itemQueryReposi
 import { listPersonIds } from '../../database/peopleRepository';
 import {
   countMatches,
-  findNextPartitionId,
+  findNextPartition,
   listMatchingKeys,
   type IndexQuery,
+  type QueriedPartition,
 } from '../../database/searchQueryRepository';
 import type { Database } from '../../types/database';
 import type { Archive } from '../../types/model';
@@ -42,8 +43,10 @@ export function* scanItemIds(
   }
   const indexQuery = buildIndexQuery(database, archiveId, query);
   if (indexQuery) {
-    for (const id of scanPartitionIds(database, archiveId, window)) {
-      yield* scanBatches(window, (batch) => listMatchingKeys(database, id, indexQuery, batch));
+    for (const partition of scanPartitions(database, archiveId, window)) {
+      yield* scanBatches(window, (batch) =>
+        listMatchingKeys(database, partition, indexQuery, batch),
+      );
     }
   }
 }
@@ -60,8 +63,11 @@ export function* scanItemCounts(
   }
   const indexQuery = buildIndexQuery(database, archiveId, query);
   if (indexQuery) {
-    for (const id of scanPartitionIds(database, archiveId, { after: null, direction: 'forward' })) {
-      yield countMatches(database, id, indexQuery);
+    for (const partition of scanPartitions(database, archiveId, {
+      after: null,
+      direction: 'forward',
+    })) {
+      yield countMatches(database, partition, indexQuery);
     }
   }
 }
@@ -83,15 +89,15 @@ function buildIndexQuery(
 }
 
 /** Looks each partition up when it is due, because one can be dropped while the caller yields. */
-function* scanPartitionIds(
+function* scanPartitions(
   database: Database,
   archiveId: number,
   window: Omit<ItemWindow, 'limit'>,
-): Generator<number> {
-  let partitionId = findNextPartitionId(database, archiveId, window, null);
-  while (partitionId !== null) {
-    yield partitionId;
-    partitionId = findNextPartitionId(database, archiveId, window, partitionId);
+): Generator<QueriedPartition> {
+  let partition = findNextPartition(database, archiveId, window, null);
+  while (partition !== null) {
+    yield partition;
+    partition = findNextPartition(database, archiveId, window, partition.id);
   }
 }
 

@@ -1,24 +1,23 @@
 import { getItemKey, listEntries } from '../../database/itemQueryRepository';
 import {
+  deletePartition,
   getLastPartition,
-  isPartitionFull,
   markIndexComplete,
   MAX_APPENDED_DOCUMENTS,
-  mergePartitionSegments,
 } from '../../database/searchPartitionRepository';
 import type { Database } from '../../types/database';
 import type { Item } from '../../types/model';
 import type { Task } from '../../types/task';
-import { repeatBatch } from '../../utils/batches';
 import { openArchiveReader } from '../archives/archiveReader';
 import { scanItemIds } from '../browse/itemScan';
+import { withResources } from '../export/withResources';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
-import { createIndexDocument, writeIndexDocuments, type IndexDocument } from './indexDocuments';
+import { listCrashedItemIds, openIndexMarker } from './crashGuard';
+import { assertIndexSpace } from './indexSpace';
+import { IndexWriter } from './indexWriter';
 import { readSearchableContent } from './readSearchableContent';
-
-/** A transaction cannot yield. This limit keeps one near the time budget of a task. */
-const MAX_BATCH_TEXT_LENGTH = 120_000;
+import { getRowContent } from './searchableContent';
 
 /** Each notification makes an open search run again, so it is rarer than other progress. */
 const NOTIFICATION_INTERVAL_MS = 1000;
@@ -31,51 +30,38 @@ export async function indexRemainingItems(
   task: Task,
 ): Promise<void> {
   const { database, store } = context;
-  let documents: IndexDocument[] = [];
-  let textLength = 0;
-  let nextNotificationTime = 0;
-
-  const reader = openArchiveReader(context, archiveId);
-  try {
+  deleteUnfinishedPartition(database, archiveId);
+  assertIndexSpace(context);
+  const writer = new IndexWriter(context, archiveId, task);
+  await withResources(async (addResource) => {
+    const reader = addResource(openArchiveReader(context, archiveId, task));
+    const marker = addResource(openIndexMarker(context, archiveId));
+    const crashedItemIds = listCrashedItemIds(database);
+    let nextNotificationTime = 0;
     for (const item of scanRemainingItems(database, archiveId)) {
       await waitForForegroundTasks(context, task);
-      const document = createIndexDocument(item.id, await readSearchableContent(reader, item));
-      documents.push(document);
-      textLength += document.text.length;
-      if (documents.length >= MAX_APPENDED_DOCUMENTS || textLength >= MAX_BATCH_TEXT_LENGTH) {
-        await writeBatch(database, archiveId, documents, task);
-        documents = [];
-        textLength = 0;
-      }
+      marker.setItemId(item.id);
+      const content = crashedItemIds.includes(item.id)
+        ? getRowContent(item)
+        : await readSearchableContent(reader, item, task);
+      await writer.addItem(item.id, content);
+      marker.setItemId(null);
       if (Date.now() >= nextNotificationTime) {
         nextNotificationTime = Date.now() + NOTIFICATION_INTERVAL_MS;
         notifyChange(store, 'index');
       }
     }
-  } finally {
-    reader.close();
-  }
-  await writeBatch(database, archiveId, documents, task);
-  const lastPartition = getLastPartition(database, archiveId);
-  if (lastPartition) {
-    await repeatBatch(task, () => mergePartitionSegments(database, lastPartition.id));
-  }
+  });
+  await writer.finishPartition();
   markIndexComplete(database, archiveId);
 }
 
-/** Merges a full partition before the next one starts, so that a resumed pass finishes the merge. */
-async function writeBatch(
-  database: Database,
-  archiveId: number,
-  documents: IndexDocument[],
-  task: Task,
-): Promise<void> {
+/** A pass that stopped inside a long item leaves some of its passages and no entry. */
+function deleteUnfinishedPartition(database: Database, archiveId: number): void {
   const partition = getLastPartition(database, archiveId);
-  if (partition && isPartitionFull(partition)) {
-    await repeatBatch(task, () => mergePartitionSegments(database, partition.id));
+  if (partition?.itemCount === 0) {
+    deletePartition(database, partition.id);
   }
-  await task.yieldIfDue();
-  writeIndexDocuments(database, archiveId, documents);
 }
 
 function* scanRemainingItems(database: Database, archiveId: number): Generator<Item> {

@@ -1,6 +1,5 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
+import { listFilesContaining } from '../../../tests/support/archiveState';
 import { importFixture } from '../../../tests/support/fixtures';
 import {
   createIndexedArchive,
@@ -9,6 +8,7 @@ import {
   listAllResults,
 } from '../../../tests/support/searchFixtures';
 import { createTestContext } from '../../../tests/support/testContext';
+import { waitUntil } from '../../../tests/support/waitUntil';
 import { AppError } from '../../types/errors';
 import { deleteArchive } from '../archives/deleteArchive';
 import { buildSearchIndex, getIndexProgress, startIndexing } from './indexing';
@@ -18,12 +18,6 @@ const mails = createRecords(MAIL_COUNT, (index) => ({
   subject: `zebra ${index}`,
   sentTime: Date.UTC(2020, 0, 1 + index),
 }));
-
-async function waitUntil(condition) {
-  while (!condition()) {
-    await new Promise((resolve) => setTimeout(resolve, 5));
-  }
-}
 
 /** Returns a context whose disk fills up in the middle of indexing. */
 async function createInterruptedIndex() {
@@ -45,14 +39,6 @@ async function createInterruptedIndex() {
   const archive = await importFixture(context, { mails });
   await expect(buildSearchIndex(context, archive.id)).rejects.toMatchObject({ code: 'diskFull' });
   return { context, archive };
-}
-
-function listFilesContaining(directory, text) {
-  return fs
-    .readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .filter((entry) => fs.readFileSync(path.join(entry.parentPath, entry.name)).includes(text))
-    .map((entry) => entry.name);
 }
 
 test('archives imported before and after the start are indexed', async () => {
@@ -147,7 +133,7 @@ test('deleting an archive leaves none of its text in any file', async () => {
 
   await deleteArchive(context, id);
 
-  expect(listFilesContaining(context.rootDirectory, secret.slice(2))).toEqual([]);
+  expect(listFilesContaining(context, secret.slice(2))).toEqual([]);
 });
 
 test('deleting an archive keeps the index of another', async () => {

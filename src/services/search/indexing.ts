@@ -1,5 +1,6 @@
 import { getArchive, listArchives } from '../../database/archiveRepository';
 import { deletePeople } from '../../database/peopleRepository';
+import { deleteInterruptions } from '../../database/searchInterruptionRepository';
 import {
   countIndexedItems,
   deletePartition,
@@ -8,7 +9,6 @@ import {
   markIndexIncomplete,
 } from '../../database/searchPartitionRepository';
 import { deleteThreadKeys, deleteThreadMembers } from '../../database/threadRepository';
-import { runInTransaction } from '../../database/transaction';
 import { ITEM_KINDS } from '../../types/model';
 import type { IndexProgress } from '../../types/query';
 import type { Task } from '../../types/task';
@@ -19,8 +19,8 @@ import { notifyChange } from '../serviceState';
 import { indexRemainingItems } from './indexPass';
 
 /**
- * Indexes every ready archive, now and whenever the archives change. An index that an error
- * stopped continues at the next change. Returns the function that stops indexing.
+ * Indexes every ready archive, now and whenever the archives or the unlock change.
+ * An index that lacked space continues at the next change. Returns the function that stops indexing.
  */
 export function startIndexing(context: ServiceContext): () => void {
   let isStopped = false;
@@ -35,8 +35,11 @@ export function startIndexing(context: ServiceContext): () => void {
     }
   }
 
-  const unsubscribe = context.store.subscribe(({ revisions }, previous) => {
-    if (revisions.archives !== previous.revisions.archives) {
+  const unsubscribe = context.store.subscribe(({ revisions, entitlement }, previous) => {
+    if (
+      revisions.archives !== previous.revisions.archives ||
+      entitlement.unlocked !== previous.entitlement.unlocked
+    ) {
       enqueueArchives();
     }
   });
@@ -90,10 +93,10 @@ export async function deleteSearchIndex(
 ): Promise<void> {
   await tasks.cancelTasks({ kind: 'index', archiveId });
   markIndexIncomplete(database, archiveId);
+  deleteInterruptions(database, archiveId);
   let partition = getLastPartition(database, archiveId);
   while (partition) {
-    const partitionId = partition.id;
-    runInTransaction(database, () => deletePartition(database, partitionId));
+    deletePartition(database, partition.id);
     await task.yieldIfDue();
     partition = getLastPartition(database, archiveId);
   }

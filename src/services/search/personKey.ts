@@ -6,5 +6,5 @@ export function getPersonKey({ name, address }: Mailbox): string {
 }
 
 export function normalizePersonKey(addressOrName: string): string {
-  return addressOrName.trim().normalize('NFC').toLowerCase();
+  return addressOrName.replaceAll('\0', '').trim().normalize('NFC').toLowerCase();
 }

@@ -3,7 +3,9 @@ import type { Task } from '../../types/task';
 import { openArchiveReader, type ArchiveReader } from '../archives/archiveReader';
 import { listItemPage, runReadTask, type PageRequest } from '../browse/itemQueries';
 import type { ServiceContext } from '../serviceContext';
+import { listCrashedItemIds } from './crashGuard';
 import { findHighlights } from './highlights';
+import { splitIntoPassages } from './passages';
 import { readSearchableContent } from './readSearchableContent';
 import { parseSearchTerms } from './searchTerms';
 import { buildSnippet } from './snippets';
@@ -25,6 +27,21 @@ export async function searchItems(
   return { ...page, entries };
 }
 
+async function findFieldSnippet(
+  fields: string[],
+  terms: SearchTerm[],
+  task: Task,
+): Promise<string | null> {
+  for (const passage of fields.flatMap(splitIntoPassages)) {
+    const snippet = buildSnippet(passage, terms);
+    if (snippet !== null) {
+      return snippet;
+    }
+    await task.yieldIfDue();
+  }
+  return null;
+}
+
 async function addSnippets(
   context: ServiceContext,
   entries: ListEntry[],
@@ -44,16 +61,13 @@ async function addSnippets(
     if (previewSnippet !== null) {
       return previewSnippet;
     }
-    const reader = readers.get(item.archiveId) ?? openArchiveReader(context, item.archiveId);
-    readers.set(item.archiveId, reader);
-    const { fields } = await readSearchableContent(reader, item);
-    for (const field of fields) {
-      const fieldSnippet = buildSnippet(field, remainingTerms);
-      if (fieldSnippet !== null) {
-        return fieldSnippet;
-      }
+    if (listCrashedItemIds(context.database).includes(item.id)) {
+      return snippet;
     }
-    return snippet;
+    const reader = readers.get(item.archiveId) ?? openArchiveReader(context, item.archiveId, task);
+    readers.set(item.archiveId, reader);
+    const { fields } = await readSearchableContent(reader, item, task);
+    return (await findFieldSnippet(fields, remainingTerms, task)) ?? snippet;
   }
 
   try {

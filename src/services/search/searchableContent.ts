@@ -4,7 +4,6 @@ import type { MailRecord } from '../../types/mailRecords';
 import type { Item } from '../../types/model';
 import type { Mailbox, RecordAttachment } from '../../types/recordParts';
 import type { ItemRecord } from '../../types/records';
-import { getBodyText } from '../../utils/htmlToText';
 import { formatMailbox } from '../../utils/mailbox';
 import { listThreadKeys } from './threadKeys';
 import { hasUnspacedCharacter } from './tokens';
@@ -19,27 +18,36 @@ export interface SearchableContent {
   threadKeys?: string[];
 }
 
-/** A null `record` is an unreadable one, which is still found by what the import saw of it. */
-export function getSearchableContent(item: Item, record: ItemRecord | null): SearchableContent {
-  switch (record?.kind) {
+/** An item without a readable record is still found by what the import stored of it. */
+export function getRowContent(item: Item): SearchableContent {
+  return {
+    subject: item.subject,
+    fields: [item.bodyTextSnippet, item.sender ?? '', ...item.recipients],
+    participants: [],
+  };
+}
+
+/** `bodyText` is the displayed text of a mail or note. */
+export function getRecordContent(
+  item: Item,
+  record: ItemRecord,
+  bodyText: string,
+): SearchableContent {
+  switch (record.kind) {
     case 'mail':
-      return getMailContent(record);
+      return getMailContent(record, bodyText);
     case 'event':
       return getEventContent(record);
     case 'contact':
       return { subject: record.displayName, fields: listContactFields(record), participants: [] };
     case 'note':
-      return { subject: record.title, fields: [getBodyText(record.body)], participants: [] };
+      return { subject: record.title, fields: [bodyText], participants: [] };
     default:
-      return {
-        subject: item.subject,
-        fields: [item.bodyTextSnippet, item.sender ?? '', ...item.recipients],
-        participants: [],
-      };
+      return getRowContent(item);
   }
 }
 
-function getMailContent(mail: MailRecord): SearchableContent {
+function getMailContent(mail: MailRecord, bodyText: string): SearchableContent {
   const participants = [
     mail.from,
     mail.sender ?? [],
@@ -51,7 +59,7 @@ function getMailContent(mail: MailRecord): SearchableContent {
   return {
     subject: mail.subject,
     fields: [
-      getBodyText(mail.body),
+      bodyText,
       ...listFileNames(mail.attachments),
       ...participants.flatMap(listMailboxFields),
     ],
