@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { joinActScope } from './actScope';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -19,7 +20,7 @@ beforeAll(() => {
   // The worklets mock replaces requestAnimationFrame when the test's imports load it.
   const requestFrame = globalThis.requestAnimationFrame;
   globalThis.requestAnimationFrame = (callback) =>
-    requestFrame((time) => act(() => void callback(time)));
+    requestFrame((time) => joinActScope(() => callback(time)));
 });
 
 // Screen tests wait for real imports and jobs.

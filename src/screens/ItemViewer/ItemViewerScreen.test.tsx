@@ -1,8 +1,9 @@
 import fs from 'node:fs';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { createFakeDragSource } from '../../../dev/fakeDragSource';
+import { runInActScope } from '../../../tests/setup/actScope';
 import { importFixture } from '../../../tests/support/fixtures';
 import { pressButton } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
@@ -92,7 +93,7 @@ describe('mail', () => {
 describe('links', () => {
   async function tapLink(url) {
     await renderViewer({ mails: [{}] });
-    await act(async () => getHtmlView().props.onLinkPress(url));
+    await runInActScope(async () => getHtmlView().props.onLinkPress(url));
   }
 
   test('a link shows its real host and is not opened yet', async () => {
@@ -227,7 +228,7 @@ describe('states', () => {
   test('deleting the archive replaces the open mail with a message', async () => {
     const context = await renderViewer({ mails: [{}] });
 
-    await act(() => deleteArchive(context, 1));
+    await runInActScope(() => deleteArchive(context, 1));
 
     expect(await screen.findByText('This item is no longer in Mailtrunk')).toBeOnTheScreen();
   });
