@@ -1,5 +1,6 @@
 // job_items is the work list of an unfinished job. Its key follows the order of the items table, so
 // that planning only appends; a key by date would rewrite a database page for nearly every row.
+// job_message_ids is scratch space for counting one folder's distinct Message-IDs.
 export const CREATE_JOBS = `
   CREATE TABLE jobs (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -45,6 +46,12 @@ export const CREATE_JOBS = `
     job_id INTEGER NOT NULL,
     item_id INTEGER NOT NULL,
     PRIMARY KEY (job_id, item_id)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE job_message_ids (
+    job_id INTEGER NOT NULL,
+    message_id NOT NULL,
+    PRIMARY KEY (job_id, message_id)
   ) WITHOUT ROWID;
 
   CREATE TABLE job_log (

@@ -21,11 +21,11 @@ export function startBackgroundHandling(
   let backgroundJobIds: number[] = [];
   return addBackgroundListener((isInBackground) => {
     recordAppActivity(context, isInBackground);
-    // A database error must not reach the system's callback; the job reports its own.
     if (isInBackground) {
       requestBackgroundTime(context);
       requestCheckpoints();
       backgroundJobIds = listActiveJobIds(context);
+      // A failed write must not reach the system's callback; the job reports a full disk itself.
       void Promise.allSettled(backgroundJobIds.map((id) => resetRestartHistory(context, id)));
     } else {
       void Promise.allSettled(backgroundJobIds.splice(0).map((id) => resumeIfFailed(context, id)));

@@ -5,7 +5,7 @@ import type { ItemWarning } from '../../types/recordParts';
 import type { ArchiveItem } from '../../types/records';
 import { getExporterDefinition } from './exporterRegistry';
 import { toItemFailure, type ItemFailure } from './itemErrors';
-import type { ItemResult } from './jobLedger';
+import type { ItemResult } from './jobRecorder';
 
 interface ActiveExporter {
   output: OutputFormat;

@@ -1,7 +1,7 @@
 import { deleteAddressCounts } from '../../database/addressCountRepository';
 import { deleteJobItems } from '../../database/jobItemRepository';
 import { deleteLogEntries } from '../../database/jobLogRepository';
-import { deleteMessageIds } from '../../database/jobMessageIdRepository';
+import { deleteBufferedMessageIds, deleteMessageIds } from '../../database/jobMessageIdRepository';
 import { deleteJobRow } from '../../database/jobRepository';
 import type { Job } from '../../types/job';
 import type { Task } from '../../types/task';
@@ -18,6 +18,7 @@ export async function deleteWorkList(
 ): Promise<void> {
   const { database } = context;
   await deleteInBatches(task, (limit) => deleteJobItems(database, jobId, limit));
+  await deleteInBatches(task, (limit) => deleteBufferedMessageIds(database, jobId, limit));
   await deleteInBatches(task, (limit) => deleteMessageIds(database, jobId, limit));
   await deleteInBatches(task, (limit) => deleteAddressCounts(database, jobId, limit));
 }

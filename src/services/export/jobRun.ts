@@ -16,7 +16,7 @@ import { createExportContext } from './exportContext';
 import { ExporterSet } from './exporterSet';
 import { listExportFolders } from './exportFolders';
 import { toItemFailure } from './itemErrors';
-import { JobLedger, type ItemResult } from './jobLedger';
+import { JobRecorder, type ItemResult } from './jobRecorder';
 import { getStoredProgress, setJobProgress } from './jobProgress';
 import { countRepeatedMessageIds } from './repeatedMessageIds';
 import { writeReportFile } from './reportFile';
@@ -41,7 +41,7 @@ export interface RunResources {
 export class JobRun {
   private readonly addressCounter: ReturnType<typeof createAddressCounter>;
   private readonly exporters: ExporterSet;
-  private readonly ledger: JobLedger;
+  private readonly recorder: JobRecorder;
   private readonly crashedItemIds: Set<number>;
   private readonly folders: JobFolder[];
   private readonly exportFoldersById: Map<number, ExportFolder>;
@@ -55,8 +55,8 @@ export class JobRun {
   private readonly reportProgress = throttleProgress(() =>
     setJobProgress(this.context.store, {
       ...getStoredProgress(this.job),
-      processed: this.ledger.counters.processed,
-      skipped: this.ledger.counters.skipped,
+      processed: this.recorder.counters.processed,
+      skipped: this.recorder.counters.skipped,
       folderPath: this.folderPath,
       elapsedMs: Date.now() - this.originTime,
     }),
@@ -71,7 +71,7 @@ export class JobRun {
   ) {
     const { reader, output } = resources;
     this.addressCounter = createAddressCounter(context.database, job.id);
-    this.ledger = new JobLedger(context.database, job.id, counters);
+    this.recorder = new JobRecorder(context.database, job.id, counters);
     this.crashedItemIds = new Set(listCrashedItemIds(context.database, job.id));
     this.folders = listJobFolders(context.database, job.id);
     this.exportFoldersById = new Map(
@@ -119,14 +119,14 @@ export class JobRun {
     await writeReportFile(
       context,
       task,
-      { ...job, ...this.ledger.counters },
+      { ...job, ...this.recorder.counters },
       this.resources.output,
     );
     return this.takeSnapshot();
   }
 
   private async writeFolder(folder: JobFolder): Promise<void> {
-    const { context, exporters, job, ledger, task } = this;
+    const { context, exporters, job, recorder, task } = this;
     const { marker } = this.resources;
     const exportFolder = this.exportFoldersById.get(folder.folderId)!;
     this.folderPath = folder.displayPath;
@@ -141,7 +141,7 @@ export class JobRun {
         const result = this.crashedItemIds.has(item.id)
           ? CRASHED_RESULT
           : await exporters.writeItem(item, exportFolder);
-        ledger.recordItem(folder, item, result);
+        recorder.recordItem(folder, item, result);
         this.cursor = { sortKey, itemId: item.id };
         if (this.isCheckpointDue()) {
           await this.saveCheckpoint([folder]);
@@ -177,7 +177,7 @@ export class JobRun {
         const failure = toItemFailure(error, output);
         for (const item of items) {
           const folder = this.folders.find(({ folderId }) => folderId === item.folderId)!;
-          this.ledger.markSkipped(folder, item, [failure]);
+          this.recorder.markSkipped(folder, item, [failure]);
         }
       }
       await this.saveCheckpoint(this.folders);
@@ -187,7 +187,7 @@ export class JobRun {
   private isCheckpointDue(): boolean {
     return (
       Date.now() >= this.nextCheckpointTime ||
-      this.ledger.isFlushDue() ||
+      this.recorder.isFlushDue() ||
       this.addressCounter.isFlushDue()
     );
   }
@@ -200,7 +200,7 @@ export class JobRun {
         output: await this.resources.output.flush(this.task),
         exporterStates: this.exporters.getStates(),
       },
-      counters: { ...this.ledger.counters, elapsedMs: Date.now() - this.originTime },
+      counters: { ...this.recorder.counters, elapsedMs: Date.now() - this.originTime },
     };
   }
 
@@ -209,7 +209,7 @@ export class JobRun {
     const snapshot = await this.takeSnapshot();
     runInTransaction(database, () => {
       this.addressCounter.flush();
-      this.ledger.flush(changedFolders);
+      this.recorder.flush(changedFolders);
       updateJobSnapshot(database, this.job.id, snapshot);
     });
     this.nextCheckpointTime = Date.now() + CHECKPOINT_INTERVAL_MS;

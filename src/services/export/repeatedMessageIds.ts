@@ -1,10 +1,18 @@
-import { deleteMessageIds, insertMessageIds } from '../../database/jobMessageIdRepository';
+import {
+  bufferMessageIds,
+  deleteMessageIds,
+  storeBufferedMessageIds,
+} from '../../database/jobMessageIdRepository';
 import type { Database } from '../../types/database';
 import type { JobFolder } from '../../types/job';
 import type { Task } from '../../types/task';
+import { repeatBatch } from '../../utils/batches';
 import { deleteInBatches } from './deleteInBatches';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 500;
+
+/** About 2 MB of Message-IDs. */
+const BUFFERED_PAGE_COUNT = 40;
 
 /** Counts the folder's mails that repeat a Message-ID, in the database so that memory stays flat. */
 export async function countRepeatedMessageIds(
@@ -14,8 +22,11 @@ export async function countRepeatedMessageIds(
   folder: JobFolder,
 ): Promise<number> {
   let lastItemId: number | null = 0;
-  while (lastItemId !== null) {
-    lastItemId = insertMessageIds(database, jobId, folder.folderId, lastItemId, PAGE_SIZE);
+  for (let pageNumber = 1; lastItemId !== null; pageNumber++) {
+    lastItemId = bufferMessageIds(database, jobId, folder.folderId, lastItemId, PAGE_SIZE);
+    if (lastItemId === null || pageNumber % BUFFERED_PAGE_COUNT === 0) {
+      await repeatBatch(task, () => storeBufferedMessageIds(database, jobId, PAGE_SIZE) > 0);
+    }
     await task.yieldIfDue();
   }
   const distinctCount = await deleteInBatches(task, (limit) =>

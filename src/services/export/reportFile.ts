@@ -1,3 +1,5 @@
+import { UTC } from '../../calendar/timeZones';
+import { formatZonedTime } from '../../calendar/wallTime';
 import type { OutputDirectory } from '../../types/exporter';
 import type { Job, JobFolder, JobLogEntry, StoredJobLogEntry } from '../../types/job';
 import type { Task } from '../../types/task';
@@ -27,7 +29,7 @@ const LOG_HEADINGS: Record<JobLogEntry['severity'], string> = {
   warning: 'CONVERTED WITH A WARNING',
 };
 
-/** A selection gets the file only when it has something to say, so that one PDF stays one file. */
+/** A selection gets the file only when the log has an entry, so that one PDF stays one file. */
 export function hasReportFile(job: Job): boolean {
   return !job.isSelection || job.skipped > 0 || job.warningCount > 0;
 }
@@ -113,7 +115,7 @@ function formatLogEntry({ entry, folderPath }: StoredJobLogEntry): string[] {
   const date =
     entry.date === null
       ? 'No date'
-      : `${new Date(entry.date).toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+      : `${formatZonedTime(entry.date, UTC).slice(0, -':ss'.length)} UTC`;
   return [
     collapseWhitespace(`${date} | ${folderPath} | ${getEntryTitle(entry)}`),
     `    ${collapseWhitespace(getEntryReason(entry))}`,

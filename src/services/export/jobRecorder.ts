@@ -15,7 +15,7 @@ export interface ItemResult {
 }
 
 /** Counts and logs a job's items in memory, until a checkpoint stores them. */
-export class JobLedger {
+export class JobRecorder {
   private readonly pendingEntries: JobLogEntry[] = [];
 
   constructor(
