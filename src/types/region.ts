@@ -3,6 +3,8 @@ import type { Timestamp } from './time';
 
 /** Formats numbers and dates for one locale. */
 export interface LocaleFormat {
+  /** The app's text is English, so a locale decides only the order of a date and the clock. */
+  isMonthFirst: boolean;
   formatNumber(value: number): string;
   /** Returns "1 email" or "1,204 emails". */
   formatCount(count: number, noun: string, pluralNoun?: string): string;

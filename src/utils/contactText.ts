@@ -6,10 +6,16 @@ export const UNKNOWN_YEAR = 1604;
 
 const LEAP_YEAR = 2000;
 
-/** Returns "9 May 1980", or "9 May" when the year is unknown. */
-export function formatContactDate({ year, month, day }: ContactDate): string {
-  const monthAndDay = format(new Date(LEAP_YEAR, month - 1, day), 'd MMMM');
-  return year === null ? monthAndDay : `${monthAndDay} ${year}`;
+/** Returns "9 May 1980" or "May 9, 1980", without the year when it is unknown. */
+export function formatContactDate(
+  { year, month, day }: ContactDate,
+  isMonthFirst: boolean = false,
+): string {
+  const monthAndDay = format(
+    new Date(LEAP_YEAR, month - 1, day),
+    isMonthFirst ? 'MMMM d' : 'd MMMM',
+  );
+  return year === null ? monthAndDay : `${monthAndDay}${isMonthFirst ? ',' : ''} ${year}`;
 }
 
 /** Returns the street, the locality and the country on separate lines. */

@@ -1,10 +1,9 @@
 import type { Timestamp } from '../types/time';
-import { createLocaleFormat, DEVICE_LOCALE, isMonthFirst } from './localeFormat';
+import { DEVICE_FORMAT, DEVICE_LOCALE } from './localeFormat';
 
 const percentFormat = new Intl.NumberFormat(DEVICE_LOCALE, { style: 'percent' });
 
-export const { formatNumber, formatCount, formatBytes, formatPattern } =
-  createLocaleFormat(DEVICE_LOCALE);
+export const { formatNumber, formatCount, formatBytes, formatPattern } = DEVICE_FORMAT;
 
 /** Rounds down, so that 100% means complete. */
 export function formatPercent(fraction: number): string {
@@ -37,7 +36,7 @@ export function formatDate(time: Timestamp | Date): string {
 
 /** Returns "28 Nov". */
 export function formatDayAndMonth(time: Timestamp | Date): string {
-  return formatPattern(time, isMonthFirst(DEVICE_LOCALE) ? 'MMM d' : 'd MMM');
+  return formatPattern(time, DEVICE_FORMAT.isMonthFirst ? 'MMM d' : 'd MMM');
 }
 
 /** Returns "November 2024". */

@@ -8,15 +8,11 @@ const MONTH_FIRST_REGIONS = /-(US|CA|PH)\b/;
 
 export const DEVICE_LOCALE = new Intl.NumberFormat().resolvedOptions().locale;
 
-/** The app's text is English, so `locale` decides only the order of a date and the clock. */
-export function isMonthFirst(locale: string): boolean {
-  return MONTH_FIRST_REGIONS.test(locale);
-}
-
 export function createLocaleFormat(locale: string): LocaleFormat {
   const integerFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
   const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  const dateOptions = { locale: isMonthFirst(locale) ? enUS : enGB };
+  const isMonthFirst = MONTH_FIRST_REGIONS.test(locale);
+  const dateOptions = { locale: isMonthFirst ? enUS : enGB };
 
   function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
     return `${integerFormat.format(count)} ${count === 1 ? noun : pluralNoun}`;
@@ -37,9 +33,12 @@ export function createLocaleFormat(locale: string): LocaleFormat {
   }
 
   return {
+    isMonthFirst,
     formatNumber: (value) => integerFormat.format(value),
     formatCount,
     formatBytes,
     formatPattern: (time, pattern) => format(time, pattern, dateOptions),
   };
 }
+
+export const DEVICE_FORMAT = createLocaleFormat(DEVICE_LOCALE);

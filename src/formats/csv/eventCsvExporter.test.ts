@@ -30,6 +30,14 @@ test('a time is written in the zone of its event, with the zone and offset', asy
   });
 });
 
+test('a negative offset is ASCII', async () => {
+  const { rows } = await exportEvents([
+    { timeZone: 'America/New_York', start: '2024-01-04T14:00:00' },
+  ]);
+
+  expect(rows[0].Offset).toBe('UTC-05:00');
+});
+
 test('an all-day event ends on its last day', async () => {
   const { rows } = await exportEvents([
     { isAllDay: true, start: '2024-12-24T00:00:00', end: '2024-12-27T00:00:00' },

@@ -1,7 +1,9 @@
 import type { ContactRecord, LabelledValue } from '../../types/contactRecords';
+import type { Region } from '../../types/region';
 import { formatContactDate, formatPostalAddress } from '../../utils/contactText';
 import { isInternetAddress } from '../../utils/mailbox';
 import { sanitizeLinkUrl } from '../html/links';
+import { DEVICE_REGION } from './timeText';
 
 export type ContactFieldType =
   'phone' | 'email' | 'address' | 'web' | 'messaging' | 'date' | 'other';
@@ -20,7 +22,7 @@ function buildPhoneUrl(phoneNumber: string): string | null {
 }
 
 /** The address is encoded, because `?` is legal in it and would start header fields. */
-export function buildMailUrl(address: string): string | null {
+function buildMailUrl(address: string): string | null {
   return isInternetAddress(address)
     ? `mailto:${encodeURIComponent(address).replace('%40', '@')}`
     : null;
@@ -58,7 +60,10 @@ export function describePosition({ jobTitle, department, company }: ContactRecor
 }
 
 /** Returns every labelled value of `contact` in display order, grouped by type. */
-export function listContactFields(contact: ContactRecord): ContactField[] {
+export function listContactFields(
+  contact: ContactRecord,
+  region: Region = DEVICE_REGION,
+): ContactField[] {
   const birthdays = contact.birthday ? [{ label: 'Birthday', value: contact.birthday }] : [];
   return [
     ...createFields('phone', contact.phones, buildPhoneUrl),
@@ -73,7 +78,7 @@ export function listContactFields(contact: ContactRecord): ContactField[] {
       'date',
       [...birthdays, ...contact.dates].map(({ label, value }) => ({
         label,
-        value: formatContactDate(value),
+        value: formatContactDate(value, region.isMonthFirst),
       })),
     ),
     ...createFields('other', [

@@ -144,11 +144,11 @@ function describeEvent(event: EventRecord, region: Region): Partial<RecordDescri
   };
 }
 
-function describeContact(contact: ContactRecord): Partial<RecordDescription> {
+function describeContact(contact: ContactRecord, region: Region): Partial<RecordDescription> {
   return {
     title: contact.displayName,
     subtitle: describePosition(contact),
-    fields: listContactFields(contact).map(({ type, label, value, url }) => {
+    fields: listContactFields(contact, region).map(({ type, label, value, url }) => {
       const noun = CONTACT_FIELD_NOUNS[type];
       const isBareLabel = noun && /^(?:Work|Home|Other)$/.test(label);
       return { label: isBareLabel ? `${label} ${noun}` : label, value, url };
@@ -201,7 +201,7 @@ function describeByKind(record: ItemRecord, region: Region): Partial<RecordDescr
     case 'event':
       return describeEvent(record, region);
     case 'contact':
-      return describeContact(record);
+      return describeContact(record, region);
     case 'note':
       return describeNote(record, region);
     case 'task':

@@ -42,7 +42,7 @@ export function describeOriginalZone(times: OccurrenceTimes, timeZone: TimeZone)
   const { start } = times;
   const zoneName = getCityName(timeZone) ?? formatUtcOffset(start, timeZone);
   if (timeZone.getOffsetMinutes(start) === DEVICE_TIME_ZONE.getOffsetMinutes(start)) {
-    return `The same in ${zoneName}, its original time zone`;
+    return `Time zone: ${zoneName}`;
   }
   const isSameDay = getLocalDay(start, timeZone) === getLocalDay(start, DEVICE_TIME_ZONE);
   const timeText = (isSameDay ? formatClockRange : formatEventTimes)(times, timeZone);

@@ -9,7 +9,7 @@ import { formatOffset, getLocalDay, getTimeOfDay, getWallTime } from '../../cale
 import type { OccurrenceTimes, TimeZone } from '../../types/eventRecords';
 import type { Region } from '../../types/region';
 import type { Timestamp } from '../../types/time';
-import { createLocaleFormat, DEVICE_LOCALE } from '../../utils/localeFormat';
+import { DEVICE_FORMAT } from '../../utils/localeFormat';
 
 /** For display only: it has no name and lists no transitions. */
 export const DEVICE_TIME_ZONE: TimeZone = {
@@ -19,10 +19,7 @@ export const DEVICE_TIME_ZONE: TimeZone = {
 };
 
 /** The default of the descriptions, for the screens. An export passes the region of its job. */
-export const DEVICE_REGION: Region = {
-  ...createLocaleFormat(DEVICE_LOCALE),
-  timeZone: DEVICE_TIME_ZONE,
-};
+export const DEVICE_REGION: Region = { ...DEVICE_FORMAT, timeZone: DEVICE_TIME_ZONE };
 
 /** Returns a `Date` that the device's zone shows as `day`. Noon exists on every day. */
 export function convertDayToDate(day: DayNumber): Date {

@@ -7,7 +7,7 @@ extend([namesPlugin]);
 /** The contrast of this HSL lightness with the dark card is above 4.5:1 for every hue. */
 const MIN_LIGHTNESS = 78;
 const MAX_LIGHTNESS = 93;
-const MIN_PAPER_BRIGHTNESS = 0.98;
+const MIN_WHITE_BRIGHTNESS = 0.98;
 const NO_BACKGROUND = /^(?:none|transparent|inherit|initial|unset)$/i;
 
 /** Keeps the hue, because replies are often told apart only by their colour. */
@@ -22,7 +22,7 @@ function lightenColor(color: string): string {
  */
 export class DarkColorMap {
   private readonly variablesByColor = new Map<string, string>();
-  private darkDeclarations = '--paper:transparent;';
+  private darkDeclarations = '--background:transparent;';
   private hasOwnBackground = false;
 
   mapValue({ property, value }: CssDeclaration): string {
@@ -47,14 +47,14 @@ export class DarkColorMap {
   private mapBackground(color: string): string {
     const parsedColor = colord(color);
     this.hasOwnBackground ||=
-      parsedColor.alpha() > 0 && parsedColor.brightness() < MIN_PAPER_BRIGHTNESS;
-    return '--paper';
+      parsedColor.alpha() > 0 && parsedColor.brightness() < MIN_WHITE_BRIGHTNESS;
+    return '--background';
   }
 
   private mapTextColor(color: string): string {
     let variable = this.variablesByColor.get(color);
     if (variable === undefined) {
-      variable = `--ink-${this.variablesByColor.size}`;
+      variable = `--text-${this.variablesByColor.size}`;
       this.variablesByColor.set(color, variable);
       // colord reads a system colour such as Word's `windowtext` as black.
       this.darkDeclarations += `${variable}:${lightenColor(color)};`;

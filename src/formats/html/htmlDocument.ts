@@ -1,6 +1,6 @@
 import { escapeText } from 'entities';
 
-/** The second defence, after the sanitizer: a document can load nothing and submit nothing. */
+/** Independent of the sanitizer: a document can load nothing and submit nothing. */
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
 

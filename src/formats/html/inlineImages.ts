@@ -3,6 +3,7 @@ import type { AttachmentReader } from '../../types/exporter';
 import type { RecordAttachment } from '../../types/recordParts';
 import type { Task } from '../../types/task';
 import { detectImageType } from '../../utils/imageType';
+import { decodeAsciiEscapes } from '../../utils/text';
 
 /**
  * The most base64 that one body embeds, counting each repeat of an image. An image past the limit
@@ -53,13 +54,6 @@ async function readDataUrl(
   return dataUrl || null;
 }
 
-/** RFC 2392: a `cid:` URL can percent-encode the ID. */
-function decodeContentId(contentId: string): string {
-  return contentId.replace(/%([\da-f]{2})/gi, (_match, hex: string) =>
-    String.fromCharCode(Number.parseInt(hex, 16)),
-  );
-}
-
 export async function loadInlineImages(
   attachments: readonly RecordAttachment[],
   context: RenderContext,
@@ -80,7 +74,8 @@ export async function loadInlineImages(
   const embeddedAttachments = new Set<RecordAttachment>();
   let embeddedLength = 0;
   function resolveContentId(contentId: string): string | null {
-    const image = images.get(contentId) ?? images.get(decodeContentId(contentId));
+    // RFC 2392: a `cid:` URL can percent-encode the ID.
+    const image = images.get(contentId) ?? images.get(decodeAsciiEscapes(contentId));
     if (!image || embeddedLength + image.dataUrl.length > MAX_EMBEDDED_LENGTH) {
       return null;
     }

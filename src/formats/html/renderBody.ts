@@ -26,7 +26,7 @@ export interface RenderedBody {
 }
 
 /** Returns escaped `text` with its links and line breaks, for an element that keeps spaces. */
-export function renderPlainText(text: string): string {
+function renderPlainText(text: string): string {
   return splitTextAtLinks(text)
     .map(({ text: segmentText, url }) => {
       const html = escapeText(segmentText);
