@@ -4,7 +4,7 @@ import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import { formatDate, formatDayAndMonth } from '../../utils/format';
 
-function press(role, name) {
+function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -18,20 +18,20 @@ async function openSheet(lastMailTime = new Date(2019, 5, 15).getTime()) {
   const archive = await importFixture(context, { mails, contacts: [{}] });
   await renderApp(context, { name: 'Convert', params: { archiveId: archive.id } });
   await waitForEstimate();
-  press('button', /^Dates/);
+  pressControl('button', /^Dates/);
 }
 
 async function expectDatesRow(text) {
   await waitForEstimate();
-  expect(screen.getByRole('button', { name: new RegExp(`^Dates, ${text}`) })).toBeTruthy();
+  expect(screen.getByRole('button', { name: new RegExp(`^Dates, ${text}`) })).toBeOnTheScreen();
 }
 
 test('two years, in either order, select all the years between them', async () => {
   await openSheet();
 
-  press('button', '2018');
-  press('button', '2001');
-  press('button', /^Apply/);
+  pressControl('button', '2018');
+  pressControl('button', '2001');
+  pressControl('button', /^Apply/);
 
   await expectDatesRow('2001–2018');
 });
@@ -40,23 +40,23 @@ test('a third year starts a new selection', async () => {
   await openSheet();
 
   for (const year of ['2001', '2018', '2010']) {
-    press('button', year);
+    pressControl('button', year);
   }
-  press('button', /^Apply/);
+  pressControl('button', /^Apply/);
 
   await expectDatesRow('2010\\s');
 });
 
 test('exact days can be chosen in any month', async () => {
   await openSheet();
-  press('radio', 'Exact days');
+  pressControl('radio', 'Exact days');
 
-  press('button', /choose a month/);
-  press('button', '2003');
-  press('button', 'March 2003');
-  press('button', /^Tuesday, (4 Mar|Mar 4)/);
-  press('button', /^Thursday, (20 Mar|Mar 20)/);
-  press('button', /^Apply/);
+  pressControl('button', /choose a month/);
+  pressControl('button', '2003');
+  pressControl('button', 'March 2003');
+  pressControl('button', /^Tuesday, (4 Mar|Mar 4)/);
+  pressControl('button', /^Thursday, (20 Mar|Mar 20)/);
+  pressControl('button', /^Apply/);
 
   await expectDatesRow(
     `${formatDayAndMonth(new Date(2003, 2, 4))} – ${formatDate(new Date(2003, 2, 20))}`,
@@ -65,10 +65,10 @@ test('exact days can be chosen in any month', async () => {
 
 test('one day alone leaves the end open', async () => {
   await openSheet();
-  press('radio', 'Exact days');
+  pressControl('radio', 'Exact days');
 
-  press('button', /^Monday, (3 Jun|Jun 3)/);
-  press('button', /^Apply/);
+  pressControl('button', /^Monday, (3 Jun|Jun 3)/);
+  pressControl('button', /^Apply/);
 
   await expectDatesRow(`Since ${formatDate(new Date(2019, 5, 3))}`);
 });
@@ -76,7 +76,7 @@ test('one day alone leaves the end open', async () => {
 test('a preset applies at once', async () => {
   await openSheet(Date.now());
 
-  press('radio', 'Past year');
+  pressControl('radio', 'Past year');
 
   await expectDatesRow('Since');
 });
@@ -89,7 +89,7 @@ test('a preset that would select nothing is not offered', async () => {
 
 test('closing the sheet discards the draft', async () => {
   await openSheet();
-  press('button', '2018');
+  pressControl('button', '2018');
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
 

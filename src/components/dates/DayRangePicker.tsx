@@ -17,8 +17,8 @@ const CALENDAR_HEIGHT = 332;
 type Bound = keyof DayRange;
 
 const BOUND_TEXTS: Record<Bound, { label: string; emptyText: string }> = {
-  first: { label: 'From', emptyText: 'The beginning' },
-  last: { label: 'To', emptyText: 'The end' },
+  first: { label: 'From', emptyText: 'Earliest' },
+  last: { label: 'To', emptyText: 'Latest' },
 };
 
 /** Drops the other bound when `day` would put the two in the wrong order. */
@@ -50,7 +50,7 @@ function BoundField({ bound, day, isActive, onPress }: BoundFieldProps): ReactEl
       <AppText variant="badge" color={isActive ? 'blue' : 'secondary'}>
         {label}
       </AppText>
-      <AppText variant="row" color={day ? 'primary' : 'secondary'}>
+      <AppText variant="row" maxFontSizeMultiplier={1.4} color={day ? 'primary' : 'secondary'}>
         {text}
       </AppText>
     </Touchable>

@@ -4,8 +4,7 @@ import type { Job } from '../../types/job';
 import { ConfirmSheet } from '../ConfirmSheet';
 
 interface DeleteExportSheetProps {
-  /** Null hides the sheet. */
-  job: Job | null;
+  job: Job;
   onConfirm: PressHandler;
   onClose: () => void;
 }
@@ -24,16 +23,14 @@ function describeDeletion({ outputLocation, isArchiveDeleted }: Job): string {
     : 'Its files are deleted from Mailtrunk. The archive, and copies that you shared or saved, are kept.';
 }
 
-export function DeleteExportSheet({ job, ...props }: DeleteExportSheetProps): ReactElement | null {
+export function DeleteExportSheet({ job, ...props }: DeleteExportSheetProps): ReactElement {
   return (
-    job && (
-      <ConfirmSheet
-        {...props}
-        isVisible
-        title={job.outputLocation ? 'Remove this export from the list?' : 'Delete this export?'}
-        message={describeDeletion(job)}
-        confirmLabel={job.outputLocation ? 'Remove' : 'Delete'}
-      />
-    )
+    <ConfirmSheet
+      {...props}
+      isVisible
+      title={job.outputLocation ? 'Remove this export from the list?' : 'Delete this export?'}
+      message={describeDeletion(job)}
+      confirmLabel={job.outputLocation ? 'Remove' : 'Delete'}
+    />
   );
 }

@@ -10,7 +10,7 @@ export function SavedOutputRow({ job }: { job: Job }): ReactElement {
       icon="folder-open-outline"
       tone="neutral"
       title={`Saved in ${getOutputLocationName(job.outputLocation)}`}
-      caption={`In the folder “${job.outputPath}”`}
+      caption={job.outputPath}
     />
   );
 }

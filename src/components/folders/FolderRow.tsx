@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FOLDER_STYLES, KIND_STYLES } from '../../constants/itemKinds';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatCount, formatNumber } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Checkbox } from '../Checkbox';
@@ -30,6 +31,7 @@ export function FolderRow({
   onPress,
   onToggleExpanded,
 }: FolderRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const { node, depth, isExpanded, isFirst, isLast } = row;
   const { folder, children } = node;
   const { tone, noun } = KIND_STYLES[FOLDER_STYLES[folder.kind].itemKind];
@@ -39,18 +41,20 @@ export function FolderRow({
   const contentStyle = [
     styles.content,
     { paddingLeft: SPACING.lg + Math.min(depth, MAX_INDENT_LEVEL) * INDENT_WIDTH },
-    children.length === 0 && styles.withoutDisclosure,
+    children.length === 0 && !hasLargeText && styles.withoutDisclosure,
   ];
   const content = (
     <>
       {isChecked !== undefined && <Checkbox isChecked={isChecked} />}
       <Icon name={getFolderIcon(folder)} tone={node.totalItemCount === 0 ? 'neutral' : tone} />
-      <AppText variant="row" numberOfLines={2} style={styles.name}>
-        {folder.name}
-      </AppText>
-      <AppText color="secondary" style={styles.count}>
-        {formatNumber(itemCount)}
-      </AppText>
+      <View style={[styles.text, !hasLargeText && styles.sideBySide]}>
+        <AppText variant="row" numberOfLines={2} style={!hasLargeText && styles.name}>
+          {folder.name}
+        </AppText>
+        <AppText color="secondary" style={styles.count}>
+          {formatNumber(itemCount)}
+        </AppText>
+      </View>
     </>
   );
   return (
@@ -95,6 +99,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   withoutDisclosure: { paddingRight: MIN_TOUCH_SIZE },
+  text: { flex: 1 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   name: { flex: 1 },
   count: { fontVariant: ['tabular-nums'] },
   disclosure: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

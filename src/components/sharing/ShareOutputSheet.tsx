@@ -16,6 +16,7 @@ import {
   type NamedZipPart,
 } from '../../services/sharing/shareZip';
 import { formatBytes, formatCount } from '../../utils/format';
+import { joinPhrases } from '../../utils/phrases';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { KeepAwake } from '../KeepAwakeDuringWork';
@@ -62,7 +63,8 @@ function ShareChoices({ jobId, onClose }: { jobId: number; onClose: () => void }
     <>
       <KeepAwake />
       <AppText color="secondary">
-        {job.archiveName} · {formatCount(job.fileCount, 'file')} · {formatBytes(job.outputBytes)}
+        {job.archiveName} ·{' '}
+        {joinPhrases([formatCount(job.fileCount, 'file'), formatBytes(job.outputBytes)])}
       </AppText>
       {zipParts ? (
         <ZipPartList parts={zipParts} isBusy={zipFraction !== null} onSharePart={sharePart} />

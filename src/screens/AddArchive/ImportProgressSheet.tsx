@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
 import { SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useProgressAnnouncements } from '../../hooks/useProgressAnnouncements';
 import { cancelImport } from '../../services/import/importArchive';
 import { setImportSheetMinimized, useImportSheetStore } from '../../stores/importSheetStore';
@@ -24,6 +25,7 @@ function describeAmount({ processedBytes, totalBytes }: ImportProgress): string 
 /** Closing the sheet only moves the import to the activity bar. */
 export function ImportProgressSheet({ progress }: { progress: ImportProgress }): ReactElement {
   const context = useServiceContext();
+  const hasLargeText = useHasLargeText();
   const isMinimized = useImportSheetStore((state) => state.isMinimized);
   const [isCancelling, setIsCancelling] = useState(false);
   const title = `Reading ${progress.fileName}`;
@@ -60,9 +62,14 @@ export function ImportProgressSheet({ progress }: { progress: ImportProgress }):
       }
     >
       <View style={styles.heading}>
-        <IconTile icon="archive" size={44} />
+        {!hasLargeText && <IconTile icon="archive" size={44} />}
         <View style={styles.flexible}>
-          <AppText role="heading" variant="strong" numberOfLines={1} ellipsizeMode="middle">
+          <AppText
+            role="heading"
+            variant="strong"
+            numberOfLines={hasLargeText ? 2 : 1}
+            ellipsizeMode="middle"
+          >
             {title}
           </AppText>
           <AppText variant="caption" color="secondary">

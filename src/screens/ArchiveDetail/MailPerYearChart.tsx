@@ -22,8 +22,7 @@ export function MailPerYearChart({ bars }: { bars: YearBar[] }): ReactElement {
       <View>
         <AppText variant="strong">Emails per year</AppText>
         <AppText variant="caption" color="secondary">
-          {bars.length > 1 ? 'Most' : 'All'} in {peakBar.label}:{' '}
-          {formatCount(peakBar.count, 'email')}
+          Most in {peakBar.label}: {formatCount(peakBar.count, 'email')}
         </AppText>
       </View>
       <View accessible role="img" aria-label={description.join('; ')} style={styles.chart}>

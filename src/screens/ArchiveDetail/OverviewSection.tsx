@@ -41,7 +41,7 @@ export function OverviewSection({ archive, overview }: ArchiveDetails): ReactEle
       footnote={`${VERSION_TEXTS[archive.outlookVersion]}Added ${formatDate(archive.importedAt)}.`}
     >
       <View style={[styles.cards, isLargeWindow && styles.sideBySide]}>
-        {bars.length > 0 && (
+        {bars.length > 1 && (
           <Card isPadded style={cardStyle}>
             <MailPerYearChart bars={bars} />
           </Card>

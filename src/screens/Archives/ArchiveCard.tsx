@@ -64,7 +64,9 @@ export function ArchiveCard({
             {caption}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} />
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} />
+        </View>
       </View>
       <View style={styles.counts}>
         {ITEM_KINDS.map((kind) => (
@@ -94,6 +96,8 @@ export function ArchiveCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // The caption needs this width to fit one line at 320 points.
+  chevron: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
   flexible: { flex: 1 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, paddingTop: SPACING.xs },
   iconLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

@@ -11,7 +11,7 @@ export function describeIndexState({ isComplete, isRunning }: IndexProgress): st
   if (isComplete) {
     return 'Ready to search';
   }
-  return isRunning ? 'Preparing search' : 'Search is not ready yet';
+  return isRunning ? 'Preparing search' : 'Search is paused: check free space';
 }
 
 export function IndexStatus({ progress }: { progress: IndexProgress }): ReactElement {

@@ -51,11 +51,24 @@ test('nothing can be started without a type', async () => {
   expect(screen.getByRole('button', { name: 'Convert' })).toBeDisabled();
 });
 
-test('EML replaces MBOX, and the choice is remembered', async () => {
+test('EML replaces MBOX', async () => {
   const context = await openConvert({ settings: buildSettings(['mbox']) });
   toggleControl('radio', 'EML');
   expect((await runConversion(context)).outputs).toEqual(['eml']);
+});
+
+test('the choices of a started conversion are remembered', async () => {
+  const context = await openConvert({ settings: buildSettings(['mbox']) });
+  toggleControl('radio', 'EML');
+  await runConversion(context);
   expect(context.store.getState().settings.convertChoices.outputs).toEqual(['eml']);
+});
+
+test('leaving while the conversion is planned cancels it', async () => {
+  const context = await openConvert();
+  fireEvent.press(screen.getByRole('button', { name: /^Convert \d/ }));
+  await pressAndWait(context, 'Back');
+  expect(listRecentJobs(context)).toEqual([]);
 });
 
 test('the folder picker narrows the conversion', async () => {

@@ -10,6 +10,7 @@ import { SPACING } from '../../constants/layout';
 import type { RecordCounts } from '../../types/job';
 import type { ItemKind, RecordKind } from '../../types/model';
 import { formatCount } from '../../utils/format';
+import { joinPhrases } from '../../utils/phrases';
 import { bindOutput, replaceOutputs, type ChoicesProps } from './convertChoices';
 
 const MAIL_OUTPUTS = ['mbox', 'eml'] as const;
@@ -33,10 +34,8 @@ function getTypeRowProps(counts: RecordCounts, kind: ItemKind, formatName?: stri
   const amounts = [kind, ...(companionKind ? [companionKind] : [])]
     .filter((other) => counts[other] > 0)
     .map((other) => formatCount(counts[other], other === kind ? noun : other));
-  const caption =
-    amounts.length > 0
-      ? [amounts.join(', '), formatName].filter(Boolean).join('\u00a0·\u00a0')
-      : `No ${noun}s`;
+  const countText = amounts.length > 0 ? joinPhrases(amounts, ', ') : `No ${noun}s`;
+  const caption = formatName ? `${countText}\u00a0·\u00a0${formatName}` : countText;
   return { tileIcon: icon, tone, title: typeLabel, caption };
 }
 

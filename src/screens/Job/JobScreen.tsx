@@ -45,11 +45,9 @@ function JobView({
   return (
     <>
       <EndedJob job={job} onDelete={() => setIsConfirming(true)} />
-      <DeleteExportSheet
-        job={isConfirming ? job : null}
-        onConfirm={onDelete}
-        onClose={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <DeleteExportSheet job={job} onConfirm={onDelete} onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

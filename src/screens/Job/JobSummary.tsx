@@ -66,6 +66,7 @@ export function JobSummary({ job, onDelete }: { job: Job; onDelete: () => void }
         }
       />
       {hasOutput && <SkippedNotice job={job} onOpenReport={openReport} />}
+      <WarningNotices job={job} onOpenReport={openReport} />
       <KindTotalsCard job={job} processed={job.processed}>
         <Row
           tileIcon="clipboard"
@@ -75,7 +76,6 @@ export function JobSummary({ job, onDelete }: { job: Job; onDelete: () => void }
           onPress={openReport}
         />
       </KindTotalsCard>
-      <WarningNotices job={job} onOpenReport={openReport} />
       <ImportStepsSection job={job} />
       <Section title="This export">
         <JobDetailsCard job={job} onDelete={onDelete} />

@@ -55,7 +55,7 @@ export function ProgressRing({
       <AppText variant="hero" maxFontSizeMultiplier={1.3}>
         {formatPercent(fraction)}
       </AppText>
-      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
+      <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
         {countText}
       </AppText>
     </View>

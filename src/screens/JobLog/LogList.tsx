@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { CardList } from '../../components/layout/CardList';
 import { LogEntryRow } from '../../components/exports/LogEntryRow';
+import { CardList } from '../../components/layout/CardList';
 import { Row } from '../../components/Row';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { listJobLog } from '../../services/export/jobQueries';

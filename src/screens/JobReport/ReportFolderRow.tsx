@@ -4,21 +4,21 @@ import { Row } from '../../components/Row';
 import { FOLDER_STYLES, KIND_STYLES } from '../../constants/itemKinds';
 import type { JobFolder } from '../../types/job';
 import { formatCount, formatNumber } from '../../utils/format';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { joinPhrases } from '../../utils/phrases';
 
 function describeFolderCounts(folder: JobFolder): string {
   const { archiveCount, selectedCount, processed, skipped, repeatedMessageIdCount } = folder;
-  return [
+  if (archiveCount === 0) {
+    return 'No items of its own';
+  }
+  const phrases = [
     `${formatNumber(archiveCount)} in the archive`,
     selectedCount !== archiveCount && `${formatNumber(selectedCount)} chosen`,
     `${formatNumber(processed - skipped)} converted`,
     skipped > 0 && `${formatNumber(skipped)} skipped`,
     repeatedMessageIdCount > 0 && formatCount(repeatedMessageIdCount, 'duplicate'),
-  ]
-    .filter((part) => part !== false)
-    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
-    .join(' · ');
+  ];
+  return joinPhrases(phrases.filter((phrase) => phrase !== false));
 }
 
 export function ReportFolderRow({ folder }: { folder: JobFolder }): ReactElement {

@@ -16,21 +16,22 @@ beforeEach(async () => {
 });
 
 const openSettings = () => renderApp(context, { name: 'Settings' });
-const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const pressControl = (role, name) =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const readStoredSettings = () => loadSettings(context.settingsStore);
 
 async function pickOutputLocation(path) {
   context.outputLocations.setPickedPath(path);
-  await press('button', /^Save to/);
-  await press('button', /^Choose another folder/);
+  await pressControl('button', /^Save to/);
+  await pressControl('button', /^Choose another folder/);
 }
 
 test('the example file name follows the chosen naming', async () => {
   await openSettings();
-  await press('button', /^EML file names/);
+  await pressControl('button', /^EML file names/);
   expect(screen.getByText('2024-11-28_Signed lease_17.eml')).toBeOnTheScreen();
 
-  await press('radio', 'Subject, date');
+  await pressControl('radio', 'Subject, date');
 
   expect(screen.getByText('Signed lease_2024-11-28_17.eml')).toBeOnTheScreen();
 });
@@ -38,7 +39,7 @@ test('the example file name follows the chosen naming', async () => {
 test('the appearance is stored', async () => {
   await openSettings();
 
-  await press('radio', 'Dark');
+  await pressControl('radio', 'Dark');
 
   expect(await readStoredSettings()).toMatchObject({ appearance: 'dark' });
 });
@@ -47,7 +48,7 @@ test('a setting that cannot be stored is reverted with a message', async () => {
   context.settingsStore.setValue = () => Promise.reject(new Error('The write failed'));
   await openSettings();
 
-  await press('radio', 'Dark');
+  await pressControl('radio', 'Dark');
 
   expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
@@ -77,8 +78,8 @@ test('the output location can return to the app', async () => {
   await openSettings();
   await pickOutputLocation('/Volumes/Backup');
 
-  await press('button', /^Save to/);
-  await press('button', /^Keep in Mailtrunk/);
+  await pressControl('button', /^Save to/);
+  await pressControl('button', /^Keep in Mailtrunk/);
 
   expect((await readStoredSettings()).outputLocation).toBeNull();
 });
@@ -96,8 +97,8 @@ test('the Spotlight switch of a free user turns on after the purchase', async ()
   context = await createTestContext();
   await openSettings();
 
-  await press('switch', /Spotlight/);
-  await press('button', /^Buy/);
+  await pressControl('switch', /Spotlight/);
+  await pressControl('button', /^Buy/);
 
   expect(await readStoredSettings()).toMatchObject({ isSystemSearchEnabled: true });
 });
@@ -122,20 +123,28 @@ test('clearing all data asks first', async () => {
   await importFixture(context, { mails: [{}] });
   await openSettings();
 
-  await press('button', 'Clear all data');
-  await press('button', 'Cancel');
+  await pressControl('button', 'Clear all data');
+  await pressControl('button', 'Cancel');
 
   expect(listArchives(context)).toHaveLength(1);
 });
 
-test('clearing all data removes the archives and keeps the purchase', async () => {
+async function clearAllData() {
   await importFixture(context, { mails: [{}] });
   await openSettings();
+  await pressControl('button', 'Clear all data');
+  await pressControl('button', 'Delete everything');
+  await screen.findByText('All data cleared', {}, { timeout: 10_000 });
+}
 
-  await press('button', 'Clear all data');
-  await press('button', 'Delete everything');
+test('clearing all data removes the archives', async () => {
+  await clearAllData();
 
-  expect(await screen.findByText('All data cleared', {}, { timeout: 10_000 })).toBeOnTheScreen();
   expect(listArchives(context)).toEqual([]);
+});
+
+test('clearing all data keeps the purchase', async () => {
+  await clearAllData();
+
   expect(await loadEntitlement(context.secureStore)).toMatchObject({ unlocked: true });
 });
