@@ -65,6 +65,13 @@ test('month view of the sample', async ({ page }) => {
   await captureScreen(page, 'month-sample');
 });
 
+test('month view without a readable event', async ({ page }) => {
+  await openApp(page, { unlocked: true });
+  await addArchive(page, { mails: [{}], events: [{ start: null, end: null }] });
+  await openMonthView(page);
+  await captureScreen(page, 'month-no-events');
+});
+
 test('date range', async ({ page }) => {
   await openApp(page);
   await addArchive(page, TWENTY_YEARS);

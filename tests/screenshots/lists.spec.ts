@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { createRecords } from '../../dev/fixtures/olmBuilder';
 import { addArchive, addSampleArchive, getButton, openApp, setDevState } from '../browser/app';
 import { captureScreen } from './capture';
+import { suspendTasks } from './suspendTasks';
 
 async function openFolder(page, name) {
   await getButton(page, new RegExp(`^${name}\\b`))
@@ -21,6 +22,14 @@ test('item list', async ({ page }) => {
   await openFolder(page, 'Inbox');
   await captureScreen(page, 'item-list');
 
+  await getButton(page, /^Date$/).click();
+  await getButton(page, /^2019$/).click();
+  await captureScreen(page, 'item-list-date-sheet');
+  await getButton(page, /^Apply/).click();
+  await captureScreen(page, 'item-list-date');
+  await getButton(page, 'Back').click();
+
+  await openFolder(page, 'Inbox');
   await getButton(page, /^Select$/).click();
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(2).click();
@@ -54,6 +63,20 @@ test('item list without rows, and with unusual ones', async ({ page }) => {
   await captureScreen(page, 'item-list-empty');
 });
 
+test('item list that cannot be read', async ({ page }) => {
+  await openSampleFolders(page);
+  await setDevState(page, { failingSqlPattern: '^SELECT(?! count)[^]*items_in_folder_order' });
+  await openFolder(page, 'Inbox');
+  await captureScreen(page, 'item-list-error');
+});
+
+test('nothing to browse', async ({ page }) => {
+  await openApp(page, { unlocked: true });
+  await addArchive(page, { tasks: [{}] });
+  await getButton(page, /^Browse/).click();
+  await captureScreen(page, 'browse-empty');
+});
+
 test('search', async ({ page }) => {
   await openSampleFolders(page);
   await getButton(page, /^Search/).click();
@@ -77,6 +100,8 @@ test('search', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'search-people-sheet');
+  await page.getByRole('dialog').getByRole('searchbox').fill('zzyzx');
+  await captureScreen(page, 'search-people-none');
   await getButton(page, 'Show results').click();
   await captureScreen(page, 'search-person');
 });
@@ -90,7 +115,7 @@ test('search of all archives', async ({ page }) => {
   await getButton(page, /^Search/).click();
   await page.getByRole('searchbox').fill('kyoto');
   await captureScreen(page, 'search-all-archives');
-  await getButton(page, /^Archive$/).click();
+  await getButton(page, /^Select$/).click();
   await captureScreen(page, 'search-archive');
 });
 
@@ -103,6 +128,25 @@ test('search while the index is built', async ({ page }) => {
   await page.getByRole('searchbox').fill('bob');
   await expect(page.getByText('Results may be incomplete')).toBeVisible();
   await captureScreen(page, 'search-indexing');
+});
+
+test('search after indexing has stopped', async ({ page }) => {
+  await openApp(page, { unlocked: true });
+  await setDevState(page, { failingSqlPattern: 'INSERT INTO search_entries' });
+  await addSampleArchive(page);
+  await getButton(page, /^Search/).click();
+  await page.getByRole('searchbox').fill('kyoto');
+  await captureScreen(page, 'search-indexing-stopped');
+});
+
+test('search while results are loaded', async ({ page }) => {
+  await openApp(page, { unlocked: true });
+  await addSampleArchive(page);
+  await getButton(page, /^Search/).click();
+  await expect(page.getByText('Frequent people')).toBeVisible();
+  await suspendTasks(page);
+  await page.getByRole('searchbox').fill('kyoto');
+  await captureScreen(page, 'search-loading');
 });
 
 test('conversation', async ({ page }) => {

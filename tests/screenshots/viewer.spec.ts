@@ -1,8 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { TRANSITION_TIMEOUT_MS } from '../browser/accessibility';
 import { addArchive, getButton, openApp } from '../browser/app';
+import { swipeLeft } from '../browser/gestures';
 import { openViewerItem, VIEWER_ARCHIVE, VIEWER_ITEM_NAMES } from '../browser/viewerArchive';
 import { captureScreen } from './capture';
+import { suspendTasks } from './suspendTasks';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { unlocked: true });
@@ -51,6 +53,28 @@ test('link destination', async ({ page }) => {
   await page.frameLocator('iframe').getByRole('link').click();
   await expect(page.getByText('Open this link?')).toBeVisible();
   await captureScreen(page, 'viewer-link');
+});
+
+test('while the item is read', async ({ page }) => {
+  await suspendTasks(page);
+  await openViewerItem(page, 'mail');
+  await captureScreen(page, 'viewer-loading');
+});
+
+test('after its archive is deleted', async ({ page }) => {
+  await getButton(page, 'Back').click();
+  await swipeLeft(page, getButton(page, /^Archive,/));
+  await getButton(page, /^Delete/).click();
+  // The viewer opens in the same event as the deletion starts, while its item still exists.
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .evaluate((button) => {
+      devControls.systemSearch.openResult(1);
+      button.click();
+    });
+  await expect(page.getByText('This item is no longer in Mailtrunk')).toBeVisible();
+  await captureScreen(page, 'viewer-deleted');
 });
 
 test('locked after a refund', async ({ page }) => {

@@ -23,7 +23,9 @@ export function StepSwipe({ onStep, children }: StepSwipeProps): ReactElement {
     .onEnd(({ translationX }, isCompleted) => isCompleted && onStep(translationX < 0 ? 1 : -1));
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false}>{children}</View>
+      <View testID="step-swipe" collapsable={false}>
+        {children}
+      </View>
     </GestureDetector>
   );
 }

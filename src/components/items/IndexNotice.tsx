@@ -29,7 +29,7 @@ export function IndexNotice({ progress, title }: IndexNoticeProps): ReactElement
         <Notice
           severity="warning"
           title={title}
-          detail={`Indexing stopped at ${counts}. It needs free storage.`}
+          detail={`Indexing stopped at ${counts}. Check that there is free storage.`}
           action={{ label: 'Resume', onPress: () => buildSearchIndexes(context) }}
         />
       )}

@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Draggable } from '../drag/Draggable';
-import { IconTile } from '../IconTile';
-import { getAttachmentStyle } from './attachmentStyle';
-import { Touchable } from '../Touchable';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -17,6 +12,11 @@ import {
   writeAttachmentToTemporaryFile,
 } from '../../services/reader/attachmentFiles';
 import type { RecordAttachment } from '../../types/recordParts';
+import { AppText } from '../AppText';
+import { Draggable } from '../drag/Draggable';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
+import { getAttachmentStyle } from './attachmentStyle';
 
 interface AttachmentChipProps {
   itemId: number;

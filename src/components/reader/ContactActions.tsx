@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 import type { IconName } from '../../constants/itemKinds';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ContactField } from '../../formats/description/contactFields';
 import type { PressHandler } from '../../hooks/useAsyncPress';
 import type { ContactRecord } from '../../types/contactRecords';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { openUrl, useViewerActions } from './viewerActions';
 
 interface ActionTileProps {

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
-import { Card } from '../Card';
 import { SPACING } from '../../constants/layout';
 import { describePosition, listContactFields } from '../../formats/description/contactFields';
 import type { ContactRecord } from '../../types/contactRecords';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
 import { ContactActions } from './ContactActions';
 import { ContactFieldRow } from './ContactFieldRow';
 import { NotesSection } from './NotesSection';

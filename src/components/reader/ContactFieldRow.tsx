@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
-import { Touchable } from '../Touchable';
 import type { IconName } from '../../constants/itemKinds';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ContactField, ContactFieldType } from '../../formats/description/contactFields';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
 import { copyText, openUrl, useViewerActions } from './viewerActions';
 
 const FIELD_ICONS: Record<ContactFieldType, IconName> = {

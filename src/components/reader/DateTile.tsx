@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
 import { LIGHT_THEME } from '../../constants/colors';
 import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { formatPattern } from '../../utils/format';
+import { AppText } from '../AppText';
 
 /** Decorative: the full date is beside it. */
 export function DateTile({ date }: { date: Date }): ReactElement {

@@ -2,10 +2,6 @@ import type { ReactElement } from 'react';
 import { describeRecurrence } from '../../calendar/describeRecurrence';
 import { parseLocalDate } from '../../calendar/localDays';
 import { listOccurrences } from '../../calendar/occurrences';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
-import { Section } from '../Section';
 import {
   AVAILABILITY_LABELS,
   describeExceptions,
@@ -23,6 +19,10 @@ import type { OpenedItem } from '../../services/reader/openItem';
 import type { EventRecord, OccurrenceTimes } from '../../types/eventRecords';
 import type { Timestamp } from '../../types/time';
 import { formatNumber } from '../../utils/format';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
+import { Section } from '../Section';
 import { AttachmentStrip } from './AttachmentStrip';
 import { DateTile } from './DateTile';
 import { ItemTitle } from './ItemTitle';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
 import { SPACING } from '../../constants/layout';
 import type { Field } from '../../formats/description/describeRecord';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
 
 /** A compact table of labelled, selectable values. Fields without a value are left out. */
 export function FieldCard({ fields }: { fields: Field[] }): ReactElement | null {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '../IconTile';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import { describeRecord } from '../../formats/description/describeRecord';
 import type { OpenedItem } from '../../services/reader/openItem';
+import { IconTile } from '../IconTile';
 import { FieldCard } from './FieldCard';
 import { ItemTitle } from './ItemTitle';
 import { NotesSection } from './NotesSection';

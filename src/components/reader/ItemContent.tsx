@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Notice } from '../Notice';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import type { OpenedItem } from '../../services/reader/openItem';
 import type { Timestamp } from '../../types/time';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Notice } from '../Notice';
 import { ContactDetails } from './ContactDetails';
 import { EventDetails } from './EventDetails';
 import { GenericDetails } from './GenericDetails';

@@ -2,11 +2,11 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { SPACING } from '../../constants/layout';
 import type { ViewerBody } from '../../formats/html/viewerDocument';
 import { formatCount } from '../../utils/format';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { BodyView } from './BodyView';
 import { useViewerActions } from './viewerActions';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
 import { SPACING } from '../../constants/layout';
+import { AppText } from '../AppText';
 
 /** A longer title is set smaller, so that it is shown whole and leaves room for the body. */
 const LONG_TITLE_LENGTH = 50;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { getLinkDestination } from '../../formats/html/links';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Sheet } from '../Sheet';
-import { getLinkDestination } from '../../formats/html/links';
 import { copyText, openUrl } from './viewerActions';
 
 const LINK_TEXTS = {

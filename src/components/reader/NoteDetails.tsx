@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import { getItemTitle } from '../../formats/description/itemTitle';
 import type { OpenedItem } from '../../services/reader/openItem';
 import type { NoteRecord } from '../../types/mailRecords';
 import { formatDate, formatDateTime } from '../../utils/format';
+import { AppText } from '../AppText';
+import { IconTile } from '../IconTile';
 import { ItemTitle } from './ItemTitle';
 
 export function NoteDetails({ record: note, folderName }: OpenedItem<NoteRecord>): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { splitTextAtLinks } from '../../formats/html/links';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Section } from '../Section';
-import { splitTextAtLinks } from '../../formats/html/links';
 import { useViewerActions } from './viewerActions';
 
 /** Selectable plain text with tappable links; nothing when `text` is blank. */

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Avatar } from '../Avatar';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
 import { showErrorToast } from '../../hooks/feedback';
 import type { Mailbox } from '../../types/recordParts';
 import { formatNumber } from '../../utils/format';
 import { getMailboxLabel } from '../../utils/mailbox';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Row } from '../Row';
 import { getAddressCaption } from './addressCaption';
 import { copyText, useViewerActions } from './viewerActions';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 import { SPACING } from '../../constants/layout';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { MailRecord } from '../../types/mailRecords';
 import { formatDate, formatDateTime, formatTime } from '../../utils/format';
 import { getMailboxLabel } from '../../utils/mailbox';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { getAddressCaption } from './addressCaption';
 import { useViewerActions } from './viewerActions';
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../AppText';
-import { IconTile } from '../IconTile';
 import { ItemViewer } from './ItemViewer';
 import type { ReadingPane } from './useReadingPane';
 
@@ -18,7 +16,6 @@ interface SplitViewProps {
 function EmptyPane(): ReactElement {
   return (
     <View style={styles.emptyPane}>
-      <IconTile icon="reader-outline" tone="neutral" size={64} />
       <AppText color="secondary">What you open appears here.</AppText>
     </View>
   );
@@ -42,5 +39,5 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   list: { width: LIST_WIDTH, borderRightWidth: StyleSheet.hairlineWidth },
-  emptyPane: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+  emptyPane: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

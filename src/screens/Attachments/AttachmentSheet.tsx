@@ -9,13 +9,12 @@ import { Sheet } from '../../components/Sheet';
 import { KIND_STYLES } from '../../constants/itemKinds';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useServiceContext } from '../../contexts/AppContext';
-import { getItemTitle } from '../../formats/description/itemTitle';
 import { useShareAnchor } from '../../hooks/useShareAnchor';
 import { useAppNavigation } from '../../navigation/routes';
 import { openAttachment } from '../../services/reader/attachmentFiles';
 import type { GalleryEntry } from '../../types/gallery';
 import { AttachmentPreview, hasPreview } from './AttachmentPreview';
-import { describeSizeAndDate } from './entryText';
+import { describeSizeAndDate, describeSource } from './entryText';
 
 /** Leaves room for the row below the image on a small phone. */
 const PREVIEW_WINDOW_FRACTION = 0.36;
@@ -82,11 +81,9 @@ export function AttachmentSheet({
         <Row
           tileIcon={icon}
           tone={tone}
-          title={getItemTitle(entry.itemKind, entry.itemSubject)}
-          titleLineCount={1}
-          caption={
-            entry.itemSender ? `Show the ${noun} from ${entry.itemSender}` : `Show the ${noun}`
-          }
+          title={`Show the ${noun}`}
+          caption={describeSource(entry)}
+          captionLineCount={1}
           onPress={() => navigation.push('ItemViewer', { itemId: entry.itemId })}
         />
       </Card>

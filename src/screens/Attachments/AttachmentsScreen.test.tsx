@@ -45,7 +45,7 @@ test('an attachment leads to its item', async () => {
   await renderGallery();
 
   await pressButton(/^Lease\.pdf/);
-  await pressButton(/Show the email from Bo Chen/);
+  await pressButton(/^Show the email/);
 
   expect(await screen.findByTestId('html-view')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export function CalendarMonthScreen({
           icon="calendar"
           tone="amber"
           title="No events here"
-          message="To bring your events along, select Calendar when you export from Outlook."
+          message="No event could be read. Export from Outlook again, with Calendar selected."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </Screen>

@@ -52,7 +52,8 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
   }
   const count = filteredCount ?? folder.itemCount;
   const { noun } = KIND_STYLES[FOLDER_STYLES[folder.kind].itemKind];
-  const subtitle = formatCount(count, noun) + (ORDER_SUFFIXES[folder.kind] ?? '');
+  const orderSuffix = count > 1 ? ORDER_SUFFIXES[folder.kind] : undefined;
+  const subtitle = formatCount(count, noun) + (orderSuffix ?? '');
   const isListed = folder.itemCount > 0 && folder.kind !== 'tasks';
 
   const actions = (
@@ -71,7 +72,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
           onPress={() => navigation.push('Search', { archiveId, folderId })}
         />
       )}
-      {count > 0 && (
+      {count > 0 && pages.error === null && (
         <SelectButton
           isSelecting={selector.state !== null}
           onStart={() => selector.resetSelection(false)}
