@@ -8,6 +8,19 @@ const PAGE_BATCH_SIZE = 256;
 
 const ITEM_DETAIL_TABLES = ['attachments', 'event_details', 'contact_details'];
 
+/** The columns that identify a row in each table that has an `archive_id`. */
+const KEY_COLUMNS = {
+  folders: 'id',
+  staged_entries: 'id',
+  unrecognized_entries: 'id',
+  people: 'id',
+  thread_keys: 'archive_id, key',
+  thread_members: 'item_id',
+  search_interruptions: 'item_id',
+};
+
+type ArchiveTable = keyof typeof KEY_COLUMNS;
+
 /** Deletes some of the archive's items with their details. Returns false when none was left. */
 export function deleteItemBatch(database: Database, archiveId: number): boolean {
   const batch = `SELECT id FROM items WHERE archive_id = ? ORDER BY id LIMIT ${ITEM_BATCH_SIZE}`;
@@ -23,11 +36,12 @@ export function deleteItemBatch(database: Database, archiveId: number): boolean 
 /** Deletes some of the archive's rows in `table`. Returns false when none was left. */
 export function deleteRowBatch(
   database: Database,
-  table: 'folders' | 'staged_entries' | 'unrecognized_entries',
+  table: ArchiveTable,
   archiveId: number,
 ): boolean {
+  const key = KEY_COLUMNS[table];
   const sql = `DELETE FROM ${table}
-    WHERE id IN (SELECT id FROM ${table} WHERE archive_id = ? LIMIT ${ROW_BATCH_SIZE})`;
+    WHERE (${key}) IN (SELECT ${key} FROM ${table} WHERE archive_id = ? LIMIT ${ROW_BATCH_SIZE})`;
   return database.runStatement(sql, [archiveId]).changeCount > 0;
 }
 

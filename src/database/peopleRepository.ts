@@ -52,11 +52,3 @@ export function listPeopleByText(
     [JSON.stringify(archiveIds), ...fragments, limit],
   );
 }
-
-/** Deletes up to `limit` people of the archive and returns how many it deleted. */
-export function deletePeople(database: Database, archiveId: number, limit: number): number {
-  return database.runStatement(
-    'DELETE FROM people WHERE id IN (SELECT id FROM people WHERE archive_id = ? LIMIT ?)',
-    [archiveId, limit],
-  ).changeCount;
-}

@@ -12,7 +12,3 @@ export function listInterruptedItemIds(database: Database, minInterruptionCount:
   const sql = 'SELECT item_id AS id FROM search_interruptions WHERE interruption_count >= ?';
   return database.getAllRows<{ id: number }>(sql, [minInterruptionCount]).map(({ id }) => id);
 }
-
-export function deleteInterruptions(database: Database, archiveId: number): void {
-  database.runStatement('DELETE FROM search_interruptions WHERE archive_id = ?', [archiveId]);
-}

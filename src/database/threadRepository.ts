@@ -56,21 +56,3 @@ export function countThreadMembers(database: Database, itemId: number): number {
   const sql = `SELECT count(*) AS count FROM ${THREAD_OF_ITEM}`;
   return database.getFirstRow<{ count: number }>(sql, [itemId])?.count ?? 0;
 }
-
-/** Deletes up to `limit` keys of the archive and returns how many it deleted. */
-export function deleteThreadKeys(database: Database, archiveId: number, limit: number): number {
-  return database.runStatement(
-    `DELETE FROM thread_keys WHERE archive_id = ?
-       AND key IN (SELECT key FROM thread_keys WHERE archive_id = ? LIMIT ?)`,
-    [archiveId, archiveId, limit],
-  ).changeCount;
-}
-
-/** Deletes up to `limit` members of the archive and returns how many it deleted. */
-export function deleteThreadMembers(database: Database, archiveId: number, limit: number): number {
-  return database.runStatement(
-    `DELETE FROM thread_members
-     WHERE item_id IN (SELECT item_id FROM thread_members WHERE archive_id = ? LIMIT ?)`,
-    [archiveId, limit],
-  ).changeCount;
-}

@@ -18,6 +18,12 @@ const ARCHIVE_TABLES = [
   'contact_details',
   'unrecognized_entries',
   'staged_entries',
+  'search_partitions',
+  'search_entries',
+  'search_interruptions',
+  'people',
+  'thread_keys',
+  'thread_members',
 ];
 
 export function listItems(context, archiveId) {
@@ -76,7 +82,7 @@ export function listFilesContaining({ rootDirectory }, text) {
   });
 }
 
-/** Returns the files, and the names of the tables with rows, that an import can leave behind. */
+/** Returns the files, and the names of the tables with rows, that an archive can leave behind. */
 export function listStoredData(context) {
   const hasRows = (table) => context.database.getFirstRow(`SELECT 1 FROM ${table}`) !== null;
   return [...listAppFiles(context), ...ARCHIVE_TABLES.filter(hasRows)];

@@ -1,4 +1,7 @@
+import fs from 'node:fs';
+import { resolveStoragePath } from '../../src/services/archives/archivePaths';
 import { importArchive } from '../../src/services/import/importArchive';
+import { AppError } from '../../src/types/errors';
 import { createSourceFile } from './sourceFiles';
 import { createTestContext } from './testContext';
 
@@ -18,6 +21,25 @@ export function createContextWithFreeSpace(availableBytes) {
   return createTestContext({
     wrapAdapters: ({ fileSystem }) => ({
       fileSystem: { ...fileSystem, getAvailableBytes: () => availableBytes },
+    }),
+  });
+}
+
+/** Restarts `context` with a database that refuses every write while the archive's file exists. */
+export function createContextWithFullDisk(context, archive) {
+  const archivePath = resolveStoragePath(context, archive.storagePath);
+  return createTestContext({
+    rootDirectory: context.rootDirectory,
+    wrapAdapters: ({ database }) => ({
+      database: {
+        ...database,
+        runStatement(sql, parameters) {
+          if (fs.existsSync(archivePath)) {
+            throw new AppError('diskFull', 'Simulated SQLITE_FULL');
+          }
+          return database.runStatement(sql, parameters);
+        },
+      },
     }),
   });
 }

@@ -17,14 +17,14 @@ const KINDS_BY_FILE_NAME = new Map<string, RecordKind>([
 ]);
 
 /** Finds the title in a record that does not parse, so that the user can be told which one it is. */
-export function salvageTitle(xml: string): string {
+export function recoverTitle(xml: string): string {
   const title = new XmlElement('title', '');
   title.rawText = TITLE_PATTERN.exec(xml)?.[1] ?? '';
   return title.getText().trim();
 }
 
 /** Returns the kind that Outlook stores under this name, for a file whose root is unreadable. */
-export function guessCollectionKind(entryName: string): RecordKind | null {
+export function inferCollectionKind(entryName: string): RecordKind | null {
   const fileName = entryName.slice(entryName.lastIndexOf('/') + 1);
   return isInArchiveTree(entryName) ? (KINDS_BY_FILE_NAME.get(fileName) ?? null) : null;
 }

@@ -14,9 +14,14 @@ export interface FolderLocation {
   names: string[];
 }
 
-/** Returns `name` as Outlook wrote it: NFC, with `/` separators and no wrapping directory. */
+/**
+ * Returns `name` in the form that an attachment URL has: NFC, with `/` separators and no wrapping
+ * directory. Tabs and line breaks, which a Message-ID can hold, are spaces in an XML attribute.
+ */
 export function normalizeEntryName(name: string): string {
-  const path = (name.includes('/') ? name : name.replaceAll('\\', '/')).replaceAll('\0', '');
+  const path = (name.includes('/') ? name : name.replaceAll('\\', '/'))
+    .replaceAll('\0', '')
+    .replace(/\r\n|[\t\n\r]/g, ' ');
   const root = ROOT_DIRECTORY_PATTERN.exec(path);
   return (root?.[1] ? path.slice(root.index + 1) : path).normalize('NFC');
 }

@@ -1,4 +1,4 @@
-import { listItems } from '../../../tests/support/archiveState';
+import { IDLE_TASK, listItems } from '../../../tests/support/archiveState';
 import { importIntoNewContext } from '../../../tests/support/importContexts';
 import { concatenateBytes } from '../../utils/bytes';
 import { openArchiveReader } from './archiveReader';
@@ -10,7 +10,7 @@ async function readAttachmentChunks(getContent) {
   const { context, archive } = await importIntoNewContext({
     mails: [{ attachments: [{ content: CONTENT }] }],
   });
-  const reader = openArchiveReader(context, archive.id);
+  const reader = openArchiveReader(context, archive.id, IDLE_TASK);
   try {
     const { record } = await reader.readItem(listItems(context, archive.id)[0]);
     return [...reader.readAttachment(getContent(record))];

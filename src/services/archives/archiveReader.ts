@@ -40,7 +40,7 @@ function createAttachmentResolver(context: ServiceContext, item: Item): Attachme
 export function openArchiveReader(
   context: ServiceContext,
   archiveId: number,
-  task?: Task,
+  task: Task,
 ): ArchiveReader {
   const { storagePath } = getArchive(context, archiveId);
   const file = context.fileSystem.openFile(resolveStoragePath(context, storagePath), 'read');
@@ -48,9 +48,9 @@ export function openArchiveReader(
   /** Each step is a few native passes over the record, which take long for one of many megabytes. */
   async function parseItem(item: Item): Promise<ItemRecord> {
     const bytes = removeRepeatedBody(readRange(file, item.sourceRange), item.repeatedBodyRange);
-    await task?.yieldIfDue();
+    await task.yieldIfDue();
     const xml = decodeXmlBytes(bytes, context.codecs);
-    await task?.yieldIfDue();
+    await task.yieldIfDue();
     const record = parseRecord(item.kind, xml, {
       resolveAttachment: createAttachmentResolver(context, item),
       fallbackDate: item.dateUtc ?? 0,

@@ -1,9 +1,13 @@
 import fs from 'node:fs';
 import { STANDARD_ARCHIVE } from '../../../dev/fixtures/standardArchive';
 import { listStoredData, readAllItems, waitUntilIdle } from '../../../tests/support/archiveState';
-import { importIntoNewContext } from '../../../tests/support/importContexts';
+import {
+  createContextWithFullDisk,
+  importIntoNewContext,
+} from '../../../tests/support/importContexts';
 import { createTemporaryDirectory, createTestContext } from '../../../tests/support/testContext';
 import { getArchiveDirectory, getArchivesDirectory } from './archivePaths';
+import { listInterruptedImports } from './archiveQueries';
 import { recoverArchives } from './recoverArchives';
 
 async function recoverAndWait(context) {
@@ -34,4 +38,12 @@ test('an archive file without a row is removed', async () => {
   fs.writeFileSync(`${getArchiveDirectory(context, 7)}/source`, 'data');
   await recoverAndWait(context);
   expect(listStoredData(context)).toEqual([]);
+});
+
+test('the app starts when a killed import has filled the disk', async () => {
+  const { context, archive } = await importIntoNewContext(STANDARD_ARCHIVE);
+  context.database.runStatement("UPDATE archives SET state = 'importing'");
+  const fullContext = await createContextWithFullDisk(context, archive);
+  await recoverAndWait(fullContext);
+  expect(listInterruptedImports(fullContext)).toHaveLength(1);
 });

@@ -22,7 +22,7 @@ export function listQueriedArchives(database: Database, archiveId?: number): Arc
 }
 
 /** True when the query's results are incomplete until the search index is complete. */
-export function needsSearchIndex({ text = '', people = [] }: ItemQuery): boolean {
+function needsSearchIndex({ text = '', people = [] }: ItemQuery): boolean {
   return text.trim() !== '' || people.length > 0;
 }
 

@@ -7,7 +7,7 @@ import type { AttachmentKey, CategoryTotal, GalleryEntry, GalleryQuery } from '.
 import { assertUnlocked } from '../entitlement/gate';
 import type { ServiceContext } from '../serviceContext';
 
-export const GALLERY_PAGE_SIZE = 60;
+const GALLERY_PAGE_SIZE = 60;
 
 export function listGalleryPage(
   context: ServiceContext,

@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 import { buildOlm, createRecords } from '../../../dev/fixtures/olmBuilder';
 import { buildZip } from '../../../dev/fixtures/zipWriter';
-import { listItems, listStoredData, readAllItems } from '../../../tests/support/archiveState';
+import {
+  IDLE_TASK,
+  listItems,
+  listStoredData,
+  readAllItems,
+} from '../../../tests/support/archiveState';
 import { importIntoNewContext } from '../../../tests/support/importContexts';
 import {
   findText,
@@ -221,7 +226,7 @@ describe('an unreadable record', () => {
 
   test('is refused by the reader with its error code', async () => {
     const { context, archive } = await importIntoNewContext({ mails: [BROKEN_MAIL] });
-    const reader = openArchiveReader(context, archive.id);
+    const reader = openArchiveReader(context, archive.id, IDLE_TASK);
     await expect(reader.readItem(listItems(context, archive.id)[0])).rejects.toMatchObject({
       code: 'malformedRecord',
     });

@@ -1,7 +1,7 @@
 import {
-  guessCollectionKind,
+  inferCollectionKind,
   readStatedRecordCount,
-  salvageTitle,
+  recoverTitle,
 } from '../../olm/entries/damagedRecords';
 import { parseRecordSummary } from '../../olm/parseRecord';
 import { findRepeatedBody } from '../../olm/repeatedBody';
@@ -112,7 +112,7 @@ export class RecordScanner {
 
   /** Adds one item that stands for the entry. Returns false when its kind cannot be told. */
   private addUnreadableCollection(rootKind: RecordKind | null, errorCode: ErrorCode): boolean {
-    const kind = rootKind ?? guessCollectionKind(this.entry.name);
+    const kind = rootKind ?? inferCollectionKind(this.entry.name);
     if (kind !== null) {
       this.addUnreadableRecord(kind, this.stored.range, errorCode, '');
     }
@@ -158,7 +158,7 @@ export class RecordScanner {
       repeatedBodyRange = findRepeatedBody(bytes, xml, element);
     } catch (error) {
       const errorCode = error instanceof AppError ? error.code : 'malformedRecord';
-      this.addUnreadableRecord(kind, range, errorCode, salvageTitle(xml));
+      this.addUnreadableRecord(kind, range, errorCode, recoverTitle(xml));
       return true;
     }
     await this.resolveAttachments(record);

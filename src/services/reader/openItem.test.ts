@@ -76,7 +76,9 @@ describe('dark mode', () => {
       html: '<p style="color:windowtext;background:white">Question <font color="red">Answer</font></p>',
     });
 
-    expect(body.darkDeclarations).toBe('--paper:transparent;--ink-0:#ededed;--ink-1:#ff8f8f;');
+    expect(body.darkDeclarations).toBe(
+      '--background:transparent;--text-0:#ededed;--text-1:#ff8f8f;',
+    );
   });
 
   test('a mail with a background of its own is not adapted', async () => {

@@ -1,6 +1,5 @@
+import { deleteRowBatch } from '../../database/archiveDeletionRepository';
 import { getArchive, listArchives } from '../../database/archiveRepository';
-import { deletePeople } from '../../database/peopleRepository';
-import { deleteInterruptions } from '../../database/searchInterruptionRepository';
 import {
   countIndexedItems,
   deletePartition,
@@ -8,12 +7,11 @@ import {
   isIndexComplete,
   markIndexIncomplete,
 } from '../../database/searchPartitionRepository';
-import { deleteThreadKeys, deleteThreadMembers } from '../../database/threadRepository';
 import { ITEM_KINDS } from '../../types/model';
 import type { IndexProgress } from '../../types/query';
 import type { Task } from '../../types/task';
+import { repeatBatch } from '../../utils/batches';
 import { listQueriedArchives } from '../browse/itemScan';
-import { deleteInBatches } from '../export/deleteInBatches';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
 import { indexRemainingItems } from './indexPass';
@@ -93,14 +91,18 @@ export async function deleteSearchIndex(
 ): Promise<void> {
   await tasks.cancelTasks({ kind: 'index', archiveId });
   markIndexIncomplete(database, archiveId);
-  deleteInterruptions(database, archiveId);
   let partition = getLastPartition(database, archiveId);
   while (partition) {
     deletePartition(database, partition.id);
     await task.yieldIfDue();
     partition = getLastPartition(database, archiveId);
   }
-  for (const deleteRows of [deletePeople, deleteThreadKeys, deleteThreadMembers]) {
-    await deleteInBatches(task, (limit) => deleteRows(database, archiveId, limit));
+  for (const table of [
+    'people',
+    'thread_keys',
+    'thread_members',
+    'search_interruptions',
+  ] as const) {
+    await repeatBatch(task, () => deleteRowBatch(database, table, archiveId));
   }
 }

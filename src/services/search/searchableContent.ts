@@ -39,7 +39,7 @@ export function getRecordContent(
     case 'event':
       return getEventContent(record);
     case 'contact':
-      return { subject: record.displayName, fields: listContactFields(record), participants: [] };
+      return { subject: record.displayName, fields: listContactTexts(record), participants: [] };
     case 'note':
       return { subject: record.title, fields: [bodyText], participants: [] };
     default:
@@ -82,7 +82,7 @@ function getEventContent(event: EventRecord): SearchableContent {
   };
 }
 
-function listContactFields(contact: ContactRecord): string[] {
+function listContactTexts(contact: ContactRecord): string[] {
   const { familyName, givenName, middleName, nickname, company, department, jobTitle } = contact;
   const labelledValues = [
     ...contact.emails,

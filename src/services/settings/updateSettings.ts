@@ -13,7 +13,10 @@ export async function updateSettings(
   try {
     await saveSettings(context.settingsStore, settings);
   } catch (error) {
-    context.store.setState({ settings: previousSettings });
+    // A later update has stored these changes together with its own.
+    if (context.store.getState().settings === settings) {
+      context.store.setState({ settings: previousSettings });
+    }
     throw error;
   }
 }

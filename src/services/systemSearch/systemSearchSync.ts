@@ -46,13 +46,11 @@ export function startSystemSearchSync(context: ServiceContext): () => void {
   async function runSteps(task: Task): Promise<void> {
     try {
       // Each step reads the current state, so a change during the loop needs no second loop.
-      for (
-        let step = startNextStep(context);
-        step;
-        step = isStopped ? null : startNextStep(context)
-      ) {
+      let step = startNextStep(context);
+      while (step) {
         await step;
         await task.yieldIfDue();
+        step = isStopped ? null : startNextStep(context);
       }
     } catch (error) {
       if (!isStopped && getErrorCode(error) !== 'cancelled') {
