@@ -7,7 +7,8 @@ const MAX_OCTETS_PER_CODE_UNIT = 3;
 
 /** Controls are not allowed in a value, and only TEXT can escape a line break. */
 const CONTROL_CHARACTERS = /[\0-\x08\x0a-\x1f\x7f]/g;
-const SPECIAL_CHARACTERS = /[\\;,\0-\x1f\x7f]/;
+const SPECIAL_CHARACTERS = /[\\;,\0-\x08\x0a-\x1f\x7f]/g;
+const TEXT_ESCAPES: Record<string, string> = { '\\': '\\\\', ';': '\\;', ',': '\\,', '\n': '\\n' };
 
 /** Returns an upper bound of the UTF-8 length of `text`. */
 export function getMaxOctetCount(text: string): number {
@@ -58,16 +59,7 @@ export function replaceControlCharacters(value: string): string {
 }
 
 export function escapeText(text: string): string {
-  if (!SPECIAL_CHARACTERS.test(text)) {
-    return text;
-  }
-  return replaceControlCharacters(
-    text
-      .replaceAll('\\', '\\\\')
-      .replaceAll(';', '\\;')
-      .replaceAll(',', '\\,')
-      .replaceAll('\n', '\\n'),
-  );
+  return text.replace(SPECIAL_CHARACTERS, (character) => TEXT_ESCAPES[character] ?? ' ');
 }
 
 /** A quoted value cannot hold a double quote, and few importers read the escapes of RFC 6868. */

@@ -20,6 +20,7 @@ import { JobRecorder, type ItemResult } from './jobRecorder';
 import { getStoredProgress, setJobProgress } from './jobProgress';
 import { countRepeatedMessageIds } from './repeatedMessageIds';
 import { writeReportFile } from './reportFile';
+import { startRunningTime } from './runningTime';
 import type { StagedOutput } from './stagedOutput';
 
 export const CHECKPOINT_INTERVAL_MS = 2000;
@@ -45,8 +46,7 @@ export class JobRun {
   private readonly crashedItemIds: Set<number>;
   private readonly folders: JobFolder[];
   private readonly exportFoldersById: Map<number, ExportFolder>;
-  /** The time at which an uninterrupted job with the same running time would have started. */
-  private readonly originTime: number;
+  private readonly getElapsedMs: () => number;
   private folderIndex: number;
   private cursor: ItemCursor | null;
   private folderPath = '';
@@ -58,7 +58,7 @@ export class JobRun {
       processed: this.recorder.counters.processed,
       skipped: this.recorder.counters.skipped,
       folderPath: this.folderPath,
-      elapsedMs: Date.now() - this.originTime,
+      elapsedMs: this.getElapsedMs(),
     }),
   );
 
@@ -80,7 +80,7 @@ export class JobRun {
         exportFolder,
       ]),
     );
-    this.originTime = Date.now() - counters.elapsedMs;
+    this.getElapsedMs = startRunningTime(counters.elapsedMs);
     this.folderIndex = checkpoint.folderIndex;
     this.cursor = checkpoint.cursor;
     this.exporters = new ExporterSet(
@@ -200,7 +200,7 @@ export class JobRun {
         output: await this.resources.output.flush(this.task),
         exporterStates: this.exporters.getStates(),
       },
-      counters: { ...this.recorder.counters, elapsedMs: Date.now() - this.originTime },
+      counters: { ...this.recorder.counters, elapsedMs: this.getElapsedMs() },
     };
   }
 
