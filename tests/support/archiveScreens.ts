@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { runInActScope } from '../setup/actScope';
 import { waitUntilIdle } from './archiveState';
 
 /** Presses a button, and waits for the tasks that it starts and for the renders that follow. */
 export async function pressAndWait(context, name) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await act(async () => {
+  await runInActScope(async () => {
     await new Promise((resolve) => setTimeout(resolve, 0));
     await waitUntilIdle(context);
   });

@@ -1,7 +1,8 @@
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppContent } from '../../src/AppContent';
+import { runInActScope } from '../setup/actScope';
 
 /** Exposes its props, `html` and `onLinkPress` among them, on the element with the test ID. */
 function RecordingHtmlView(props) {
@@ -24,5 +25,5 @@ export async function renderApp(context, route = null, views = {}) {
       />
     </GestureHandlerRootView>,
   );
-  await act(() => context.tasks.waitForTasks({ kind: 'read' }));
+  await runInActScope(() => context.tasks.waitForTasks({ kind: 'read' }));
 }
