@@ -10,6 +10,7 @@ const ZIP64_DESCRIPTOR_LENGTH = 24;
 const SIGNATURE_PREFIX = 0x4b50;
 const SIGNATURE_FIRST_BYTE = 0x50;
 const SEARCH_CHUNK_LENGTH = 64 * 1024;
+const ZERO_BLOCK_LENGTH = 4096;
 
 export interface EntryBoundary {
   type: 'descriptor' | 'header' | 'endOfSource';
@@ -56,6 +57,24 @@ export function* findBoundary(
     yield null;
   }
   return { type: 'endOfSource', offset: source.size };
+}
+
+/**
+ * Returns the offset of the first block of zeros from `start` to `end`, if any, and yields null after
+ * each block. An interrupted download leaves zeros, which can inflate to gigabytes of nonsense.
+ */
+export function* findZeroBlock(
+  source: ZipSource,
+  start: number,
+  end: number,
+): Generator<null, number | null> {
+  for (let offset = start; offset + ZERO_BLOCK_LENGTH <= end; offset += ZERO_BLOCK_LENGTH) {
+    if (readExactly(source, offset, ZERO_BLOCK_LENGTH).every((byte) => byte === 0)) {
+      return offset;
+    }
+    yield null;
+  }
+  return null;
 }
 
 export function readDescriptor(source: ZipSource, offset: number): DataDescriptor {

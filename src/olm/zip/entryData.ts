@@ -11,6 +11,9 @@ const INFLATED_CHUNK_LENGTH = 64 * 1024;
 const MIN_INPUT_LENGTH = 256;
 const UNKNOWN_RATIO_INPUT_LENGTH = 2048;
 
+/** Far above the longest deflate block without output. fflate buffers input past a stream's end. */
+const MAX_UNPRODUCTIVE_INPUT_LENGTH = 256 * 1024;
+
 /** Returns how much input decodes to about one chunk. */
 function getInputLength(entry: ZipEntry): number {
   if (entry.method === METHOD_STORED) {
@@ -39,9 +42,15 @@ function* decodeChunks(
   };
   const dataEnd = dataOffset + entry.compressedSize;
   const readEnd = Math.min(dataEnd, source.size);
+  let lastOutputOffset = dataOffset;
   for (let offset = dataOffset; offset < readEnd && !hasFailed; offset += inputLength) {
     const length = Math.min(inputLength, readEnd - offset);
     decoder.push(readExactly(source, offset, length), offset + length === dataEnd);
+    if (chunks.some((chunk) => chunk.length > 0)) {
+      lastOutputOffset = offset;
+    } else if (offset - lastOutputOffset > MAX_UNPRODUCTIVE_INPUT_LENGTH) {
+      return;
+    }
     yield* chunks.splice(0);
   }
 }

@@ -1,6 +1,6 @@
 import type { AppError } from '../../types/errors';
 import type { ZipEntry } from '../../types/zipEntry';
-import { findBoundary, readDescriptor } from './entryBoundaries';
+import { findBoundary, findZeroBlock, readDescriptor } from './entryBoundaries';
 import { measureEntry } from './entryData';
 import { findDataOffset, readLocalHeader, type LocalHeader } from './localHeaders';
 import { findDecodingError, METHOD_STORED, type ZipSource } from './zipStructure';
@@ -41,7 +41,10 @@ function* delimitByDescriptor(
     return { entry: { ...entry, crc, size, compressedSize }, nextOffset: offset + length };
   }
   // An entry that ends past the source is decoded as truncated, and not as damaged.
-  const compressedSize = (type === 'endOfSource' ? offset + 1 : offset) - dataOffset;
+  const dataEnd = type === 'endOfSource' ? offset + 1 : offset;
+  const zeroOffset =
+    entry.method === METHOD_STORED ? null : yield* findZeroBlock(source, dataOffset, offset);
+  const compressedSize = (zeroOffset ?? dataEnd) - dataOffset;
   const size = yield* measureEntry(source, { ...entry, compressedSize }, dataOffset, maxEntrySize);
   return { entry: { ...entry, size, compressedSize }, nextOffset: offset };
 }
