@@ -1,11 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import manifest from '../../../package.json';
+import { pressButton } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import packages from '../Licences/licences.generated.json';
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 describe('About', () => {
   beforeEach(async () => renderApp(await createTestContext(), { name: 'About' }));

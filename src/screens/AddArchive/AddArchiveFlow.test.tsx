@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { runInActScope } from '../../../tests/setup/actScope';
 import { addArchiveThroughPicker, pressAndWait } from '../../../tests/support/archiveScreens';
 import { listStoredData } from '../../../tests/support/archiveState';
 import { renderApp } from '../../../tests/support/renderApp';
@@ -28,7 +29,7 @@ async function renderPendingImport() {
   });
   await renderApp(context);
   const source = { name, size, access: 'uri', uri: `file://${path}` };
-  await act(async () => context.documentPicker.emitIncomingFile(source));
+  await runInActScope(async () => context.documentPicker.emitIncomingFile(source));
   return { context, finishCopy: resolveCopy };
 }
 

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOlm } from '../../../dev/fixtures/olmBuilder';
+import { runInActScope } from '../../../tests/setup/actScope';
 import { pressAndWait } from '../../../tests/support/archiveScreens';
 import { importIntoNewContext } from '../../../tests/support/importContexts';
 import { renderApp } from '../../../tests/support/renderApp';
@@ -73,6 +74,6 @@ test('deleting returns to the empty list', async () => {
 
 test('an archive that is deleted from elsewhere is explained', async () => {
   const { context, archive } = await renderDetail(NESTED_MAILS);
-  await act(() => deleteArchive(context, archive.id));
+  await runInActScope(() => deleteArchive(context, archive.id));
   expect(screen.getByText('This archive is no longer in Mailtrunk')).toBeOnTheScreen();
 });

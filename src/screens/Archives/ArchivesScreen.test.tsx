@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildOlm } from '../../../dev/fixtures/olmBuilder';
+import { runInActScope } from '../../../tests/setup/actScope';
 import { pressAndWait } from '../../../tests/support/archiveScreens';
 import { waitUntilIdle } from '../../../tests/support/archiveState';
 import { importIntoNewContext } from '../../../tests/support/importContexts';
@@ -37,7 +38,7 @@ test('a card gives the counts of its archive', async () => {
 test('a card follows the state of the search index', async () => {
   const { context, archive } = await renderList();
   expect(getCard()).toHaveAccessibleName(/Search is paused: check free space$/);
-  await act(() => buildSearchIndex(context, archive.id));
+  await runInActScope(() => buildSearchIndex(context, archive.id));
   expect(getCard()).toHaveAccessibleName(/Ready to search$/);
 });
 

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
+import { runInActScope } from '../../../tests/setup/actScope';
 import { pressAndWait } from '../../../tests/support/archiveScreens';
 import {
   holdNextPrint,
@@ -33,7 +34,7 @@ describe('progress', () => {
     expect(screen.getByRole('progressbar', { value: { text: /0 of 2 items/ } })).toBeOnTheScreen();
     expect(await screen.findByText('Inbox')).toBeOnTheScreen();
     finishPrint();
-    await act(() => context.tasks.waitForTasks({}));
+    await runInActScope(() => context.tasks.waitForTasks({}));
     expect(await screen.findByText('2 items converted')).toBeOnTheScreen();
   });
 
@@ -46,7 +47,7 @@ describe('progress', () => {
 
   test('Resume finishes a cancelled conversion', async () => {
     const { context, jobId, finishPrint } = await openRunningJob();
-    await act(() => cancelJob(context, jobId));
+    await runInActScope(() => cancelJob(context, jobId));
     finishPrint();
     await pressAndWait(context, 'Resume');
     expect(await screen.findByText('2 items converted')).toBeOnTheScreen();

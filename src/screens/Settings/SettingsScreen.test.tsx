@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressButton, pressControl } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import { UNSUPPORTED_CAPABILITIES } from '../../adapters/unsupportedCapabilities';
@@ -16,19 +17,17 @@ beforeEach(async () => {
 });
 
 const openSettings = () => renderApp(context, { name: 'Settings' });
-const pressControl = (role, name) =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
 const readStoredSettings = () => loadSettings(context.settingsStore);
 
 async function pickOutputLocation(path) {
   context.outputLocations.setPickedPath(path);
-  await pressControl('button', /^Save to/);
-  await pressControl('button', /^Choose another folder/);
+  await pressButton(/^Save to/);
+  await pressButton(/^Choose another folder/);
 }
 
 test('the example file name follows the chosen naming', async () => {
   await openSettings();
-  await pressControl('button', /^EML file names/);
+  await pressButton(/^EML file names/);
   expect(screen.getByText('2024-11-28_Signed lease_17.eml')).toBeOnTheScreen();
 
   await pressControl('radio', 'Subject, date');
@@ -78,8 +77,8 @@ test('the output location can return to the app', async () => {
   await openSettings();
   await pickOutputLocation('/Volumes/Backup');
 
-  await pressControl('button', /^Save to/);
-  await pressControl('button', /^Keep in Mailtrunk/);
+  await pressButton(/^Save to/);
+  await pressButton(/^Keep in Mailtrunk/);
 
   expect((await readStoredSettings()).outputLocation).toBeNull();
 });
@@ -98,7 +97,7 @@ test('the Spotlight switch of a free user turns on after the purchase', async ()
   await openSettings();
 
   await pressControl('switch', /Spotlight/);
-  await pressControl('button', /^Buy/);
+  await pressButton(/^Buy/);
 
   expect(await readStoredSettings()).toMatchObject({ isSystemSearchEnabled: true });
 });
@@ -123,8 +122,8 @@ test('clearing all data asks first', async () => {
   await importFixture(context, { mails: [{}] });
   await openSettings();
 
-  await pressControl('button', 'Clear all data');
-  await pressControl('button', 'Cancel');
+  await pressButton('Clear all data');
+  await pressButton('Cancel');
 
   expect(listArchives(context)).toHaveLength(1);
 });
@@ -132,8 +131,8 @@ test('clearing all data asks first', async () => {
 async function clearAllData() {
   await importFixture(context, { mails: [{}] });
   await openSettings();
-  await pressControl('button', 'Clear all data');
-  await pressControl('button', 'Delete everything');
+  await pressButton('Clear all data');
+  await pressButton('Delete everything');
   await screen.findByText('All data cleared', {}, { timeout: 10_000 });
 }
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { SLOW_RESPONSE_MS } from '../../../dev/fakeBilling';
+import { runInActScope } from '../../../tests/setup/actScope';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import { UNSUPPORTED_CAPABILITIES } from '../../adapters/unsupportedCapabilities';
@@ -25,8 +26,8 @@ afterEach(() => jest.useRealTimers());
 
 const openUpgrade = () => renderApp(context, { name: 'Upgrade' });
 const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+  runInActScope(async () => fireEvent.press(screen.getByRole('button', { name })));
+const advanceTime = (durationMs) => runInActScope(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function buyWithOutcome(outcome) {
   await openUpgrade();
@@ -119,7 +120,7 @@ test('a pending purchase waits for approval and then continues', async () => {
   await buyWithOutcome('pending');
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
 
-  await act(async () => context.billing.approvePurchase());
+  await runInActScope(async () => context.billing.approvePurchase());
 
   expect(lockedAction).toHaveBeenCalled();
 });
