@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './unmountAfterEach';
 import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { joinActScope } from './actScope';
