@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IncompleteNotice } from '../../components/archives/IncompleteNotice';
+import { isOutgoingFolder } from '../../components/folders/folderAppearance';
 import { IconButton } from '../../components/IconButton';
 import { ItemSelectionBar } from '../../components/items/ItemSelectionBar';
 import { PagedEntryList } from '../../components/items/PagedEntryList';
@@ -29,9 +30,6 @@ const ORDER_SUFFIXES: Partial<Record<FolderKind, string>> = {
   notes: ' · Newest first',
   contacts: ' · By name',
 };
-
-/** The archive does not mark these folders. In any other, a row names the sender. */
-const OUTGOING_FOLDER_NAME = /^(sent( items| mail| messages)?|drafts|outbox)$/i;
 
 export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): ReactElement {
   const { archiveId, folderId } = route.params;
@@ -104,7 +102,7 @@ export function ItemListScreen({ route, navigation }: ScreenProps<'ItemList'>): 
           pages={pages}
           pane={pane}
           headerStyle="monthOrInitial"
-          layout={OUTGOING_FOLDER_NAME.test(folder.name) ? 'outgoing' : 'standard'}
+          layout={isOutgoingFolder(folder) ? 'outgoing' : 'standard'}
           selector={selector}
           header={
             isIncomplete ? (
