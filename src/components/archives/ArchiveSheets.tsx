@@ -48,7 +48,7 @@ export function ArchiveSheets({
         title={archive.displayName}
         onClose={closeSheet}
         actions={[
-          { title: 'Rename', icon: 'pencil-outline', onPress: () => onChange('rename') },
+          { title: 'Rename', icon: 'create-outline', onPress: () => onChange('rename') },
           {
             title: 'Delete archive',
             icon: 'trash-outline',

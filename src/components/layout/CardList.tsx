@@ -43,7 +43,11 @@ export function CardList<Value>({
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.lg,
+        paddingTop: SPACING.xs,
+        paddingBottom,
+      }}
       onEndReached={onEndReached}
     />
   );

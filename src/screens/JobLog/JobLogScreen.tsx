@@ -82,5 +82,5 @@ export function JobLogScreen({ route }: ScreenProps<'JobLog'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -112,6 +112,6 @@ export function JobReportScreen({ route }: ScreenProps<'JobReport'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
   footer: { gap: SPACING.md, paddingTop: SPACING.md },
 });
