@@ -105,7 +105,7 @@ export function SheetFrame({
           styles.sheet,
           isFullHeight && styles.fullHeight,
           { backgroundColor: theme.background, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-          isCard && styles.card,
+          isCard && [styles.card, { borderColor: theme.border }],
           sheetStyle,
         ]}
       >
@@ -136,6 +136,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.lg,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
   },
   fullHeight: { flexGrow: 1, maxHeight: MAX_SHEET_HEIGHT },
   handle: {

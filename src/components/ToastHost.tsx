@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { TOAST_SHADOW } from '../constants/colors';
-import { RADIUS } from '../constants/layout';
+import { RADIUS, SPACING } from '../constants/layout';
+import { useOverlayStore } from '../stores/overlayStore';
 import { Notice } from './Notice';
 
 /** Keeps a toast above a screen's primary action. */
@@ -22,11 +23,14 @@ const TOAST_CONFIG: ToastConfig = Object.fromEntries(
 );
 
 export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isSheetOpen = useOverlayStore((state) => state.overlays.size > 0);
   return (
     <Toast
       config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + FOOTER_CLEARANCE}
+      position={isSheetOpen ? 'top' : 'bottom'}
+      topOffset={insets.top + SPACING.sm}
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
     />
   );
 }
