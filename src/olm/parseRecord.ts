@@ -1,6 +1,7 @@
 import { AppError } from '../types/errors';
 import type { RecordKind } from '../types/model';
 import type { ItemRecord } from '../types/records';
+import type { Task } from '../types/task';
 import { parseContact } from './contactParser';
 import { parseEvent } from './eventParser';
 import { parseGroup } from './groupParser';
@@ -20,6 +21,8 @@ const PARSERS: Record<RecordKind, (element: XmlElement, options: ParseOptions) =
   task: parseTask,
 };
 
+const BODY_ELEMENT_NAMES = ['OPFMessageCopyHTMLBody', 'OPFMessageCopyBody', 'OPFNoteCopyText'];
+
 /** `element` is the record itself, or the root of a file that holds only that record. */
 function getRecordElement(kind: RecordKind, element: XmlElement): XmlElement {
   const name = RECORD_ELEMENT_NAMES[kind];
@@ -32,6 +35,20 @@ function getRecordElement(kind: RecordKind, element: XmlElement): XmlElement {
 
 export function parseRecord(kind: RecordKind, xml: string, options: ParseOptions): ItemRecord {
   return PARSERS[kind](getRecordElement(kind, parseXml(xml)), options);
+}
+
+/** Like `parseRecord`, and lets the UI run while it decodes a long body. */
+export async function parseLongRecord(
+  kind: RecordKind,
+  xml: string,
+  options: ParseOptions,
+  task: Task,
+): Promise<ItemRecord> {
+  const record = getRecordElement(kind, parseXml(xml));
+  for (const name of BODY_ELEMENT_NAMES) {
+    await record.findChild(name)?.preloadText(task);
+  }
+  return PARSERS[kind](record, options);
 }
 
 /** For the import scan: a mail's body may hold only enough text for a snippet. */

@@ -1,12 +1,17 @@
+import type { Task } from '../../types/task';
 import { decodeXmlAttribute, decodeXmlText } from './xmlText';
 
 const SPACE = 0x20;
+
+/** A few milliseconds of decoding without a JIT. */
+export const TEXT_STEP_LENGTH = 256 * 1024;
 
 /** An element whose text and attributes are decoded only when they are read. */
 export class XmlElement {
   readonly children: XmlElement[] = [];
   /** The content as written, still escaped. Empty when the element has child elements. */
   rawText = '';
+  private decodedText: string | null = null;
   private childrenByName: Map<string, XmlElement> | null = null;
   private rawAttributes: Map<string, string> | null = null;
 
@@ -15,9 +20,28 @@ export class XmlElement {
     private readonly attributeSource: string,
   ) {}
 
-  /** Returns the decoded content with LF line endings and no control characters. Not cached. */
+  /** Returns the decoded content with LF line endings and no control characters. */
   getText(): string {
-    return decodeXmlText(this.rawText);
+    return this.decodedText ?? decodeXmlText(this.rawText);
+  }
+
+  /** Decodes the content in steps between which the UI can run, and keeps it for `getText`. */
+  async preloadText(task: Task): Promise<void> {
+    const source = this.rawText;
+    // A CDATA section or a comment could span two steps.
+    if (source.includes('<')) {
+      return;
+    }
+    const parts: string[] = [];
+    for (let start = 0; start < source.length;) {
+      // Neither a character reference nor a CRLF contains a space.
+      const spaceIndex = source.indexOf(' ', start + TEXT_STEP_LENGTH);
+      const end = spaceIndex < 0 ? source.length : spaceIndex;
+      parts.push(decodeXmlText(source.slice(start, end)));
+      start = end;
+      await task.yieldIfDue();
+    }
+    this.decodedText = parts.join('');
   }
 
   /** Returns an empty string when the attribute is absent. */

@@ -38,3 +38,27 @@ test('a missing attachment cannot be read', async () => {
     code: 'attachmentMissing',
   });
 });
+
+describe('a body of several megabytes', () => {
+  const LINE_COUNT = 100_000;
+
+  async function readLongMail(task) {
+    const text = 'Q&A <b> 見積書 😀 &lt;\r\n'.repeat(LINE_COUNT);
+    const { context, archive } = await importIntoNewContext({ mails: [{ text }] });
+    const reader = openArchiveReader(context, archive.id, task);
+    const { record } = await reader.readItem(listItems(context, archive.id)[0]);
+    reader.close();
+    return record;
+  }
+
+  test('is decoded exactly', async () => {
+    const { body } = await readLongMail(IDLE_TASK);
+    expect(body.content === 'Q&A <b> 見積書 😀 &lt;\n'.repeat(LINE_COUNT)).toBe(true);
+  });
+
+  test('is decoded in steps', async () => {
+    const task = { yieldIfDue: jest.fn() };
+    await readLongMail(task);
+    expect(task.yieldIfDue.mock.calls.length).toBeGreaterThan(10);
+  });
+});

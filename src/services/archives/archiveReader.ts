@@ -1,7 +1,8 @@
 import { listItemAttachments } from '../../database/attachmentRepository';
-import { parseRecord } from '../../olm/parseRecord';
+import { parseLongRecord, parseRecord } from '../../olm/parseRecord';
 import { removeRepeatedBody } from '../../olm/repeatedBody';
 import { decodeXmlBytes } from '../../olm/xml/decodeXmlBytes';
+import { TEXT_STEP_LENGTH } from '../../olm/xml/xmlElement';
 import { AppError } from '../../types/errors';
 import type { EventRecord } from '../../types/eventRecords';
 import type { AttachmentReader } from '../../types/exporter';
@@ -45,16 +46,19 @@ export function openArchiveReader(
   const { storagePath } = getArchive(context, archiveId);
   const file = context.fileSystem.openFile(resolveStoragePath(context, storagePath), 'read');
 
-  /** Each step is a few native passes over the record, which take long for one of many megabytes. */
   async function parseItem(item: Item): Promise<ItemRecord> {
     const bytes = removeRepeatedBody(readRange(file, item.sourceRange), item.repeatedBodyRange);
     await task.yieldIfDue();
     const xml = decodeXmlBytes(bytes, context.codecs);
     await task.yieldIfDue();
-    const record = parseRecord(item.kind, xml, {
+    const options = {
       resolveAttachment: createAttachmentResolver(context, item),
       fallbackDate: item.dateUtc ?? 0,
-    });
+    };
+    const record =
+      xml.length > TEXT_STEP_LENGTH
+        ? await parseLongRecord(item.kind, xml, options, task)
+        : parseRecord(item.kind, xml, options);
     if (item.errorCode === 'checksumMismatch') {
       record.warnings.push({ code: 'checksumMismatch', detail: '' });
     }
