@@ -8,14 +8,7 @@ export function formatBasicDate(date: LocalDate): string {
 }
 
 export function formatBasicTime(wallTime: WallTime): string {
-  const text = new Date(wallTime).toISOString();
-  return (
-    text.slice(0, 4) +
-    text.slice(5, 7) +
-    text.slice(8, 13) +
-    text.slice(14, 16) +
-    text.slice(17, 19)
-  );
+  return new Date(wallTime).toISOString().replace(/[-:]|\..*/g, '');
 }
 
 export function formatBasicUtcTime(instant: Timestamp): string {

@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 import type { ExportContext, OutputFile } from '../../types/exporter';
-import type { Timestamp } from '../../types/time';
 import { truncateText } from '../../utils/text';
 
 /** Excel reads a file without it in a legacy encoding. */
@@ -24,15 +23,16 @@ export interface CsvColumn<Row> {
   getValue(row: Row): string | number | null;
 }
 
+/** Trailing columns that are formatted once for consecutive rows with the same key. */
+export interface RepeatedColumns<Row> {
+  columns: readonly CsvColumn<Row>[];
+  getKey(row: Row): unknown;
+}
+
 export interface CsvWriter<Row> {
   writeRow(row: Row): void;
   /** Completes the file, which has its header even without rows. */
   commit(): void;
-}
-
-/** Returns `YYYY-MM-DD HH:mm:ss` for the wall time at `offsetMinutes` east of UTC. */
-export function formatCsvDateTime(instant: Timestamp, offsetMinutes = 0): string {
-  return new Date(instant + offsetMinutes * 60_000).toISOString().slice(0, 19).replace('T', ' ');
 }
 
 /** LibreOffice also splits at tabs and semicolons by default. */
@@ -40,8 +40,8 @@ function hasOtherDelimiter(cell: unknown): boolean {
   return typeof cell === 'string' && (cell.includes('\t') || cell.includes(';'));
 }
 
-function formatLine(cells: (string | number | null)[]): string {
-  return `${Papa.unparse([cells], { quotes: hasOtherDelimiter })}\r\n`;
+function joinCells(cells: (string | number | null)[]): string {
+  return Papa.unparse([cells], { quotes: hasOtherDelimiter });
 }
 
 /** Writes one RFC 4180 file at the root of the output, and continues it after a resume. */
@@ -49,13 +49,17 @@ export function createCsvWriter<Row>(
   context: Pick<ExportContext, 'output' | 'logWarning'>,
   fileName: string,
   columns: readonly CsvColumn<Row>[],
+  repeated?: RepeatedColumns<Row>,
 ): CsvWriter<Row> {
+  const headers = [...columns, ...(repeated?.columns ?? [])].map((column) => column.header);
   let file: OutputFile | null = null;
+  let repeatedKey: unknown;
+  let repeatedText = '';
 
   function getFile(): OutputFile {
     file ??= context.output.openFile([fileName]);
     if (file.getLength() === 0) {
-      file.writeText(BYTE_ORDER_MARK + formatLine(columns.map((column) => column.header)));
+      file.writeText(`${BYTE_ORDER_MARK}${joinCells(headers)}\r\n`);
     }
     return file;
   }
@@ -79,9 +83,17 @@ export function createCsvWriter<Row>(
     return FORMULA_START.test(value) ? `'${value}` : value;
   }
 
+  function formatCells(cellColumns: readonly CsvColumn<Row>[], row: Row): string {
+    return joinCells(cellColumns.map((column) => formatCell(column, row)));
+  }
+
   return {
     writeRow(row) {
-      const line = formatLine(columns.map((column) => formatCell(column, row)));
+      if (repeated && repeated.getKey(row) !== repeatedKey) {
+        repeatedText = `,${formatCells(repeated.columns, row)}`;
+        repeatedKey = repeated.getKey(row);
+      }
+      const line = `${formatCells(columns, row)}${repeatedText}\r\n`;
       getFile().writeText(line);
     },
     commit: () => getFile().commit(),

@@ -53,20 +53,24 @@ function formatOriginalDate({ series: { master }, recurrenceId }: EventRecord): 
   return day === null ? null : formatLocalDate(day);
 }
 
+/** The leading columns, up to the last that differs between the occurrences of a series. */
+export const OCCURRENCE_COLUMNS: CsvColumn<EventRow>[] = [
+  { header: 'Subject', getValue: ({ event }) => event.summary },
+  { header: 'Start', getValue: formatStart },
+  { header: 'End', getValue: formatEnd },
+  { header: 'All day', getValue: ({ allDayDates }) => (allDayDates ? 'Yes' : 'No') },
+  { header: 'Time zone', getValue: (row) => (row.allDayDates ? null : row.event.timeZone.id) },
+  { header: 'Offset', getValue: formatStartOffset },
+];
+
 const RULE_COLUMNS: CsvColumn<EventRow>[] = [
   { header: 'Recurrence rule', getValue: ({ event }) => formatRecurrenceRule(event) },
   { header: 'Deleted dates', getValue: ({ event }) => formatDeletedDates(event) },
 ];
 
 /** The rule is left out of an expanded file, where it would apply to each row again. */
-export function listEventColumns(isExpanded: boolean): CsvColumn<EventRow>[] {
+export function listDetailColumns(isExpanded: boolean): CsvColumn<EventRow>[] {
   return [
-    { header: 'Subject', getValue: ({ event }) => event.summary },
-    { header: 'Start', getValue: formatStart },
-    { header: 'End', getValue: formatEnd },
-    { header: 'All day', getValue: ({ allDayDates }) => (allDayDates ? 'Yes' : 'No') },
-    { header: 'Time zone', getValue: (row) => (row.allDayDates ? null : row.event.timeZone.id) },
-    { header: 'Offset', getValue: formatStartOffset },
     { header: 'Location', getValue: ({ event }) => event.location },
     { header: 'Calendar', getValue: ({ folderPath }) => folderPath },
     {

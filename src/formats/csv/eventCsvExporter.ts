@@ -4,7 +4,7 @@ import type { ExportContext, Exporter, ExporterDefinition } from '../../types/ex
 import type { DateRange } from '../../types/time';
 import { SeriesTracker } from '../seriesTracker';
 import { createCsvWriter } from './csvWriter';
-import { listEventColumns } from './eventCsvColumns';
+import { listDetailColumns, OCCURRENCE_COLUMNS } from './eventCsvColumns';
 
 /** How far past the archive's latest event a series with no end is expanded. */
 const UNBOUNDED_SERIES_YEARS = 2;
@@ -30,7 +30,10 @@ function createEventCsvExporter(
   state: EventCsvState | null,
 ): Exporter<EventCsvState> {
   const { expandRecurrence } = context.options;
-  const writer = createCsvWriter(context, 'Calendar.csv', listEventColumns(expandRecurrence));
+  const writer = createCsvWriter(context, 'Calendar.csv', OCCURRENCE_COLUMNS, {
+    columns: listDetailColumns(expandRecurrence),
+    getKey: (row) => row.event,
+  });
   const seriesTracker = new SeriesTracker(state?.seriesUids);
 
   async function writeOccurrences(master: EventRecord, folderPath: string): Promise<void> {

@@ -1,10 +1,11 @@
-import { recoverLocalDate } from '../../calendar/wallTime';
+import { UTC } from '../../calendar/timeZones';
+import { formatZonedTime, recoverLocalDate } from '../../calendar/wallTime';
 import type { ExporterDefinition } from '../../types/exporter';
 import type { MailRecord } from '../../types/mailRecords';
 import type { Mailbox } from '../../types/recordParts';
 import { getBodyText } from '../../utils/htmlToText';
 import { formatMailbox } from '../../utils/mailbox';
-import { createCsvWriter, type CsvColumn, formatCsvDateTime, MAX_CELL_LENGTH } from './csvWriter';
+import { createCsvWriter, type CsvColumn, MAX_CELL_LENGTH } from './csvWriter';
 
 const PRIORITY_LABELS = { high: 'High', normal: 'Normal', low: 'Low' };
 
@@ -18,7 +19,7 @@ function formatMailboxes(mailboxes: Mailbox[]): string {
 }
 
 const COLUMNS: CsvColumn<MailRow>[] = [
-  { header: 'Date', getValue: ({ mail }) => formatCsvDateTime(mail.date) },
+  { header: 'Date', getValue: ({ mail }) => formatZonedTime(mail.date, UTC) },
   // The archive does not keep the sender's offset.
   { header: 'Time zone', getValue: () => 'UTC' },
   { header: 'Folder', getValue: ({ folderPath }) => folderPath },
@@ -34,7 +35,8 @@ const COLUMNS: CsvColumn<MailRow>[] = [
   { header: 'Reply to', getValue: ({ mail }) => formatMailboxes(mail.replyTo) },
   {
     header: 'Received',
-    getValue: ({ mail }) => (mail.receivedAt === null ? null : formatCsvDateTime(mail.receivedAt)),
+    getValue: ({ mail }) =>
+      mail.receivedAt === null ? null : formatZonedTime(mail.receivedAt, UTC),
   },
   { header: 'Read', getValue: ({ mail }) => (mail.isRead ? 'Yes' : 'No') },
   { header: 'Flagged', getValue: ({ mail }) => (mail.isFlagged ? 'Yes' : 'No') },
