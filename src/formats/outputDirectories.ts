@@ -1,3 +1,5 @@
+import type { FolderKind } from '../types/model';
+
 /** The top-level directories of a job's output. */
 export const OUTPUT_DIRECTORIES = {
   mbox: 'Mail (MBOX)',
@@ -9,3 +11,12 @@ export const OUTPUT_DIRECTORIES = {
   pdf: 'PDF',
   attachments: 'Attachments',
 } as const;
+
+/** Folder paths are unique only within a kind, so each kind has a directory of its own. */
+export const KIND_DIRECTORIES: Record<FolderKind, string> = {
+  mail: 'Email',
+  calendar: 'Calendars',
+  tasks: 'Tasks',
+  contacts: 'Contacts',
+  notes: 'Notes',
+};

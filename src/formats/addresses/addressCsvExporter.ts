@@ -2,6 +2,7 @@ import type { EventRecord } from '../../types/eventRecords';
 import type { AddressCount, ExporterDefinition } from '../../types/exporter';
 import type { MailRecord } from '../../types/mailRecords';
 import type { Mailbox } from '../../types/recordParts';
+import type { Task } from '../../types/task';
 import { isInternetAddress } from '../../utils/mailbox';
 import { collapseWhitespace } from '../../utils/text';
 import { createCsvWriter, type CsvColumn } from '../csv/csvWriter';
@@ -32,19 +33,17 @@ function listMailboxes(record: MailRecord | EventRecord): Mailbox[] {
 }
 
 /** Message IDs and content IDs look like addresses, and replies quote them. */
-function listTextAddresses(record: MailRecord | EventRecord): string[] {
-  const ids = record.attachments.map((attachment) => attachment.contentId);
-  const addresses =
-    record.kind === 'mail'
-      ? findAddressesInText(record.subject).concat(findAddressesInBody(record.body))
-      : findAddressesInText(`${record.summary}\n${record.location}`).concat(
-          findAddressesInBody(record.description),
-        );
-  const allIds =
-    record.kind === 'mail'
-      ? [...ids, record.messageId, ...record.inReplyTo, ...record.references]
-      : ids;
-  const excludedIds = new Set(allIds.map((id) => id?.toLowerCase()));
+async function listTextAddresses(record: MailRecord | EventRecord, task: Task): Promise<string[]> {
+  const isMail = record.kind === 'mail';
+  const addresses = [
+    ...findAddressesInText(isMail ? record.subject : `${record.summary}\n${record.location}`),
+    ...(await findAddressesInBody(isMail ? record.body : record.description, task)),
+  ];
+  const ids = [
+    ...record.attachments.map((attachment) => attachment.contentId),
+    ...(isMail ? [record.messageId, ...record.inReplyTo, ...record.references] : []),
+  ];
+  const excludedIds = new Set(ids.map((id) => id?.toLowerCase()));
   return addresses.filter((address) => !excludedIds.has(address));
 }
 
@@ -55,8 +54,12 @@ function getDisplayName({ name, address }: Mailbox): string {
 }
 
 /** Returns each lower-case address of the item once, with its display name or an empty string. */
-function collectAddresses(record: MailRecord | EventRecord): Map<string, string> {
-  const namesByAddress = new Map(listTextAddresses(record).map((address) => [address, '']));
+async function collectAddresses(
+  record: MailRecord | EventRecord,
+  task: Task,
+): Promise<Map<string, string>> {
+  const textAddresses = await listTextAddresses(record, task);
+  const namesByAddress = new Map(textAddresses.map((address) => [address, '']));
   for (const mailbox of listMailboxes(record)) {
     const address = mailbox.address.toLowerCase();
     if (isInternetAddress(address) && isMailboxAddress(address) && !namesByAddress.get(address)) {
@@ -73,7 +76,7 @@ export const addressCsvExporter: ExporterDefinition = {
   createExporter: (context) => ({
     async writeItem({ record }) {
       if (record.kind === 'mail' || record.kind === 'event') {
-        for (const [address, displayName] of collectAddresses(record)) {
+        for (const [address, displayName] of await collectAddresses(record, context.task)) {
           context.addressCounter.addAddress(address, displayName);
         }
       }

@@ -1,5 +1,7 @@
 import { findAddressesInBody, findAddressesInText } from './findAddresses';
 
+const TASK = { yieldIfDue: async () => {} };
+
 test.each([
   ['Write to Ann.Lee@Example.com.', 'ann.lee@example.com'],
   ["(see <o'neil+tag@mail.example.co.uk>),", "o'neil+tag@mail.example.co.uk"],
@@ -25,17 +27,17 @@ test.each([
   expect(findAddressesInText(text)).toEqual([]);
 });
 
-test('a mailto link counts although its text differs', () => {
+test('a mailto link counts although its text differs', async () => {
   const content = '<a href="mailto:Ann%40example.com?cc=bob@example.com">Write</a>';
 
-  expect(findAddressesInBody({ format: 'html', content })).toEqual([
+  expect(await findAddressesInBody({ format: 'html', content }, TASK)).toEqual([
     'ann@example.com',
     'bob@example.com',
   ]);
 });
 
-test('styles and image sources are not searched', () => {
+test('styles and image sources are not searched', async () => {
   const content = '<style>a@media.print{}</style><img src="cid:image@host.example">';
 
-  expect(findAddressesInBody({ format: 'html', content })).toEqual([]);
+  expect(await findAddressesInBody({ format: 'html', content }, TASK)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { Body } from '../../types/recordParts';
-import { getBodyText } from '../../utils/htmlToText';
+import type { Task } from '../../types/task';
+import { readBodyText } from '../../utils/htmlToText';
 import { decodeAsciiEscapes } from '../../utils/text';
 
 /** Matched at each `@`, with bounded repeats, so that the time is linear in the text's length. */
@@ -51,11 +52,11 @@ export function findAddressesInText(text: string): string[] {
 }
 
 /** Returns the addresses in the body's visible text and `mailto:` links, with repeats. */
-export function findAddressesInBody(body: Body): string[] {
+export async function findAddressesInBody(body: Body, task: Task): Promise<string[]> {
   const linkTargets = [...body.content.matchAll(MAILTO_LINK)].map((link) =>
     decodeAsciiEscapes(link[1]!),
   );
   // Links are read above; left in plain text, their escapes would look like part of an address.
-  const text = getBodyText(body).replace(MAILTO_LINK, ' ');
+  const text = (await readBodyText(body, task)).replace(MAILTO_LINK, ' ');
   return [text, ...linkTargets].flatMap(findAddressesInText);
 }

@@ -24,8 +24,8 @@ test('files are arranged by kind, folder and item', async () => {
   });
 
   expect(paths).toEqual([
-    expect.stringMatching(/^Attachments\/Calendar\/Calendar\/2012-02-03_Review_\d\/plan\.pdf$/),
-    expect.stringMatching(/^Attachments\/Mail\/Inbox\/2012-01-02_Plan_\d\/plan\.pdf$/),
+    expect.stringMatching(/^Attachments\/Calendars\/Calendar\/2012-02-03_Review_\d\/plan\.pdf$/),
+    expect.stringMatching(/^Attachments\/Email\/Inbox\/2012-01-02_Plan_\d\/plan\.pdf$/),
   ]);
 });
 

@@ -2,10 +2,8 @@ import type { ExporterDefinition } from '../../types/exporter';
 import type { ExportOptions } from '../../types/job';
 import type { RecordAttachment } from '../../types/recordParts';
 import { buildItemFileName, UniqueNameAllocator } from '../fileNames';
-import { OUTPUT_DIRECTORIES } from '../outputDirectories';
+import { KIND_DIRECTORIES, OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { writeAttachmentFile } from './attachmentFile';
-
-const KIND_DIRECTORIES = { mail: 'Mail', event: 'Calendar' };
 
 type AttachmentFilter = (itemId: number, attachment: RecordAttachment, index: number) => boolean;
 
@@ -39,7 +37,7 @@ export const attachmentExporter: ExporterDefinition = {
         }
         const directory = [
           OUTPUT_DIRECTORIES.attachments,
-          KIND_DIRECTORIES[record.kind],
+          KIND_DIRECTORIES[folder.folder.kind],
           ...folder.pathSegments,
           buildItemFileName(item, ''),
         ];

@@ -7,9 +7,8 @@ import type { ArchiveItem } from '../../types/records';
 import type { Region } from '../../types/region';
 import { describePosition } from '../description/contactFields';
 import { formatEventTimes, formatShortDay } from '../description/timeText';
-import { OUTPUT_DIRECTORIES } from '../outputDirectories';
+import { KIND_DIRECTORIES, OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { buildDocument, buildDocumentStart, DOCUMENT_END } from './htmlDocument';
-import { KIND_DIRECTORIES } from './kindDirectories';
 import { INDEX_STYLES } from './pageStyles';
 
 export const INDEX_PAGE_SIZE = 200;

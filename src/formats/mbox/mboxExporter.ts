@@ -27,7 +27,7 @@ function getPartPath(folder: ExportFolder, partNumber: number): string[] {
 export function createMboxExporter(
   context: ExportContext,
   state: MboxState | null,
-  maxFileBytes = MAX_FILE_BYTES,
+  maxFileBytes: number = MAX_FILE_BYTES,
 ): Exporter<MboxState> {
   let partNumber = state?.partNumber ?? 1;
   let file: OutputFile;

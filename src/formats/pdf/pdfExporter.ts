@@ -1,9 +1,8 @@
 import type { ExportContext, Exporter, ExporterDefinition } from '../../types/exporter';
 import { RECORD_KINDS } from '../../types/model';
 import { buildItemPage, renderItemSection } from '../html/itemSection';
-import { KIND_DIRECTORIES } from '../html/kindDirectories';
 import { buildPageFileName } from '../html/pageFileName';
-import { OUTPUT_DIRECTORIES } from '../outputDirectories';
+import { KIND_DIRECTORIES, OUTPUT_DIRECTORIES } from '../outputDirectories';
 import { createCombinedPdfExporter, type CombinedPdfState } from './combinedPdfExporter';
 
 /** Mostly embedded fonts. */

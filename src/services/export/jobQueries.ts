@@ -41,7 +41,7 @@ export function listJobLog(
   jobId: number,
   severity: JobLogEntry['severity'],
   limit: number,
-  afterId = 0,
+  afterId: number = 0,
 ): StoredJobLogEntry[] {
   return listLogEntries(context.database, jobId, severity, afterId, limit);
 }

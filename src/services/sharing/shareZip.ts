@@ -6,7 +6,13 @@ import { getJobZipDirectory, getZipRootDirectory } from '../export/jobOutput';
 import type { ServiceContext } from '../serviceContext';
 import { walkFiles } from './outputFiles';
 import { getExistingOutputPath } from './shareOutput';
-import { planZipParts, selectPartFiles, ZIP_LIMITS, type ZipPart } from './zipParts';
+import {
+  planZipParts,
+  selectPartFiles,
+  ZIP_LIMITS,
+  type ZipLimits,
+  type ZipPart,
+} from './zipParts';
 import { writeZipFile } from './zipWriter';
 
 export interface NamedZipPart extends ZipPart {
@@ -21,7 +27,7 @@ interface ZipShareOptions {
 export async function listZipParts(
   context: ServiceContext,
   job: Job,
-  limits = ZIP_LIMITS,
+  limits: ZipLimits = ZIP_LIMITS,
 ): Promise<NamedZipPart[]> {
   const directory = getExistingOutputPath(context, job);
   const parts = await context.tasks.runTask({ kind: 'share', jobId: job.id }, (task) =>
