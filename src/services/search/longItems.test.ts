@@ -1,9 +1,9 @@
+import { importFixture } from '../../../tests/support/fixtures';
 import {
   createIndexedArchive,
   getSubjects,
   listAllResults,
 } from '../../../tests/support/searchFixtures';
-import { importFixture } from '../../../tests/support/fixtures';
 import { createTestContext } from '../../../tests/support/testContext';
 import { AppError } from '../../types/errors';
 import { countItems } from '../browse/itemQueries';
