@@ -63,6 +63,17 @@ function movePath(sourcePath: string, destinationPath: string): void {
   });
 }
 
+/** A recursive `rm` alone starts every deletion at once, which blocks the thread on a large tree. */
+async function deleteRecursively(path: string): Promise<void> {
+  if (fs.lstatSync(path, { throwIfNoEntry: false })?.isDirectory()) {
+    const names = await fs.promises.readdir(path).catch(() => []);
+    for (const name of names) {
+      await deleteRecursively(`${path}/${name}`);
+    }
+  }
+  await fs.promises.rm(path, { recursive: true, force: true });
+}
+
 /** Creates the app's directories below `rootDirectory`. */
 export function createNodeFileSystem(rootDirectory: string): FileSystem {
   const directories = {
@@ -84,8 +95,7 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     listDirectory: (path) => fs.promises.readdir(path).catch(throwAppError),
     movePath,
     deleteFile: (path) => translateErrors(() => fs.rmSync(path, { force: true })),
-    deleteDirectory: (path) =>
-      fs.promises.rm(path, { recursive: true, force: true }).catch(throwAppError),
+    deleteDirectory: (path) => deleteRecursively(path).catch(throwAppError),
     copyFromUri: (uri, destinationPath) =>
       fs.promises.copyFile(fileURLToPath(uri), destinationPath).catch(throwAppError),
     getFileUri: (path) => pathToFileURL(path).href,
