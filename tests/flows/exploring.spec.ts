@@ -45,6 +45,20 @@ test('selected attachments are saved', async ({ page }) => {
   await expectScreen(page, 'Finished');
 });
 
+test('the mail of a sender is exported', async ({ page }) => {
+  await addSampleArchive(page);
+  await getButton(page, /^Inbox/).click();
+  await getButton(page, /Signed lease/).click();
+  await getButton(page, /^From Bo Chen/).click();
+  await getButton(page, /^Select$/).click();
+  await getButton(page, 'Select all').click();
+
+  await getButton(page, /^Export \d+/).click();
+  await getButton(page, /^Mailbox \(MBOX\)/).click();
+
+  await expectScreen(page, 'Finished');
+});
+
 test('a long conversation opens at the mail that it was opened from', async ({ page }) => {
   const mails = createRecords(40, (index) => ({
     text: `Reply number ${index}.`,
