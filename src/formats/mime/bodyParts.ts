@@ -8,6 +8,10 @@ const DECLARATION_STARTS = ['<meta', '<META', '<Meta', '<?xml'];
 const DECLARED_CHARSET = /((?:charset|encoding)\s{0,9}=\s{0,9}["']?)[\w.:-]+/gi;
 
 function declareUtf8InTags(html: string, tagStart: string): string {
+  // `<` is frequent in HTML, so the name alone is quicker to rule out.
+  if (!html.includes(tagStart.slice(1))) {
+    return html;
+  }
   const [head, ...sections] = html.split(tagStart);
   let result = head!;
   for (const section of sections) {

@@ -49,18 +49,30 @@ function skipNonElementMarkup(xml: string, start: number, isProlog: boolean): nu
   return skipPast(xml, '>', start);
 }
 
-function readStartTag(xml: string, start: number): StartTag {
-  // Outlook's usual tag needs only native string searches, which are faster than a pattern.
-  const end = xml.indexOf('>', start) + 1;
-  const nameEnd = end - 1 - PRESERVE_ATTRIBUTE.length;
-  if (
-    nameEnd > start &&
-    xml.slice(nameEnd, end - 1) === PRESERVE_ATTRIBUTE &&
-    xml.indexOf(' ', start) === nameEnd
-  ) {
-    const element = new XmlElement(xml.slice(start + 1, nameEnd).trimEnd(), PRESERVE_ATTRIBUTE);
-    return { element, isSelfClosing: false, end };
+/**
+ * Adds Outlook's usual leaf, `<Name xml:space="preserve">text</Name>`, to `parent` with native string
+ * searches, which are faster than a pattern. Returns the index after it, or -1 for any other element.
+ */
+function readUsualLeaf(xml: string, start: number, parent: XmlElement): number {
+  const tagEnd = xml.indexOf('>', start);
+  const nameEnd = tagEnd - PRESERVE_ATTRIBUTE.length;
+  const contentEnd = xml.indexOf('<', tagEnd);
+  const name = xml.slice(start + 1, nameEnd);
+  const end = contentEnd + name.length + '</>'.length;
+  const isUsual =
+    nameEnd > start + 1 &&
+    xml.slice(nameEnd, tagEnd) === PRESERVE_ATTRIBUTE &&
+    xml.slice(contentEnd, end) === `</${name}>`;
+  if (!isUsual) {
+    return -1;
   }
+  const element = new XmlElement(name, PRESERVE_ATTRIBUTE);
+  element.rawText = xml.slice(tagEnd + 1, contentEnd);
+  parent.children.push(element);
+  return end;
+}
+
+function readStartTag(xml: string, start: number): StartTag {
   START_TAG_PATTERN.lastIndex = start;
   const match = START_TAG_PATTERN.exec(xml);
   if (match === null) {
@@ -118,6 +130,10 @@ export function parseXml(xml: string): XmlElement {
       position = skipNonElementMarkup(xml, tagStart, current === documentNode);
     } else {
       assertWithinLimits(ancestors.length + 1, ++elementCount);
+      position = readUsualLeaf(xml, tagStart, current);
+      if (position >= 0) {
+        continue;
+      }
       const { element, isSelfClosing, end } = readStartTag(xml, tagStart);
       current.children.push(element);
       position = contentStart = end;
