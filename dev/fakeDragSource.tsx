@@ -4,7 +4,7 @@ import type { DragFile, DragSourceProps } from '../src/contexts/viewAdapters';
 
 const LIFT_DELAY_MS = 500;
 
-export interface FakeDragSource {
+interface FakeDragSource {
   DragSource: ComponentType<DragSourceProps>;
   /** The files that another app has accepted. */
   droppedFiles: DragFile[];

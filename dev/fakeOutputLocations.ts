@@ -1,4 +1,5 @@
 import type { OutputLocation, OutputLocations } from '../src/types/platform';
+import { getBaseName } from '../src/utils/paths';
 
 export interface FakeOutputLocations extends OutputLocations {
   /** Sets the directory that the picker returns. Null makes the user cancel. */
@@ -21,5 +22,5 @@ export function createFakeOutputLocations(initialPath: string | null = null): Fa
 }
 
 export function createFakeLocation(path: string): OutputLocation {
-  return { displayName: path.slice(path.lastIndexOf('/') + 1), bookmark: path };
+  return { displayName: getBaseName(path), bookmark: path };
 }

@@ -1,6 +1,7 @@
 import { AppError } from '../../src/types/errors';
 import type { FileSystem } from '../../src/types/fileSystem';
 import type { Sharing } from '../../src/types/platform';
+import { getBaseName } from '../../src/utils/paths';
 
 /** The File System Access API, which Chromium has and TypeScript's DOM types lack. */
 declare function showDirectoryPicker(options: {
@@ -8,10 +9,6 @@ declare function showDirectoryPicker(options: {
 }): Promise<FileSystemDirectoryHandle>;
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
-
-function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
 
 function returnNullOnCancel(error: Error): null {
   if (error.name !== 'AbortError') {

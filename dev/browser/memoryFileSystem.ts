@@ -1,5 +1,6 @@
 import { AppError } from '../../src/types/errors';
 import type { FileHandle, FileSystem } from '../../src/types/fileSystem';
+import { getParentPath } from '../../src/utils/paths';
 import { assertOffset } from '../phoneLimits';
 
 export interface MemoryFile {
@@ -14,10 +15,6 @@ export type MemoryEntries = Map<string, MemoryFile | 'directory'>;
 
 const CAPACITY_BYTES = 4e9;
 const DIRECTORIES = { data: '/data', exports: '/exports', temporary: '/temporary' };
-
-function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}
 
 function createHandle(file: MemoryFile, mode: 'read' | 'write', onChange: () => void): FileHandle {
   let isOpen = true;

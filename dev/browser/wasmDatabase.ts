@@ -7,7 +7,7 @@ import type { Database, SqlValue } from '../../src/types/database';
 import { AppError } from '../../src/types/errors';
 import { assertBindable } from '../phoneLimits';
 
-export interface WasmDatabase extends Database {
+interface WasmDatabase extends Database {
   /** Returns the content of the database file. */
   serialize(): Uint8Array;
 }

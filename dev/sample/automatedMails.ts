@@ -1,4 +1,5 @@
 import { addMonths, format } from 'date-fns';
+import { DAY_MS } from '../../src/calendar/localDays';
 import type { MailDescription } from '../fixtures/descriptions';
 import { createRecords } from '../fixtures/olmBuilder';
 import { parseTime } from '../fixtures/xmlValues';
@@ -14,8 +15,6 @@ import {
 import { PEOPLE } from './people';
 import { LIBRARY } from './threads/clientThreads';
 import { TRIPS } from './trips';
-
-const DAY_MS = 86_400_000;
 
 const BILLING = {
   name: 'Tidewater Billing',

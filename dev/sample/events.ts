@@ -1,11 +1,11 @@
 import { addDays, format } from 'date-fns';
+import { MINUTE_MS } from '../../src/calendar/localDays';
 import type { EventDescription } from '../fixtures/descriptions';
 import { convertLocalTime } from '../fixtures/timeZoneXml';
 import { createFile, createStudioPdf } from './files';
 import { HOME_ZONE, PEOPLE, type PersonKey } from './people';
 import { TRIPS } from './trips';
 
-const MINUTE_MS = 60_000;
 const PERSONAL = { folder: 'Calendar/Personal', categories: ['Personal'] };
 const STUDIO_MEETING_UID = '7C1D52E0-4B8A-4E0F-9A35-2F6D8B1C0A47';
 

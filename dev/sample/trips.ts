@@ -1,4 +1,4 @@
-export interface Trip {
+interface Trip {
   city: string;
   timeZone: string;
   /** The local date of the departure; the appointment is two days later. */

@@ -12,7 +12,7 @@ export interface Series {
   findOccurrenceDay(storedInstant: Timestamp): DayNumber | null;
 }
 
-export interface SeriesExceptions {
+interface SeriesExceptions {
   deletedDays: Set<DayNumber>;
   overridesByDay: Map<DayNumber, EventRecord>;
   /** Modified occurrences that name no day of the series, or a day that another one names. */

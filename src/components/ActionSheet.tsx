@@ -4,7 +4,7 @@ import { Card } from './Card';
 import { Row, type RowProps } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface SheetAction extends Pick<
+interface SheetAction extends Pick<
   RowProps,
   'title' | 'caption' | 'icon' | 'isDestructive' | 'isLocked'
 > {

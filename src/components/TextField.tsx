@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/layout';
 import { useTheme } from '../contexts/ThemeContext';
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   'aria-label': string;
   leading?: ReactNode;
   trailing?: ReactNode;

@@ -4,7 +4,7 @@ import type { Tone } from './colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export interface KindStyle {
+interface KindStyle {
   icon: IconName;
   tone: Tone;
   /** The name of the type, as in "Calendar". */

@@ -10,7 +10,7 @@ const SELECT_COUNTS = `
   SELECT address, display_name AS displayName, item_count AS count
   FROM address_counts WHERE job_id = ?`;
 
-export interface BufferedAddressCounter extends AddressCounter {
+interface BufferedAddressCounter extends AddressCounter {
   isFlushDue(): boolean;
   /** Stores the pending additions. Call it in the checkpoint's transaction, so none counts twice. */
   flush(): void;

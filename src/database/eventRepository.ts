@@ -15,7 +15,7 @@ export interface NewEventDetail {
   seriesEnd: Timestamp | null;
 }
 
-export interface EventLink {
+interface EventLink {
   uid: string;
   masterItemId: number | null;
 }

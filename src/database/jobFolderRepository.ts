@@ -1,7 +1,7 @@
 import type { Database } from '../types/database';
 import type { JobFolder } from '../types/job';
 
-export type NewJobFolder = Omit<JobFolder, 'processed' | 'skipped' | 'repeatedMessageIdCount'>;
+type NewJobFolder = Omit<JobFolder, 'processed' | 'skipped' | 'repeatedMessageIdCount'>;
 
 export function insertJobFolder(
   database: Database,

@@ -6,7 +6,7 @@ import { ITEM_COLUMNS, mapItemRow, type ItemRow } from './itemRepository';
 /** Precedes every item of a folder. */
 export const START_CURSOR: ItemCursor = { sortKey: Number.MAX_SAFE_INTEGER, itemId: 0 };
 
-export interface JobItem {
+interface JobItem {
   item: Item;
   sortKey: number;
 }

@@ -4,7 +4,7 @@ import type { Job, JobCheckpoint, JobCounters, JobState } from '../types/job';
 import type { Timestamp } from '../types/time';
 
 /** The fields of a job that never change. */
-export type JobDefinition = Pick<
+type JobDefinition = Pick<
   Job,
   | 'archiveName'
   | 'isArchiveIncomplete'
@@ -20,7 +20,7 @@ export interface JobSnapshot {
   counters: JobCounters;
 }
 
-export interface RestartHistory {
+interface RestartHistory {
   /** The launches that found the job running since its last checkpoint. */
   restartCount: number;
   /** The item that was in progress when the app was last killed. */

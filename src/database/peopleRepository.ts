@@ -1,7 +1,7 @@
 import type { Database } from '../types/database';
 import type { Person } from '../types/query';
 
-export interface NewPerson extends Omit<Person, 'itemCount'> {
+interface NewPerson extends Omit<Person, 'itemCount'> {
   /** The folded tokens of the name and address, each preceded by a space. */
   searchText: string;
 }

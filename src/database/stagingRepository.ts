@@ -9,7 +9,7 @@ const ENTRY_COLUMNS = `id, sort_key AS sortKey, name, method, crc, header_offset
 const PAYLOAD_COLUMNS = `${ENTRY_COLUMNS}, stored_offset AS storedOffset,
   stored_length AS storedLength, is_damaged AS isDamaged`;
 
-export interface StagedEntry extends ZipEntry {
+interface StagedEntry extends ZipEntry {
   id: number;
   sortKey: string;
 }

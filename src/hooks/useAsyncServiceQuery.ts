@@ -3,7 +3,7 @@ import { useServiceContext } from '../contexts/AppContext';
 import type { ServiceContext } from '../services/serviceContext';
 import { useServiceQuery } from './useServiceQuery';
 
-export type AsyncResult<Value> =
+type AsyncResult<Value> =
   { status: 'loading' } | { status: 'done'; value: Value } | { status: 'failed'; error: unknown };
 
 function collectParameters<Parameters extends unknown[]>(

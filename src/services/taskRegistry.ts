@@ -4,7 +4,7 @@ import type { Task } from '../types/task';
 /** The longest that work holds the JS thread before it yields. */
 const TIME_BUDGET_MS = 12;
 
-export interface TaskLabel {
+interface TaskLabel {
   /** An `importRequest` includes the wait for earlier imports; an `import` is the running one. */
   kind:
     'importRequest' | 'import' | 'job' | 'index' | 'systemSearch' | 'deletion' | 'share' | 'read';

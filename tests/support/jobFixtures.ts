@@ -6,7 +6,7 @@ import { createTestContext } from './testContext';
 export const MALFORMED_MAIL = { xml: '<email><OPFMessageCopySubject>Broken</email>' };
 
 /** Writes the HTML itself as the printed file, so that output is quick and repeatable. */
-export function createEchoPrinter(fileSystem) {
+function createEchoPrinter(fileSystem) {
   let printCount = 0;
   return {
     async printToFile(html) {

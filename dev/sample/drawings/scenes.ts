@@ -8,7 +8,7 @@ export const PALETTES = {
   dusk: ['#fde9a8', '#f4a259', '#bc4b51', '#5b3758', '#241b35'],
 } as const;
 
-export type Palette = (typeof PALETTES)[keyof typeof PALETTES];
+type Palette = (typeof PALETTES)[keyof typeof PALETTES];
 
 export function wrapSvg(width: number, height: number, content: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"

@@ -1,6 +1,7 @@
 import type { IncomingFile, IncomingFilesModule } from '../../../modules/incoming-files';
 import type { FileSystem } from '../../types/fileSystem';
 import type { SourceFile } from '../../types/platform';
+import { getBaseName } from '../../utils/paths';
 import { getDocumentDirectory } from '../expo/expoFileSystem';
 import { moveToTemporaryDirectory } from '../expo/temporaryFiles';
 
@@ -13,7 +14,7 @@ function isInboxCopy({ path, isOpenedInPlace }: IncomingFile): boolean {
 }
 
 function createSourceFile(fileSystem: FileSystem, file: IncomingFile): SourceFile {
-  const name = file.path.slice(file.path.lastIndexOf('/') + 1);
+  const name = getBaseName(file.path);
   const info = fileSystem.getInfo(file.path);
   if (info !== null && isInboxCopy(file)) {
     const path = moveToTemporaryDirectory(fileSystem, file.path);

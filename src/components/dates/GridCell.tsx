@@ -9,7 +9,7 @@ import { Touchable } from '../Touchable';
 const MARK_HEIGHT = 40;
 
 /** Where a cell lies in the selected range. */
-export type RangePosition = 'outside' | 'only' | 'first' | 'inside' | 'last';
+type RangePosition = 'outside' | 'only' | 'first' | 'inside' | 'last';
 
 /** `first` and `last` are inclusive, and a null bound is unlimited unless both are null. */
 export function getRangePosition(

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { subMonths } from 'date-fns/subMonths';
 import type { DateRange, Timestamp } from '../../types/time';
 
-export interface DatePreset {
+interface DatePreset {
   label: string;
   range: DateRange | null;
 }

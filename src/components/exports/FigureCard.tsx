@@ -5,7 +5,7 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText, type TextColor } from '../AppText';
 import { Card } from '../Card';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
   color?: TextColor;

@@ -5,7 +5,7 @@ import type { OutputFormat } from '../../types/job';
 import type { ItemKind } from '../../types/model';
 import { formatList } from '../../utils/format';
 
-export interface SelectionFormat {
+interface SelectionFormat {
   title: string;
   caption: string;
   icon: IconName;

@@ -5,6 +5,7 @@ import type { ServiceContext } from '../../services/serviceContext';
 import type { DateRange } from '../../types/time';
 import { DateRangeSheet } from '../dates/DateRangeSheet';
 import { describeDateRange } from '../dates/describeDateRange';
+import { getOverviewRange } from '../dates/overviewRange';
 import { SheetPill } from './SheetPill';
 
 interface DatePillProps {
@@ -16,8 +17,7 @@ interface DatePillProps {
 
 function findArchiveSpan(context: ServiceContext, archiveId?: number): DateRange | null {
   const details = archiveId === undefined ? null : findArchiveDetails(context, archiveId);
-  const dateSpan = details?.overview.dateSpan;
-  return dateSpan ? { start: dateSpan.first, end: dateSpan.last + 1 } : null;
+  return details && getOverviewRange(details.overview);
 }
 
 export function DatePill({ archiveId, value, onChange }: DatePillProps): ReactElement {

@@ -11,7 +11,7 @@ import { SNIPPET_LENGTH } from '../../utils/htmlToText';
 export type RowLayout = 'standard' | 'outgoing' | 'conversation';
 
 /** The lines of a row. An empty one is not shown. */
-export interface RowText {
+interface RowText {
   title: string;
   subtitle: string;
   preview: string;

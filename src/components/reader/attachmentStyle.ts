@@ -1,7 +1,7 @@
 import type { Tone } from '../../constants/colors';
 import type { IconName } from '../../constants/itemKinds';
 
-export interface AttachmentStyle {
+interface AttachmentStyle {
   icon: IconName;
   tone: Tone;
 }

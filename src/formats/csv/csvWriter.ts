@@ -24,12 +24,12 @@ export interface CsvColumn<Row> {
 }
 
 /** Trailing columns that are formatted once for consecutive rows with the same key. */
-export interface RepeatedColumns<Row> {
+interface RepeatedColumns<Row> {
   columns: readonly CsvColumn<Row>[];
   getKey(row: Row): unknown;
 }
 
-export interface CsvWriter<Row> {
+interface CsvWriter<Row> {
   writeRow(row: Row): void;
   /** Completes the file, which has its header even without rows. */
   commit(): void;

@@ -8,7 +8,7 @@ import { formatMailbox } from '../../utils/mailbox';
 import { AVAILABILITY_LABELS } from '../description/eventText';
 import type { CsvColumn } from './csvWriter';
 
-export interface EventRow extends Occurrence {
+interface EventRow extends Occurrence {
   folderPath: string;
 }
 

@@ -27,7 +27,7 @@ export interface Field {
 }
 
 /** A record of any kind as a title, labelled fields and a body. */
-export interface RecordDescription {
+interface RecordDescription {
   /** Never empty. */
   title: string;
   subtitle: string;

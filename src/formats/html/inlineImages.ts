@@ -21,7 +21,7 @@ export interface RenderContext {
   task: Task;
 }
 
-export interface InlineImages {
+interface InlineImages {
   /** Returns the `data:` URL for the part of a `cid:` URL after the colon, or null. */
   resolveContentId(contentId: string): string | null;
   /** The attachments that `resolveContentId` has returned in a form that every browser shows. */

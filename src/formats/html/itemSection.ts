@@ -19,7 +19,7 @@ const KIND_LABELS: Record<RecordKind, string> = {
   group: 'Contact group',
 };
 
-export interface ItemSectionOptions {
+interface ItemSectionOptions {
   bodyId?: number;
   /** Returns the link to an attachment that is in the archive and is not shown in the body. */
   createAttachmentUrl?(attachment: RecordAttachment): string;

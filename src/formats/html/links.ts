@@ -5,7 +5,7 @@ const TRAILING_PUNCTUATION = ".,;:!?'*]";
 const WEB_HOST = /^https?:[/\\]+(?:[^/\\?#]*@)?([^/\\?#]*)/i;
 const INVISIBLE_CHARACTER = /[\u00ad\u061c\u200b-\u200f\u2028-\u202e\u2060-\u2069]/g;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Set when `text` is a link. */
   url: string | null;
@@ -43,7 +43,7 @@ export function splitTextAtLinks(text: string): TextSegment[] {
   return segments;
 }
 
-export interface LinkDestination {
+interface LinkDestination {
   type: 'web' | 'mail' | 'phone';
   /** The host, address or number that the link really leads to. */
   target: string;

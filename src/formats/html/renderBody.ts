@@ -8,7 +8,7 @@ import { sanitizeHtml } from './sanitizeHtml';
 
 const REMOTE_URL = /^[\s"']*(?:https?:)?\/\//i;
 
-export interface BodyOptions {
+interface BodyOptions {
   /** Tells the bodies of one document apart, so that each has only its own style rules. */
   bodyId?: number;
   mapCssValue?: CssContext['mapValue'];

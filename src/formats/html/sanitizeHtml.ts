@@ -28,12 +28,12 @@ const LONG_WORD_START = new RegExp(`(?:^|[^!-~])[!-~]{${LONG_WORD_LENGTH}}`);
 /** The longest named character reference has 33 characters. */
 const MAX_REFERENCE_LENGTH = 40;
 
-export interface SanitizerOptions extends AttributeContext {
+interface SanitizerOptions extends AttributeContext {
   /** The selector of the element that will contain the markup. Style rules are limited to it. */
   scope: string;
 }
 
-export interface SanitizedHtml {
+interface SanitizedHtml {
   markup: string;
   stylesheet: string;
   /** True when `markup` has neither text nor an image. */

@@ -12,7 +12,7 @@ export interface ViewerBody extends RenderedBody {
   darkDeclarations: string | null;
 }
 
-export interface ViewerStyle {
+interface ViewerStyle {
   /** Only for a body that has `darkDeclarations`. */
   isDark: boolean;
   backgroundColor: string;

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { DateRangeSheet } from '../../components/dates/DateRangeSheet';
 import { describeDateRange } from '../../components/dates/describeDateRange';
+import { getOverviewRange } from '../../components/dates/overviewRange';
 import { OutputLocationRow } from '../../components/exports/OutputLocationRow';
 import { FolderPickerSheet } from '../../components/folders/FolderPickerSheet';
 import { Row } from '../../components/Row';
@@ -39,7 +40,6 @@ export function ScopeChoices({
   const { outputLocations } = useServiceContext();
   const details = useServiceQuery(findArchiveDetails, [archiveId]);
   const folders = details?.folders ?? [];
-  const dateSpan = details?.overview.dateSpan ?? null;
   const [openSheet, setOpenSheet] = useState<'folders' | 'dates' | null>(null);
   return (
     <>
@@ -73,7 +73,7 @@ export function ScopeChoices({
       <DateRangeSheet
         isVisible={openSheet === 'dates'}
         value={dateRange}
-        span={dateSpan && { start: dateSpan.first, end: dateSpan.last + 1 }}
+        span={details && getOverviewRange(details.overview)}
         onChange={(range) => onScopeChange({ ...scope, dateRange: range ?? undefined })}
         onClose={() => setOpenSheet(null)}
       />

@@ -5,6 +5,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { formatCount } from '../../utils/format';
+import { collapseWhitespace } from '../../utils/text';
 import packages from './licences.generated.json';
 
 type LicensedPackage = (typeof packages)[number];
@@ -13,7 +14,7 @@ type LicensedPackage = (typeof packages)[number];
 function unwrapLines(text: string): string {
   return text
     .split(/\r?\n\s*\n/)
-    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
+    .map(collapseWhitespace)
     .join('\n\n');
 }
 

@@ -4,7 +4,7 @@ import type { ServiceContext } from '../serviceContext';
 const ARCHIVES_DIRECTORY = 'archives';
 
 /** `source` is the file that the user picked; `extracted` holds the data of its entries. */
-export type ArchiveFileRole = 'source' | 'extracted';
+type ArchiveFileRole = 'source' | 'extracted';
 
 export function getStoragePath(archiveId: number, role: ArchiveFileRole): string {
   return `${ARCHIVES_DIRECTORY}/${archiveId}/${role}`;

@@ -4,7 +4,7 @@ import type { ServiceContext } from '../serviceContext';
 import { resolveStoragePath } from './archivePaths';
 import { listArchives } from './archiveQueries';
 
-export interface StorageUsage {
+interface StorageUsage {
   archiveBytes: number;
   /** Item lists, search indexes and reports. */
   databaseBytes: number;

@@ -6,7 +6,7 @@ import type { ListEntry } from '../../types/query';
 import { assertUnlocked } from '../entitlement/gate';
 import type { ServiceContext } from '../serviceContext';
 
-export interface Conversation {
+interface Conversation {
   archiveId: number;
   /** The subject of the oldest mail. */
   subject: string;

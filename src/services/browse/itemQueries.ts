@@ -17,7 +17,7 @@ export interface PageRequest {
   pageSize?: number;
 }
 
-export interface AdjacentItemIds {
+interface AdjacentItemIds {
   previousId: number | null;
   nextId: number | null;
 }

@@ -32,7 +32,7 @@ export interface AgendaEntry {
   lastDay: DayNumber;
 }
 
-export interface CalendarMonth {
+interface CalendarMonth {
   /** The unsorted entries of each day of the month, starting with the 1st. */
   days: AgendaEntry[][];
   occurrenceCount: number;

@@ -1,7 +1,7 @@
 import type { ServiceContext } from '../serviceContext';
 import type { ServiceStore } from '../serviceState';
 
-export interface AppActivity {
+interface AppActivity {
   isInBackground: boolean;
   /** The number of moves to the background since the launch. */
   backgroundCount: number;

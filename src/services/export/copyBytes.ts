@@ -1,6 +1,7 @@
 import type { OutputFile } from '../../types/exporter';
 import type { FileSystem } from '../../types/fileSystem';
 import type { Task } from '../../types/task';
+import { readFileChunks } from '../../utils/fileChunks';
 
 const CHUNK_BYTES = 1024 * 1024;
 
@@ -12,13 +13,8 @@ export async function copyBytes(
   destination: OutputFile,
   task: Task,
 ): Promise<void> {
-  const source = fileSystem.openFile(sourcePath, 'read');
-  try {
-    for (let offset = 0; offset < length; offset += CHUNK_BYTES) {
-      destination.writeBytes(source.readBytes(offset, Math.min(CHUNK_BYTES, length - offset)));
-      await task.yieldIfDue();
-    }
-  } finally {
-    source.close();
+  for (const bytes of readFileChunks(fileSystem, sourcePath, length, CHUNK_BYTES)) {
+    destination.writeBytes(bytes);
+    await task.yieldIfDue();
   }
 }

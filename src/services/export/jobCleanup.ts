@@ -5,8 +5,8 @@ import { deleteBufferedMessageIds, deleteMessageIds } from '../../database/jobMe
 import { deleteJobRow } from '../../database/jobRepository';
 import type { Job } from '../../types/job';
 import type { Task } from '../../types/task';
+import { deleteInBatches } from '../../utils/batches';
 import type { ServiceContext } from '../serviceContext';
-import { deleteInBatches } from './deleteInBatches';
 import { findLocationPath, getJobZipDirectory } from './jobOutput';
 import { getStagingDirectory } from './stagedOutput';
 

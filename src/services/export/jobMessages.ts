@@ -1,5 +1,6 @@
 import type { JobLogEntry, OutputFormat } from '../../types/job';
 import type { ItemWarning } from '../../types/recordParts';
+import { getBaseName } from '../../utils/paths';
 import { getCodeMessage } from '../errorMessages';
 
 export const OUTPUT_NAMES: Record<OutputFormat, string> = {
@@ -35,7 +36,7 @@ export const REPEATED_MESSAGE_ID_NOTE =
   'A duplicate has the same Message-ID as another email in its folder. It is in your files, but Apple Mail drops it, so its count will be lower.';
 
 export function getEntryTitle({ subject, itemKind, sourcePath }: JobLogEntry): string {
-  const fileName = sourcePath.slice(sourcePath.lastIndexOf('/') + 1);
+  const fileName = getBaseName(sourcePath);
   return subject || `No ${itemKind === 'mail' ? 'subject' : 'name'} (${fileName})`;
 }
 

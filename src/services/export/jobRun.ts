@@ -32,7 +32,7 @@ const CRASHED_RESULT: ItemResult = {
 };
 
 /** What a run uses and does not own. */
-export interface RunResources {
+interface RunResources {
   reader: ArchiveReader;
   output: StagedOutput;
   marker: ItemMarker;

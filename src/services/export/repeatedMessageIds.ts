@@ -6,8 +6,7 @@ import {
 import type { Database } from '../../types/database';
 import type { JobFolder } from '../../types/job';
 import type { Task } from '../../types/task';
-import { repeatBatch } from '../../utils/batches';
-import { deleteInBatches } from './deleteInBatches';
+import { deleteInBatches, repeatBatch } from '../../utils/batches';
 
 const PAGE_SIZE = 500;
 

@@ -3,6 +3,7 @@ import type { OutputDirectory, OutputFile } from '../../types/exporter';
 import type { FileSystem } from '../../types/fileSystem';
 import type { OutputState } from '../../types/job';
 import type { Task } from '../../types/task';
+import { getParentPath } from '../../utils/paths';
 import { BufferedFile, WRITE_BUFFER_BYTES } from './bufferedFile';
 import { copyBytes } from './copyBytes';
 
@@ -149,7 +150,7 @@ export class StagedOutput implements OutputDirectory {
 
   private publishFile(stagingNumber: number, relativePath: string, length: number): void {
     const finalPath = `${this.outputDirectory}/${relativePath}`;
-    const parentPath = finalPath.slice(0, finalPath.lastIndexOf('/'));
+    const parentPath = getParentPath(finalPath);
     if (!this.createdDirectories.has(parentPath)) {
       if (this.createdDirectories.size >= MAX_CACHED_DIRECTORIES) {
         this.createdDirectories.clear();

@@ -1,4 +1,5 @@
 import type { AttachmentKey } from '../../types/gallery';
+import { getParentPath } from '../../utils/paths';
 import { writeAttachmentToTemporaryFile } from '../reader/attachmentFiles';
 import type { ServiceContext } from '../serviceContext';
 
@@ -35,9 +36,7 @@ export function requestPreview(
     const path = await previewPath;
     if (path !== null) {
       // The next launch removes a file that cannot be deleted now.
-      await Promise.allSettled([
-        context.fileSystem.deleteDirectory(path.slice(0, path.lastIndexOf('/'))),
-      ]);
+      await Promise.allSettled([context.fileSystem.deleteDirectory(getParentPath(path))]);
     }
   };
 }

@@ -28,7 +28,7 @@ function listMailWarnings(folders: JobFolder[]): UserMessage[] {
   }
   return [
     {
-      title: `Apple Mail may show ${formatNumber(repeatCount)} fewer ${repeatCount === 1 ? 'email' : 'emails'}`,
+      title: `Apple Mail may show ${formatCount(repeatCount, 'fewer email')}`,
       advice: 'It keeps one copy of an email that is in a folder twice. The files have them all.',
     },
   ];

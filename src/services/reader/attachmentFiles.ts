@@ -7,7 +7,7 @@ import type { ServiceContext } from '../serviceContext';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { runWithItem } from './itemReading';
 
-export interface AttachmentFile {
+interface AttachmentFile {
   path: string;
   mimeType: string;
 }

@@ -1,5 +1,6 @@
 import { Zip, type ZipInputFile } from 'fflate';
 import type { Task } from '../../types/task';
+import { readFileChunks } from '../../utils/fileChunks';
 import type { ServiceContext } from '../serviceContext';
 import type { OutputFileInfo } from './outputFiles';
 
@@ -25,18 +26,13 @@ async function addFile(
 ): Promise<void> {
   const entry: ZipInputFile = { filename: relativePath, size, crc: 0, compression: STORED_METHOD };
   zip.add(entry);
-  const source = context.fileSystem.openFile(`${sourceDirectory}/${relativePath}`, 'read');
-  try {
-    for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
-      const bytes = source.readBytes(offset, Math.min(CHUNK_BYTES, size - offset));
-      entry.crc = context.codecs.updateCrc32(entry.crc, bytes);
-      entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, false);
-      await task.yieldIfDue();
-    }
-    entry.ondata?.(null, new Uint8Array(0), true);
-  } finally {
-    source.close();
+  const sourcePath = `${sourceDirectory}/${relativePath}`;
+  for (const bytes of readFileChunks(context.fileSystem, sourcePath, size, CHUNK_BYTES)) {
+    entry.crc = context.codecs.updateCrc32(entry.crc, bytes);
+    entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, false);
+    await task.yieldIfDue();
   }
+  entry.ondata?.(null, new Uint8Array(0), true);
 }
 
 /** Writes a ZIP of `files` to `zipPath`, and removes it again on a failure or cancellation. */
