@@ -33,7 +33,7 @@ export function createFakeBilling(): FakeBilling {
   let ownership: Ownership = 'notOwned';
   let hasUnfinishedTransaction = false;
 
-  async function contactStore(): Promise<void> {
+  async function simulateStoreResponse(): Promise<void> {
     if (outcome === 'unreachable') {
       throw new AppError('storeUnavailable', 'The fake store outcome is "unreachable"');
     }
@@ -51,11 +51,11 @@ export function createFakeBilling(): FakeBilling {
   return {
     isSupported: true,
     async getProduct() {
-      await contactStore();
+      await simulateStoreResponse();
       return { productId: PRO_PRODUCT_ID, displayPrice: '$19.99' };
     },
     async buy() {
-      await contactStore();
+      await simulateStoreResponse();
       if (outcome === 'cancelled' || outcome === 'pending') {
         return outcome;
       }
@@ -64,7 +64,7 @@ export function createFakeBilling(): FakeBilling {
       return 'owned';
     },
     async restore() {
-      await contactStore();
+      await simulateStoreResponse();
       return ownership;
     },
     getOwnership: async () => ownership,

@@ -8,7 +8,7 @@ export interface FakeOutputLocations extends OutputLocations {
   setConnected(isConnected: boolean): void;
 }
 
-/** A bookmark is the directory's path, so it survives a restart. The caller creates the directory. */
+/** A bookmark is the directory's path, so it persists across a restart. The caller creates the directory. */
 export function createFakeOutputLocations(initialPath: string | null = null): FakeOutputLocations {
   let pickedPath = initialPath;
   let isConnected = true;

@@ -1,4 +1,4 @@
-// Checks that make the stand-ins as strict as the phone's APIs.
+// Checks that make the test adapters as strict as the phone's APIs.
 import type { SqlValue } from '../src/types/database';
 import { AppError } from '../src/types/errors';
 

@@ -9,7 +9,7 @@ import { IframeHtmlView } from './IframeHtmlView';
 
 const unavailablePrinter: Printer = {
   async printToFile() {
-    throw new AppError('printUnavailable', 'A page cannot print to a file');
+    throw new AppError('printUnavailable', 'printToFile is unavailable in a browser');
   },
 };
 

@@ -15,7 +15,7 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
-/** Like the iOS picker, it hands over a temporary copy of the chosen file. */
+/** Like the iOS picker, it returns a temporary copy of the chosen file. */
 export function createBrowserDocumentPicker(fileSystem: FileSystem): DocumentPicker {
   async function createTemporaryCopy(name: string, content: Blob): Promise<SourceFile> {
     const bytes = new Uint8Array(await content.arrayBuffer());

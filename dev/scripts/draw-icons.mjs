@@ -5,7 +5,7 @@ import { chromium } from '@playwright/test';
 const ASSETS_DIRECTORY = fileURLToPath(new URL('../../assets', import.meta.url));
 
 const BLUE_GRADIENT = ['#4a90ff', '#1a45c9'];
-const COLOURED = { body: ['#ffffff', '#dbe7ff'], clasp: '#fbbf24' };
+const FULL_COLOR = { body: ['#ffffff', '#dbe7ff'], clasp: '#fbbf24' };
 
 /** A travel trunk whose front is an envelope, on a 1024 grid. The mask cuts the seams out. */
 function drawTrunk({ body, clasp }, scale = 1) {
@@ -30,31 +30,35 @@ function drawTrunk({ body, clasp }, scale = 1) {
     </g>`;
 }
 
-function defineGradient(id, [topColour, bottomColour]) {
+function defineGradient(id, [topColor, bottomColor]) {
   return `<linearGradient id="${id}" x1="0" y1="0" x2="0.35" y2="1">
-    <stop stop-color="${topColour}"/><stop offset="1" stop-color="${bottomColour}"/>
+    <stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/>
   </linearGradient>`;
 }
 
-function drawBackground(colours, radius = 0) {
-  return `${defineGradient('background', colours)}
+function drawBackground(colors, radius = 0) {
+  return `${defineGradient('background', colors)}
     <rect width="1024" height="1024" rx="${radius}" fill="url(#background)"/>`;
 }
 
 /** Android masks an adaptive icon to the central two thirds. */
 const ADAPTIVE_SCALE = 0.66;
-const ROUNDED_ICON = drawBackground(BLUE_GRADIENT, 230) + drawTrunk(COLOURED);
+const ROUNDED_ICON = drawBackground(BLUE_GRADIENT, 230) + drawTrunk(FULL_COLOR);
 
 /** The App Store rejects a light icon with transparency; iOS draws the dark icon's background. */
 const IMAGES = [
-  { name: 'icon-light', isOpaque: true, svg: drawBackground(BLUE_GRADIENT) + drawTrunk(COLOURED) },
-  { name: 'icon-dark', svg: drawTrunk({ ...COLOURED, body: ['#6ea8fa', '#2563eb'] }) },
+  {
+    name: 'icon-light',
+    isOpaque: true,
+    svg: drawBackground(BLUE_GRADIENT) + drawTrunk(FULL_COLOR),
+  },
+  { name: 'icon-dark', svg: drawTrunk({ ...FULL_COLOR, body: ['#6ea8fa', '#2563eb'] }) },
   {
     name: 'icon-tinted',
     isOpaque: true,
     svg: drawBackground(['#000', '#000']) + drawTrunk({ body: ['#fff', '#999'], clasp: '#fff' }),
   },
-  { name: 'adaptive-icon', svg: drawTrunk(COLOURED, ADAPTIVE_SCALE) },
+  { name: 'adaptive-icon', svg: drawTrunk(FULL_COLOR, ADAPTIVE_SCALE) },
   {
     name: 'adaptive-icon-monochrome',
     svg: drawTrunk({ body: ['#fff', '#fff'], clasp: '#fff' }, ADAPTIVE_SCALE),

@@ -12,19 +12,19 @@ function readSwiftSource(moduleName) {
     .join('\n');
 }
 
-const findAll = (source, pattern) => [...source.matchAll(pattern)].map(([, match]) => match);
+const listCaptures = (source, pattern) => [...source.matchAll(pattern)].map(([, match]) => match);
 
 /** Describes each member as, for example, `AsyncFunction getOwnership(productId)`. */
 function describeSwiftModule(source) {
   const functions = [...source.matchAll(/\b((?:Async)?Function)\("(\w+)"\) \{ \((.*?)\)/g)].map(
     ([, kind, name, parameters]) =>
-      `${kind} ${name}(${findAll(parameters, /(\w+): (?!Promise)/g).join(', ')})`,
+      `${kind} ${name}(${listCaptures(parameters, /(\w+): (?!Promise)/g).join(', ')})`,
   );
   return [
     ...functions,
-    ...findAll(source, /\bName\("(\w+)"\)/g).map((name) => `Name ${name}`),
-    ...findAll(source, /\bEvents\("(\w+)"\)/g).map((name) => `Event ${name}`),
-    ...findAll(source, /\bProp\("(\w+)"\)/g).map((name) => `Prop ${name}`),
+    ...listCaptures(source, /\bName\("(\w+)"\)/g).map((name) => `Name ${name}`),
+    ...listCaptures(source, /\bEvents\("(\w+)"\)/g).map((name) => `Event ${name}`),
+    ...listCaptures(source, /\bProp\("(\w+)"\)/g).map((name) => `Prop ${name}`),
   ].sort();
 }
 
@@ -49,7 +49,7 @@ function describeTypeScriptModule(moduleName) {
     .flatMap((declaration) => [...declaration.members]);
   return [
     ...members.map(describeTypeScriptMember),
-    ...findAll(source, /requireNative\w+\('(\w+)'\)/g).map((name) => `Name ${name}`),
+    ...listCaptures(source, /requireNative\w+\('(\w+)'\)/g).map((name) => `Name ${name}`),
   ].sort();
 }
 
@@ -61,9 +61,9 @@ describe.each(MODULE_NAMES)('modules/%s', (moduleName) => {
   });
 
   test('Swift sends exactly the events that it defines', () => {
-    expect(findAll(swiftSource, /(?:sendEvent\("|let )(on\w+)(?:"| = EventDispatcher)/g)).toEqual(
-      findAll(swiftSource, /\bEvents\("(\w+)"\)/g),
-    );
+    expect(
+      listCaptures(swiftSource, /(?:sendEvent\("|let )(on\w+)(?:"| = EventDispatcher)/g),
+    ).toEqual(listCaptures(swiftSource, /\bEvents\("(\w+)"\)/g));
   });
 
   test('the configuration registers every module and subscriber class', () => {
@@ -72,7 +72,7 @@ describe.each(MODULE_NAMES)('modules/%s', (moduleName) => {
     );
 
     expect([...apple.modules, ...(apple.appDelegateSubscribers ?? [])]).toEqual(
-      findAll(swiftSource, /public final class (\w+): (?:Module|ExpoAppDelegateSubscriber)/g),
+      listCaptures(swiftSource, /public final class (\w+): (?:Module|ExpoAppDelegateSubscriber)/g),
     );
   });
 });

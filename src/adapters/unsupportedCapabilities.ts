@@ -4,7 +4,7 @@ import { AppError } from '../types/errors';
 type IosCapability =
   'billing' | 'systemSearch' | 'outputLocations' | 'backgroundTime' | 'DragSource';
 
-function doNothing(): void {}
+function noop(): void {}
 
 async function rejectStoreRequest(): Promise<never> {
   throw new AppError('storeUnavailable', 'billing.isSupported is false');
@@ -19,19 +19,19 @@ export const UNSUPPORTED_CAPABILITIES: Pick<Adapters, IosCapability> = {
     restore: rejectStoreRequest,
     getOwnership: async () => 'notOwned',
     finishTransactions: async () => {},
-    addOwnershipListener: () => doNothing,
+    addOwnershipListener: () => noop,
   },
   systemSearch: {
     isSupported: false,
     addEntries: async () => {},
     removeArchiveEntries: async () => {},
-    addResultListener: () => doNothing,
+    addResultListener: () => noop,
   },
   outputLocations: {
     isSupported: false,
     pickLocation: async () => null,
     resolveLocation: () => null,
   },
-  backgroundTime: { beginRequest: () => doNothing },
+  backgroundTime: { beginRequest: () => noop },
   DragSource: null,
 };

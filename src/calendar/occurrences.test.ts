@@ -3,11 +3,14 @@ import { ALL_TIME, createEvent, listStarts } from '../../tests/support/calendarR
 import { assertOccurrenceLimit, getSeriesEnd, hasOccurrenceInRange } from './occurrences';
 
 const timeZone = 'America/New_York';
-const toInstant = (localTime) => convertLocalTime(localTime, timeZone);
-const toRange = (start, end) => ({ start: toInstant(start), end: toInstant(end) });
+const parseInstant = (localTime) => convertLocalTime(localTime, timeZone);
+const parseRange = (start, end) => ({ start: parseInstant(start), end: parseInstant(end) });
 
 function createSeries(localStart, recurrence, fields = {}, overrides = []) {
-  return createEvent({ timeZone, start: toInstant(localStart), recurrence, ...fields }, overrides);
+  return createEvent(
+    { timeZone, start: parseInstant(localStart), recurrence, ...fields },
+    overrides,
+  );
 }
 
 describe('patterns', () => {
@@ -78,8 +81,8 @@ describe('exceptions', () => {
   const createDaily = (fields, overrides = []) =>
     createSeries('2024-01-01T21:00', { type: 'Daily', count: 3 }, fields, overrides);
   const moved = {
-    start: toInstant('2024-01-05T10:00'),
-    recurrenceId: toInstant('2024-01-02T21:00'),
+    start: parseInstant('2024-01-05T10:00'),
+    recurrenceId: parseInstant('2024-01-02T21:00'),
   };
 
   test.each([
@@ -87,7 +90,7 @@ describe('exceptions', () => {
     ['local midnight', '2024-01-02T00:00'],
     ['its start under other daylight rules', '2024-01-02T20:00'],
   ])('a deleted occurrence can be stored as %s', (_name, storedTime) => {
-    const event = createDaily({ deletedOccurrences: [toInstant(storedTime)] });
+    const event = createDaily({ deletedOccurrences: [parseInstant(storedTime)] });
 
     expect(listStarts(event)).toEqual(['2024-01-01 21:00', '2024-01-03 21:00']);
   });
@@ -108,14 +111,14 @@ describe('exceptions', () => {
 
   test('a range that holds only a moved occurrence includes the series', () => {
     expect(
-      hasOccurrenceInRange(createDaily({}, [moved]), toRange('2024-01-05', '2024-01-06')),
+      hasOccurrenceInRange(createDaily({}, [moved]), parseRange('2024-01-05', '2024-01-06')),
     ).toBe(true);
   });
 
   test('a range that holds only a deleted occurrence excludes the series', () => {
     const event = createDaily({ deletedOccurrences: [moved.recurrenceId] });
 
-    expect(hasOccurrenceInRange(event, toRange('2024-01-02', '2024-01-03'))).toBe(false);
+    expect(hasOccurrenceInRange(event, parseRange('2024-01-02', '2024-01-03'))).toBe(false);
   });
 });
 
@@ -123,23 +126,23 @@ describe('ranges', () => {
   test('an unbounded series has occurrences centuries later', () => {
     const event = createSeries('2001-01-01T09:00', { type: 'Daily' });
 
-    expect(listStarts(event, toRange('2301-07-01', '2301-07-02'))).toEqual(['2301-07-01 09:00']);
+    expect(listStarts(event, parseRange('2301-07-01', '2301-07-02'))).toEqual(['2301-07-01 09:00']);
   });
 
   test('an occurrence that began before the range overlaps it', () => {
     const event = createSeries(
       '2024-01-01T09:00',
       { type: 'AbsoluteMonthly' },
-      { end: toInstant('2024-01-11T09:00') },
+      { end: parseInstant('2024-01-11T09:00') },
     );
 
-    expect(listStarts(event, toRange('2024-03-10', '2024-03-11'))).toEqual(['2024-03-01 09:00']);
+    expect(listStarts(event, parseRange('2024-03-10', '2024-03-11'))).toEqual(['2024-03-01 09:00']);
   });
 
   test('an event that ends as the range starts is outside it', () => {
-    const event = createEvent({ start: toInstant('2024-01-01T23:00') });
+    const event = createEvent({ start: parseInstant('2024-01-01T23:00') });
 
-    expect(hasOccurrenceInRange(event, toRange('2024-01-02', '2024-01-03'))).toBe(false);
+    expect(hasOccurrenceInRange(event, parseRange('2024-01-02', '2024-01-03'))).toBe(false);
   });
 
   test('an unbounded series has no end', () => {

@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | 'title'> {
-  /** Says what is removed and what is kept. */
+  /** Describes what is removed and what is kept. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

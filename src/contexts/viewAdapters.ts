@@ -18,7 +18,7 @@ export interface DragFile {
 
 export interface DragSourceProps {
   children: ReactNode;
-  /** Writes the file to carry. Called when a drag starts. */
+  /** Writes the file to drag. Called when a drag starts. */
   createFile: () => Promise<DragFile>;
   /** Called when the system refuses the drag, or no app accepts the file. */
   onDragRefused: () => void;

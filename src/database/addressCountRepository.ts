@@ -17,7 +17,7 @@ interface BufferedAddressCounter extends AddressCounter {
 }
 
 /** A substring can keep its whole record in memory, which a copy does not. */
-function copyText(text: string): string {
+function cloneString(text: string): string {
   return text.split('').join('');
 }
 
@@ -69,11 +69,11 @@ export function createAddressCounter(database: Database, jobId: number): Buffere
     addAddress(address, displayName) {
       let pending = pendingCounts.get(address);
       if (!pending) {
-        pending = { address: copyText(address), displayName: '', count: 0 };
+        pending = { address: cloneString(address), displayName: '', count: 0 };
         pendingCounts.set(pending.address, pending);
       }
       pending.count++;
-      pending.displayName ||= copyText(displayName);
+      pending.displayName ||= cloneString(displayName);
     },
     *listAddresses() {
       flush();

@@ -28,7 +28,7 @@ interface ArchiveRow {
   is_incomplete: number;
 }
 
-/** What a complete scan finds out about an archive. */
+/** The result of a complete scan of an archive. */
 export type ScanResult = Pick<
   Archive,
   'outlookVersion' | 'counts' | 'taskCount' | 'groupCount' | 'previewOnlyCount' | 'isIncomplete'
@@ -145,7 +145,7 @@ export function markImportEnded(database: Database, archiveId: number, code: Err
   ]);
 }
 
-/** Hides the archive at once. If the app dies before its rows are gone, the next launch goes on. */
+/** Hides the archive at once. If the process is killed, the next launch resumes the deletion. */
 export function markArchiveDeleted(database: Database, archiveId: number): void {
   database.runStatement('UPDATE archives SET is_deleted = 1 WHERE id = ?', [archiveId]);
 }

@@ -48,7 +48,7 @@ const SELECT_EVENTS = `
 
 function mapStoredEvent(row: StoredEventRow): StoredEvent {
   const timeZone = getTimeZone(row.tzid);
-  // A modified occurrence stands for one day, even when it carries a copy of its series' rule.
+  // A modified occurrence covers one day, even when it carries a copy of its series' rule.
   const recurrence = row.master_item_id === null ? row.recurrence : null;
   return {
     itemId: row.item_id,
@@ -91,12 +91,12 @@ export function findNearestStart(
   folderIds: number[],
   time: Timestamp,
 ): { start: Timestamp; isAllDay: boolean; timeZoneId: string } | null {
-  const selectNeighbour = (comparison: string, order: string): string =>
+  const selectAdjacentEvent = (comparison: string, order: string): string =>
     `(SELECT item_id FROM event_details WHERE folder_id = folder.value AND start_utc ${comparison} ?
       ORDER BY start_utc ${order} LIMIT 1)`;
   const row = database.getFirstRow<Pick<StoredEventRow, 'start_utc' | 'all_day' | 'tzid'>>(
     `SELECT start_utc, all_day, tzid FROM ${FOLDER_LIST} CROSS JOIN event_details
-     WHERE item_id IN (${selectNeighbour('<=', 'DESC')}, ${selectNeighbour('>', 'ASC')})
+     WHERE item_id IN (${selectAdjacentEvent('<=', 'DESC')}, ${selectAdjacentEvent('>', 'ASC')})
      ORDER BY abs(start_utc - ?) LIMIT 1`,
     [JSON.stringify(folderIds), time, time, time],
   );

@@ -88,7 +88,7 @@ const MAX_CANDIDATE_SERIES_COUNT = 32;
 
 /**
  * Links a modified occurrence to the series with its UUID in the same calendar, and gives it that
- * series' UID. Of several such series, the first that spans the occurrence wins, or else the
+ * series' UID. Of several such series, the first that spans the occurrence is used, or else the
  * earliest. Without any, the record stays an event of its own.
  */
 export function linkOverride(database: Database, itemId: number): void {

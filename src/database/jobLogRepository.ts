@@ -29,7 +29,7 @@ export function listLogEntries(
     }));
 }
 
-/** Returns the outputs that lack an item. Null stands for an item that is absent from all. */
+/** Returns the outputs that lack an item. Null denotes an item that is absent from all. */
 export function listFailedOutputs(database: Database, jobId: number): (OutputFormat | null)[] {
   return database
     .getAllRows<{ output: OutputFormat | null }>(

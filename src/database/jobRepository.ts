@@ -208,7 +208,7 @@ export function markJobArchiveDeleted(database: Database, jobId: number): void {
   );
 }
 
-/** Hides the job at once. If the app dies before its data is gone, the next launch goes on. */
+/** Hides the job at once. If the process is killed, the next launch resumes the deletion. */
 export function markJobDeleted(database: Database, jobId: number): void {
   database.runStatement('UPDATE jobs SET is_deleted = 1 WHERE id = ?', [jobId]);
 }

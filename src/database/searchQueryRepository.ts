@@ -71,7 +71,7 @@ export function findNextPartition(
   previousId: number | null,
 ): QueriedPartition | null {
   const { operator, order } = DIRECTION_SQL[window.direction];
-  const farItemColumn = window.direction === 'forward' ? 'last_item_id' : 'first_item_id';
+  const endItemColumn = window.direction === 'forward' ? 'last_item_id' : 'first_item_id';
   const { sql, parameters } = joinConditions([
     { sql: 'partitions.archive_id = ?', parameters: [archiveId] },
     previousId === null
@@ -81,7 +81,7 @@ export function findNextPartition(
   ]);
   return database.getFirstRow<QueriedPartition>(
     `SELECT partitions.id, has_passages AS hasPassages FROM search_partitions AS partitions
-     CROSS JOIN items ON items.id = partitions.${farItemColumn}
+     CROSS JOIN items ON items.id = partitions.${endItemColumn}
      WHERE ${sql} ORDER BY partitions.id ${order} LIMIT 1`,
     parameters,
   );
@@ -91,7 +91,7 @@ export function findNextPartition(
  * FTS5 expands every prefix of a query before it compares them. Trying the longest term alone,
  * which tends to be the rarest, saves that in the partitions that lack it.
  */
-function lacksLongestTerm(database: Database, partitionId: number, query: IndexQuery): boolean {
+function isLongestTermAbsent(database: Database, partitionId: number, query: IndexQuery): boolean {
   const [longestGroup, ...otherGroups] = query.termGroups
     .map(formatTermGroup)
     .sort((first, second) => second.length - first.length);
@@ -108,7 +108,7 @@ export function listMatchingKeys(
   query: IndexQuery,
   window: ItemWindow,
 ): ItemKey[] {
-  if (lacksLongestTerm(database, partition.id, query)) {
+  if (isLongestTermAbsent(database, partition.id, query)) {
     return [];
   }
   const { sql, parameters } = joinConditions([
@@ -127,7 +127,7 @@ export function countMatches(
   partition: QueriedPartition,
   query: IndexQuery,
 ): number {
-  if (lacksLongestTerm(database, partition.id, query)) {
+  if (isLongestTermAbsent(database, partition.id, query)) {
     return 0;
   }
   const { sql, parameters } = buildMatchSource(partition, query);

@@ -33,7 +33,7 @@ export function useAddArchive(): AddArchiveActions {
     async function importAndOpen(source: SourceFile): Promise<void> {
       const archive = await importArchive(context, source);
       playSuccessHaptic();
-      // A user who put the sheet away is doing something else, and is not taken from it.
+      // With the sheet minimized, the user is on another screen, so there is no navigation.
       if (useImportSheetStore.getState().isMinimized) {
         showSuccessToast(`${archive.displayName} is ready`);
       } else {

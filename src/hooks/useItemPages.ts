@@ -27,8 +27,8 @@ export interface ItemPages {
 }
 
 /**
- * Loads the pages of `query`, which must be memoized; null loads nothing. A change of `revision` reads the loaded
- * items again without shortening the list.
+ * Loads the pages of `query`, which must be memoized; null loads nothing. A change of `revision`
+ * reads the loaded items again without shortening the list.
  */
 export function useItemPages(
   loadPage: PageLoader,

@@ -4,7 +4,7 @@ import { formatPercent } from '../utils/format';
 
 const STEP_COUNT = 4;
 
-/** Tells a screen reader of each quarter that `fraction` passes. The caller announces the end. */
+/** Announces to a screen reader each quarter that `fraction` passes. The caller announces the end. */
 export function useProgressAnnouncements(fraction: number): void {
   const step = Math.floor(fraction * STEP_COUNT);
   useEffect(() => {

@@ -27,7 +27,7 @@ export function useServiceStartup(adapters: ServiceAdapters): {
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    async function start(): Promise<(() => void) | null> {
+    async function openAndStartServices(): Promise<(() => void) | null> {
       try {
         const services = await createServiceContext(adapters);
         const stopServices = await startServices(services, addBackgroundListener);
@@ -38,7 +38,7 @@ export function useServiceStartup(adapters: ServiceAdapters): {
         return null;
       }
     }
-    const started = start();
+    const started = openAndStartServices();
     return () => void started.then((stopServices) => stopServices?.());
   }, [adapters, attemptCount]);
 

@@ -33,7 +33,7 @@ test('a result opens its item while the app runs', async () => {
   expect(await screen.findByText('Signed lease')).toBeOnTheScreen();
 });
 
-test('a result of a deleted archive says so', async () => {
+test('a result of a deleted archive shows a message', async () => {
   const { context, archive } = await createContextWithMail();
   await deleteArchive(context, archive.id);
   await renderApp(context);

@@ -20,7 +20,7 @@ interface ScreenGuardProps {
   children: ReactNode;
 }
 
-/** Replaces a screen that failed to render, or that a refund has locked, and offers a way on. */
+/** Replaces a screen that failed to render, or that a refund has locked, and offers a recovery action. */
 export function ScreenGuard({ routeName, children }: ScreenGuardProps): ReactElement {
   const navigation = useAppNavigation();
   const isUnlocked = useIsUnlocked();

@@ -1,8 +1,8 @@
 import type { FileSystem } from '../types/fileSystem';
 
 /**
- * A small file that names the item in progress. It survives a kill of the process, as a database
- * row would, at a small part of the cost.
+ * A small file that names the item in progress. It persists across a process kill, like a database
+ * row, and is much faster to write.
  */
 export interface ItemMarker {
   /** Null means that no item is in progress. */

@@ -1,7 +1,7 @@
 import { AppError } from '../types/errors';
 import type { Task } from '../types/task';
 
-/** The longest that work holds the JS thread before it yields. */
+/** The longest that work blocks the JS thread before it yields. */
 const TIME_BUDGET_MS = 12;
 
 interface TaskLabel {

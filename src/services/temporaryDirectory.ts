@@ -2,7 +2,7 @@ import type { ServiceContext } from './serviceContext';
 
 let directoryCount = 0;
 
-function getParentDirectory({ fileSystem }: ServiceContext, archiveId: number): string {
+function getArchiveTemporaryDirectory({ fileSystem }: ServiceContext, archiveId: number): string {
   return `${fileSystem.directories.temporary}/archive-${archiveId}`;
 }
 
@@ -11,7 +11,7 @@ function getParentDirectory({ fileSystem }: ServiceContext, archiveId: number): 
  * launch, or until the archive that the files come from is deleted.
  */
 export function createTemporaryDirectory(context: ServiceContext, archiveId: number): string {
-  const path = `${getParentDirectory(context, archiveId)}/${Date.now()}-${directoryCount++}`;
+  const path = `${getArchiveTemporaryDirectory(context, archiveId)}/${Date.now()}-${directoryCount++}`;
   context.fileSystem.createDirectory(path);
   return path;
 }
@@ -20,7 +20,7 @@ export function deleteArchiveTemporaryFiles(
   context: ServiceContext,
   archiveId: number,
 ): Promise<void> {
-  return context.fileSystem.deleteDirectory(getParentDirectory(context, archiveId));
+  return context.fileSystem.deleteDirectory(getArchiveTemporaryDirectory(context, archiveId));
 }
 
 export async function deleteAllTemporaryFiles({ fileSystem }: ServiceContext): Promise<void> {

@@ -37,7 +37,7 @@ export interface RecordAttachment {
 /** Finds the payload of the record's attachment at `attachmentIndex`. */
 export type AttachmentResolver = (entryName: string, attachmentIndex: number) => AttachmentContent;
 
-/** Something in an item that was converted with a loss or a guess. It goes to the log. */
+/** A lossy or inferred conversion of part of an item. It is written to the log. */
 export interface ItemWarning {
   code:
     | 'attachmentMissing'

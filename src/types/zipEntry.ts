@@ -11,5 +11,5 @@ export interface ZipEntry {
   modifiedAt: Timestamp;
 }
 
-/** `collection` is any XML file outside the mail folders; its root element says what it holds. */
+/** `collection` is any XML file outside the mail folders; its root element gives the record kind. */
 export type EntryRole = 'payload' | 'message' | 'collection' | 'mailFolder' | 'unrecognized';

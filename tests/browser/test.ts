@@ -7,20 +7,20 @@ const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
 
 /** Playwright's `test`, which also fails on any console warning, console error or exception. */
 export const test = baseTest.extend({
-  consoleProblems: [
+  consoleErrors: [
     async ({ page }, runTest) => {
-      const problems = new Set();
+      const errorMessages = new Set();
       page.on('console', (message) => {
         if (
           ['warning', 'error'].includes(message.type()) &&
           !message.text().startsWith(NATIVE_DRIVER_WARNING)
         ) {
-          problems.add(message.text());
+          errorMessages.add(message.text());
         }
       });
-      page.on('pageerror', (error) => problems.add(error.stack));
-      await runTest(problems);
-      expect([...problems], 'console warnings and errors').toEqual([]);
+      page.on('pageerror', (error) => errorMessages.add(error.stack));
+      await runTest(errorMessages);
+      expect([...errorMessages], 'console warnings and errors').toEqual([]);
     },
     { auto: true },
   ],

@@ -4,7 +4,7 @@ import { openWasmDatabase } from '../../dev/browser/wasmDatabase';
 import { describeDatabaseContract } from './databaseContract';
 import { describeFileSystemContract } from './fileSystemContract';
 
-// These stand-ins run in a browser, whose Blob accepts bytes.
+// These adapters run in a browser, whose Blob accepts bytes.
 Object.assign(globalThis, { Blob });
 
 // SQLite's loader is an ES module that needs WebAssembly, so it is imported outside Jest's sandbox.

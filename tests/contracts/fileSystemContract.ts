@@ -131,7 +131,7 @@ export function describeFileSystemContract(name, createFileSystem) {
       expect(readFile('destination')).toEqual([1]);
     });
 
-    test('a move carries the content of a directory', () => {
+    test('a move includes the content of a directory', () => {
       fileSystem.createDirectory(`${root}/source/child`);
       writeFile('source/child/file', [1]);
       fileSystem.movePath(`${root}/source`, `${root}/destination`);

@@ -9,7 +9,7 @@ import {
 } from '../browser/app';
 import { test } from '../browser/test';
 
-async function openAndCheck(page, buttonName, screenName) {
+async function openAndExpectAccessible(page, buttonName, screenName) {
   await getButton(page, buttonName).first().click();
   await expectAccessible(page, screenName);
 }
@@ -29,39 +29,39 @@ test('adding an archive is accessible', async ({ page }) => {
     .click();
   await addSampleArchive(page);
   await expectAccessible(page, 'Archive Detail');
-  await openAndCheck(page, 'Archive actions', 'archive actions');
+  await openAndExpectAccessible(page, 'Archive actions', 'archive actions');
   await getButton(page, /^(Close|Cancel)$/)
     .last()
     .click();
-  await openAndCheck(page, /^Back$/, 'Archives');
+  await openAndExpectAccessible(page, /^Back$/, 'Archives');
 });
 
 test('converting is accessible', async ({ page }) => {
   await addSampleArchive(page);
-  await openAndCheck(page, /^Convert$/, 'Convert');
+  await openAndExpectAccessible(page, /^Convert$/, 'Convert');
   await setDevState(page, { isSlowDevice: true });
-  await openAndCheck(page, /^Convert \d+ items/, 'Job Progress');
+  await openAndExpectAccessible(page, /^Convert \d+ items/, 'Job Progress');
 });
 
 test('the result of a conversion is accessible', async ({ page }) => {
   await addSampleArchive(page);
   await convertArchive(page);
   await expectAccessible(page, 'summary');
-  await openAndCheck(page, /^Conversion report/, 'report');
+  await openAndExpectAccessible(page, /^Conversion report/, 'report');
   await goBack(page);
-  await openAndCheck(page, /^View log/, 'log');
+  await openAndExpectAccessible(page, /^View log/, 'log');
   await goBack(page);
-  await openAndCheck(page, /Apple Mail/, 'import steps');
+  await openAndExpectAccessible(page, /Apple Mail/, 'import steps');
   await goBack(page);
-  await openAndCheck(page, 'Share or save', 'share sheet');
+  await openAndExpectAccessible(page, 'Share or save', 'share sheet');
 });
 
 test('reading mail is accessible', async ({ page }) => {
   await addSampleArchive(page);
-  await openAndCheck(page, /^Browse$/, 'Browse');
-  await openAndCheck(page, /^Inbox/, 'Item List');
-  await openAndCheck(page, /Re: Q4 budget review/, 'Item Viewer');
-  await openAndCheck(page, /^Conversation/, 'Conversation');
+  await openAndExpectAccessible(page, /^Browse$/, 'Browse');
+  await openAndExpectAccessible(page, /^Inbox/, 'Item List');
+  await openAndExpectAccessible(page, /Re: Q4 budget review/, 'Item Viewer');
+  await openAndExpectAccessible(page, /^Conversation/, 'Conversation');
 });
 
 for (const [folderName, itemName] of [
@@ -72,15 +72,15 @@ for (const [folderName, itemName] of [
   test(`the ${folderName} folder and its item are accessible`, async ({ page }) => {
     await addSampleArchive(page);
     await getButton(page, /^Browse$/).click();
-    await openAndCheck(page, new RegExp(`^${folderName},`), 'Item List');
-    await openAndCheck(page, itemName, 'Item Viewer');
+    await openAndExpectAccessible(page, new RegExp(`^${folderName},`), 'Item List');
+    await openAndExpectAccessible(page, itemName, 'Item Viewer');
   });
 }
 
 test('searching is accessible', async ({ page }) => {
   await addSampleArchive(page);
   await getButton(page, /^Browse$/).click();
-  await openAndCheck(page, /^Search/, 'Search');
+  await openAndExpectAccessible(page, /^Search/, 'Search');
   await page.getByRole('searchbox').fill('kyoto');
   await getButton(page, /Signed lease/).waitFor();
   await expectAccessible(page, 'search results');
@@ -88,8 +88,8 @@ test('searching is accessible', async ({ page }) => {
 
 test('the attachment gallery and the month view are accessible', async ({ page }) => {
   await addSampleArchive(page);
-  await openAndCheck(page, /^Attachments/, 'Attachments');
+  await openAndExpectAccessible(page, /^Attachments/, 'Attachments');
   await goBack(page);
   await getButton(page, /^Browse$/).click();
-  await openAndCheck(page, /^Month view/, 'month view');
+  await openAndExpectAccessible(page, /^Month view/, 'month view');
 });

@@ -53,7 +53,7 @@ function removePolicy(html) {
 }
 
 /** Opens each body as a mail in the viewer, and returns the documents that it showed. */
-async function viewMails(page, bodies) {
+async function openMailsInViewer(page, bodies) {
   await openApp(page, { unlocked: true });
   await addArchive(page, { mails: bodies.map(({ name, html }) => ({ subject: name, html })) });
   const documents = [];
@@ -90,7 +90,7 @@ test('each body contacts the listener when it is not sanitized', async ({ contex
 });
 
 test('no body causes a request in the viewer', async ({ page, listener }) => {
-  await viewMails(page, listener.bodies);
+  await openMailsInViewer(page, listener.bodies);
 
   expect(listener.connectionCount).toBe(0);
 });
@@ -100,7 +100,7 @@ test('no viewer document causes a request without its policy and sandbox', async
   context,
   listener,
 }) => {
-  for (const html of await viewMails(page, listener.bodies)) {
+  for (const html of await openMailsInViewer(page, listener.bodies)) {
     await openDocument(context, removePolicy(html));
   }
 

@@ -2,7 +2,7 @@ import { expectAccessible } from '../browser/accessibility';
 import { addSampleArchive, getButton, openApp, waitForApp } from '../browser/app';
 import { expect, test } from '../browser/test';
 
-test('a purchase from Browse lands in the folder tree', async ({ page }) => {
+test('a purchase from Browse continues to the folder tree', async ({ page }) => {
   await openApp(page);
   await addSampleArchive(page);
   await getButton(page, /^Browse/)
@@ -15,7 +15,7 @@ test('a purchase from Browse lands in the folder tree', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Browse' })).toBeVisible();
 });
 
-test('the purchase outlasts a restart', async ({ page }) => {
+test('the purchase persists across a restart', async ({ page }) => {
   await openApp(page);
   await getButton(page, 'Settings').click();
   await getButton(page, /^Mailtrunk Pro/).click();

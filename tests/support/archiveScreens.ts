@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { runInActScope } from '../setup/actScope';
 import { waitUntilIdle } from './archiveState';
+import { waitForMacrotask } from './waitUntil';
 
 /** Presses a button, and waits for the tasks that it starts and for the renders that follow. */
 export async function pressAndWait(context, name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await runInActScope(async () => {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForMacrotask();
     await waitUntilIdle(context);
   });
 }

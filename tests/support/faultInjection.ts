@@ -1,6 +1,6 @@
 import { AppError } from '../../src/types/errors';
 
-/** `killed` stands for the death of the process: that operation and every later one has no effect. */
+/** `killed` simulates a process kill: that operation and every later one has no effect. */
 export const FAULTS = ['diskFull', 'ioError', 'killed'];
 
 const ASYNC_OPERATIONS = ['listDirectory', 'deleteDirectory', 'copyFromUri'];
@@ -28,11 +28,13 @@ export function createFaultInjector() {
   }
 
   function wrapOperation(name, operation) {
-    const run = (...parameters) => {
+    const runOperation = (...parameters) => {
       failIfDue(name);
       return operation(...parameters);
     };
-    return ASYNC_OPERATIONS.includes(name) ? async (...parameters) => run(...parameters) : run;
+    return ASYNC_OPERATIONS.includes(name)
+      ? async (...parameters) => runOperation(...parameters)
+      : runOperation;
   }
 
   /** `close` is left alone, so that no descriptor leaks. */

@@ -59,7 +59,7 @@ export function actAtRecord(hooks, text, action) {
 }
 
 /** Makes the next print wait. Resolves, once it has started, to the function that lets it finish. */
-export function holdNextPrint({ printer }) {
+export function blockNextPrint({ printer }) {
   const { printToFile } = printer;
   return new Promise((resolveStarted) => {
     printer.printToFile = (html) =>

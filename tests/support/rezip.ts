@@ -2,24 +2,28 @@ import { Zip, ZipDeflate, zipSync } from 'fflate';
 import { listOlmEntries } from '../../dev/fixtures/olmEntries';
 import { concatenateBytes, encodeUtf8 } from '../../src/utils/bytes';
 
-function toBytes(content = '') {
+function convertToBytes(content = '') {
   if (typeof content === 'string') {
     return encodeUtf8(content);
   }
-  return ArrayBuffer.isView(content) ? content : concatenateBytes(Array.from(content, toBytes));
+  return ArrayBuffer.isView(content)
+    ? content
+    : concatenateBytes(Array.from(content, convertToBytes));
 }
 
 /** Returns the archive's entries as `{ name, content }`, each content as bytes. */
 export function listEntries(description) {
   return Array.from(listOlmEntries(description), ({ name, content }) => ({
     name,
-    content: toBytes(content),
+    content: convertToBytes(content),
   }));
 }
 
 /** Zips with deflate and the sizes in the local headers, as Windows does. */
 export function zipWithDeflate(entries, level = 6) {
-  const files = Object.fromEntries(entries.map(({ name, content }) => [name, toBytes(content)]));
+  const files = Object.fromEntries(
+    entries.map(({ name, content }) => [name, convertToBytes(content)]),
+  );
   return zipSync(files, { level });
 }
 
@@ -30,7 +34,7 @@ export function zipWithDescriptors(entries) {
   for (const { name, content } of entries) {
     const file = new ZipDeflate(name);
     zip.add(file);
-    file.push(toBytes(content), true);
+    file.push(convertToBytes(content), true);
   }
   zip.end();
   return concatenateBytes(chunks);

@@ -6,3 +6,8 @@ export async function waitUntil(condition) {
     await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
   }
 }
+
+/** Resolves after the pending promise callbacks and the timers without delay have run. */
+export function waitForMacrotask() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -49,7 +49,7 @@ test('the copy that iOS makes moves into the temporary directory', async () => {
   expect([fs.existsSync(copyPath), fs.existsSync(source.path)]).toEqual([false, true]);
 });
 
-test('Android hands over the content URI', async () => {
+test('Android returns the content URI', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const asset = { name: 'Mail.olm', size: 2, uri: 'content://documents/primary%3AMail.olm' };
   getDocumentAsync.mockResolvedValue({ assets: [asset] });

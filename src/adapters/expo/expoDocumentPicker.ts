@@ -21,7 +21,7 @@ function getPickerTypes(): string[] {
 }
 
 async function pickArchive(fileSystem: FileSystem): Promise<SourceFile | null> {
-  // iOS hands over a copy in any case. `copyToCacheDirectory` would make a second one.
+  // iOS always returns a copy. `copyToCacheDirectory` would make a second one.
   const result = await getDocumentAsync({ type: getPickerTypes(), copyToCacheDirectory: false });
   const asset = result.assets?.[0];
   if (asset === undefined) {

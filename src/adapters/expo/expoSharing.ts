@@ -19,15 +19,16 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-/** Android cannot copy under another name, so a name that is taken gets a directory of its own. */
+/** Android cannot copy under another name, so a name that is in use gets a directory of its own. */
 function getFreeParent(directory: Directory, name: string): Directory {
   const names = new Set(directory.list().map((entry) => entry.name.normalize().toLowerCase()));
-  const isTaken = (candidate: string): boolean => names.has(candidate.normalize().toLowerCase());
-  if (!isTaken(name)) {
+  const isNameInUse = (candidate: string): boolean =>
+    names.has(candidate.normalize().toLowerCase());
+  if (!isNameInUse(name)) {
     return directory;
   }
   let copyNumber = 2;
-  while (isTaken(`${name} ${copyNumber}`)) {
+  while (isNameInUse(`${name} ${copyNumber}`)) {
     copyNumber++;
   }
   return directory.createDirectory(`${name} ${copyNumber}`);

@@ -17,14 +17,15 @@ function touchRow(createFile) {
   fireEvent(screen.getByText('Row'), 'touchStart');
 }
 
-const holdTouch = () => act(() => jest.advanceTimersByTimeAsync(FILE_PREPARATION_DELAY_MS));
+const waitForPreparationDelay = () =>
+  act(() => jest.advanceTimersByTimeAsync(FILE_PREPARATION_DELAY_MS));
 const endTouch = () => fireEvent(screen.getByText('Row'), 'touchEnd');
 const getFilePath = () => screen.getByTestId('native-view').props.filePath;
 
-test('a held touch hands its file to the native view', async () => {
+test('a long press passes its file to the native view', async () => {
   touchRow(async () => FILE);
 
-  await holdTouch();
+  await waitForPreparationDelay();
 
   expect(getFilePath()).toBe(FILE.path);
 });
@@ -34,24 +35,24 @@ test('a tap writes no file', async () => {
   touchRow(createFile);
 
   endTouch();
-  await holdTouch();
+  await waitForPreparationDelay();
 
   expect(createFile).not.toHaveBeenCalled();
 });
 
-test('the file is forgotten when the touch ends', async () => {
+test('the file path is cleared when the touch ends', async () => {
   touchRow(async () => FILE);
-  await holdTouch();
+  await waitForPreparationDelay();
 
   endTouch();
 
   expect(getFilePath()).toBe('');
 });
 
-test('a file that is ready only after its touch has ended is not carried', async () => {
+test('a file that is ready only after its touch has ended is not dragged', async () => {
   let resolveFile;
   touchRow(() => new Promise((resolve) => (resolveFile = resolve)));
-  await holdTouch();
+  await waitForPreparationDelay();
   endTouch();
 
   await act(async () => resolveFile(FILE));
@@ -59,10 +60,10 @@ test('a file that is ready only after its touch has ended is not carried', async
   expect(getFilePath()).toBe('');
 });
 
-test('a file that cannot be written leaves nothing to carry', async () => {
+test('a file that cannot be written gives the native view no path', async () => {
   touchRow(() => Promise.reject(new Error('The disk is full')));
 
-  await holdTouch();
+  await waitForPreparationDelay();
 
   expect(getFilePath()).toBe('');
 });

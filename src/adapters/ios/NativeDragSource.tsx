@@ -7,8 +7,8 @@ import type { DragSourceProps } from '../../contexts/viewAdapters';
 export const FILE_PREPARATION_DELAY_MS = 120;
 
 /**
- * UIKit asks for the dragged file's type synchronously, so the file is written while the finger
- * rests on the row. If it is not ready by the lift, the native view refuses the drag.
+ * UIKit asks for the dragged file's type synchronously, so the file is written while the row
+ * is pressed. If it is not ready by the lift, the native view refuses the drag.
  */
 export function createNativeDragSource(
   ItemDragView: ComponentType<ItemDragViewProps>,

@@ -7,12 +7,12 @@ export function excludeFromBackup(nativeModule: DeviceStorageModule, paths: stri
     try {
       nativeModule.excludeFromBackup(path);
     } catch {
-      // On a full disk the app must still start, to free space. An earlier launch's mark remains.
+      // On a full disk the app must still start, to free space. The attribute from an earlier launch remains.
     }
   }
 }
 
-/** Expo knows the free space of the internal volume only, and without its purgeable part. */
+/** Expo reports the free space of the internal volume only, and without its purgeable part. */
 export function withVolumeCapacity(
   fileSystem: FileSystem,
   nativeModule: DeviceStorageModule,

@@ -48,7 +48,7 @@ test('a copy in the inbox moves into the temporary directory', async () => {
   expect(fs.readdirSync(`${container}/Documents/Inbox`)).toEqual([]);
 });
 
-test('a file outside the inbox stays where it is, even when the system calls it a copy', async () => {
+test('a file outside the inbox stays where it is, even when the system flags it as a copy', async () => {
   const path = openFile('Documents/Mail.olm', false);
 
   expect(await receiveSource()).toMatchObject({ access: 'inPlace', path });

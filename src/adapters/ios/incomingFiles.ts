@@ -5,12 +5,12 @@ import { getBaseName } from '../../utils/paths';
 import { getDocumentDirectory } from '../expo/expoFileSystem';
 import { moveToTemporaryDirectory } from '../expo/temporaryFiles';
 
-/** Only a copy in the app's own inbox may be moved or deleted, whatever the system's flag says. */
+/** Only a copy in the app's own inbox may be moved or deleted, regardless of `isOpenedInPlace`. */
 function isInboxCopy({ path, isOpenedInPlace }: IncomingFile): boolean {
   // The system reports some paths through /private/var and others through its link, /var.
-  const stripPrivate = (value: string): string => value.replace(/^\/private\//, '/');
-  const inboxPrefix = stripPrivate(`${getDocumentDirectory()}/Inbox/`);
-  return !isOpenedInPlace && stripPrivate(path).startsWith(inboxPrefix);
+  const stripPrivatePrefix = (value: string): string => value.replace(/^\/private\//, '/');
+  const inboxPrefix = stripPrivatePrefix(`${getDocumentDirectory()}/Inbox/`);
+  return !isOpenedInPlace && stripPrivatePrefix(path).startsWith(inboxPrefix);
 }
 
 function createSourceFile(fileSystem: FileSystem, file: IncomingFile): SourceFile {

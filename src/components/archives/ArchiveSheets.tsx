@@ -32,7 +32,7 @@ export function ArchiveSheets({
   );
   const closeSheet = (): void => onChange(null);
 
-  /** The archive leaves the list at once, so the sheet does not wait for its rows to go. */
+  /** The archive leaves the list at once, so the sheet does not wait for the deletion. */
   function startDeletion(): void {
     onDelete?.();
     deleteArchive(context, archive.id).then(

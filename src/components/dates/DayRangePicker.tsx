@@ -11,7 +11,7 @@ import { getRangePosition, GridCell } from './GridCell';
 import { MonthGrid } from './MonthGrid';
 import { MonthPicker } from './MonthPicker';
 
-/** The tallest month, so that the arrows stay under the thumb from one month to the next. */
+/** The tallest month, so that the arrows keep their position from one month to the next. */
 const CALENDAR_HEIGHT = 332;
 
 type Bound = keyof DayRange;

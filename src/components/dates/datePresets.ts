@@ -14,7 +14,7 @@ const RECENT_PERIODS = [
   { label: 'Past 10 years', monthCount: 120 },
 ];
 
-/** Leaves out the presets that would select none or all of an archive whose dates are `span`. */
+/** Omits the presets that would select none or all of an archive whose dates are `span`. */
 export function listDatePresets(now: Timestamp, span: DateRange | null): DatePreset[] {
   const presets = RECENT_PERIODS.map(({ label, monthCount }) => ({
     label,

@@ -9,7 +9,7 @@ const FILE = { path: '/temporary/Lease.eml', mimeType: 'message/rfc822' };
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function holdRow(DragSource) {
+async function longPressRow(DragSource) {
   const onFallback = jest.fn();
   render(
     <AppContext value={{ views: { DragSource } }}>
@@ -24,20 +24,20 @@ async function holdRow(DragSource) {
   return onFallback;
 }
 
-test('a long press carries the file into an app that accepts it', async () => {
+test('a long press drags the file into an app that accepts it', async () => {
   const drag = createFakeDragSource();
   drag.setAcceptsDrop(true);
 
-  const onFallback = await holdRow(drag.DragSource);
+  const onFallback = await longPressRow(drag.DragSource);
 
   expect(drag.droppedFiles).toEqual([FILE]);
   expect(onFallback).not.toHaveBeenCalled();
 });
 
 test('a refused drag calls the fallback', async () => {
-  expect(await holdRow(createFakeDragSource().DragSource)).toHaveBeenCalledTimes(1);
+  expect(await longPressRow(createFakeDragSource().DragSource)).toHaveBeenCalledTimes(1);
 });
 
 test('a long press calls the fallback where the system has no drag', async () => {
-  expect(await holdRow(null)).toHaveBeenCalledTimes(1);
+  expect(await longPressRow(null)).toHaveBeenCalledTimes(1);
 });

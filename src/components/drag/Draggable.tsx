@@ -3,7 +3,7 @@ import { useViewAdapters } from '../../contexts/AppContext';
 import type { DragFile } from '../../contexts/viewAdapters';
 
 interface DraggableProps {
-  /** Writes the file to carry. */
+  /** Writes the file to drag. */
   createFile: () => Promise<DragFile>;
   /** Called where there is no drag, when the system refuses it, or when no app accepts the file. */
   onFallback: () => void;

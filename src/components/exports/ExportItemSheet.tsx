@@ -44,7 +44,7 @@ export function ExportItemSheet({ item, onClose }: ExportItemSheetProps): ReactE
     return null;
   }
 
-  const shareAs = async (format: ItemExportFormat): Promise<void> => {
+  const shareInFormat = async (format: ItemExportFormat): Promise<void> => {
     await shareItem(context, item.id, format, anchor);
     onClose();
   };
@@ -52,20 +52,24 @@ export function ExportItemSheet({ item, onClose }: ExportItemSheetProps): ReactE
   return (
     <Sheet isVisible title="Export item" onClose={onClose}>
       <Card>
-        <Row {...NATIVE_LABELS[item.kind]} trailing={null} onPress={() => shareAs('native')} />
+        <Row
+          {...NATIVE_LABELS[item.kind]}
+          trailing={null}
+          onPress={() => shareInFormat('native')}
+        />
         <Row
           title="PDF"
           caption="To print, file or send"
           icon="print-outline"
           trailing={null}
-          onPress={() => shareAs('pdf')}
+          onPress={() => shareInFormat('pdf')}
         />
         <Row
           title="Web page"
           caption="One file that opens in any browser"
           icon="globe-outline"
           trailing={null}
-          onPress={() => shareAs('html')}
+          onPress={() => shareInFormat('html')}
         />
       </Card>
     </Sheet>

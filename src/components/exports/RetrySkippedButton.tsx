@@ -13,10 +13,10 @@ export function RetrySkippedButton({ jobId }: { jobId: number }): ReactElement {
   const context = useServiceContext();
   const navigation = useAppNavigation();
 
-  async function retry(): Promise<void> {
+  async function startRetryJob(): Promise<void> {
     const job = await retrySkippedItems(context, jobId);
     navigation.replace('Job', { jobId: job.id });
   }
 
-  return <Button icon="refresh" label="Retry skipped" onPress={retry} />;
+  return <Button icon="refresh" label="Retry skipped" onPress={startRetryJob} />;
 }

@@ -1,6 +1,6 @@
 import type { Job } from '../../types/job';
 
-/** Names the way that a job ended. */
+/** Returns the title for a job's final state. */
 export function getEndTitle({ state }: Job): string {
   if (state === 'done') {
     return 'Finished';

@@ -17,7 +17,7 @@ import type { FolderRowData } from './folderListRows';
 interface FolderPickerSheetProps {
   isVisible: boolean;
   archiveId: number;
-  /** Null means every folder. A folder's ID does not stand for its subfolders. */
+  /** Null means every folder. A folder's ID does not include its subfolders. */
   selectedFolderIds: number[] | null;
   /** Called with the confirmed choice, which is never empty. */
   onChange: (folderIds: number[] | null) => void;

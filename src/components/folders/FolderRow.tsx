@@ -35,7 +35,7 @@ export function FolderRow({
   const { node, depth, isExpanded, isFirst, isLast } = row;
   const { folder, children } = node;
   const { tone, noun } = KIND_STYLES[FOLDER_STYLES[folder.kind].itemKind];
-  // A collapsed folder stands for its subfolders too, so the visible counts always add up.
+  // A collapsed folder's count includes its subfolders, so the visible counts sum to the total.
   const itemCount = isExpanded ? folder.itemCount : node.totalItemCount;
   const label = `${folder.name}, ${formatCount(itemCount, noun)}`;
   const contentStyle = [

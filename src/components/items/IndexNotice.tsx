@@ -9,7 +9,7 @@ import { Notice } from '../Notice';
 
 interface IndexNoticeProps {
   progress: IndexProgress;
-  /** Says what is missing until the index is complete. */
+  /** Describes what is missing until the index is complete. */
   title: string;
 }
 

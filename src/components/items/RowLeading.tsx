@@ -16,7 +16,7 @@ interface RowLeadingProps {
   avatarName: string;
 }
 
-/** An avatar for a mail or contact, a calendar leaf for an event, and an icon for the rest. */
+/** An avatar for a mail or contact, a date tile for an event, and an icon for the rest. */
 export function RowLeading({ entry, avatarName }: RowLeadingProps): ReactElement {
   const { tones } = useTheme();
   const { kind, errorCode } = entry.item;

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { useViewerActions } from './viewerActions';
 
-/** Appears once the search index knows of another email in the thread. */
+/** Appears once the search index contains another email in the thread. */
 export function ConversationButton({ itemId }: { itemId: number }): ReactElement | null {
   const { showConversation } = useViewerActions();
   const { fill } = useTheme().tones.blue;

@@ -72,7 +72,7 @@ function listPeople({ organizer, attendees }: EventRecord): PersonEntry[] {
   return [...organizerEntries, ...attendeeEntries];
 }
 
-function EventFacts({
+function EventSummary({
   event,
   times,
 }: {
@@ -139,7 +139,7 @@ export function EventDetails({
         title={getItemTitle('event', event.summary)}
         caption={event.isPrivate ? `${folderName} · Private` : folderName}
       />
-      <EventFacts event={event} times={times} />
+      <EventSummary event={event} times={times} />
       <AttachmentStrip itemId={item.id} attachments={event.attachments} />
       {people.length > 0 && (
         <Section title="People" detail={formatNumber(people.length)}>

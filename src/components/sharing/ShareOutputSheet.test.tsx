@@ -13,7 +13,7 @@ async function openShareSheet({ canShareDirectory }) {
   return { shares: context.sharing.shares, outputDirectory };
 }
 
-test('Share hands over the output directory', async () => {
+test('Share passes the output directory to the share sheet', async () => {
   const { shares, outputDirectory } = await openShareSheet({ canShareDirectory: true });
 
   fireEvent.press(screen.getByRole('button', { name: /^Share,/ }));
@@ -27,7 +27,7 @@ test('Share is not offered where the system cannot share a directory', async () 
   expect(screen.queryByRole('button', { name: /^Share,/ })).toBeNull();
 });
 
-test('Share as ZIP hands over one ZIP file', async () => {
+test('Share as ZIP passes one ZIP file to the share sheet', async () => {
   const { shares } = await openShareSheet({ canShareDirectory: false });
 
   fireEvent.press(screen.getByRole('button', { name: /^Share as ZIP/ }));

@@ -105,7 +105,7 @@ interface ShareOutputSheetProps {
   onClose: () => void;
 }
 
-/** Hands over a job's whole output. Closing the sheet cancels a ZIP that is being written. */
+/** Shares a job's whole output. Closing the sheet cancels a ZIP that is being written. */
 export function ShareOutputSheet({ jobId, onClose }: ShareOutputSheetProps): ReactElement {
   return (
     <Sheet isVisible={jobId !== null} onClose={onClose} title="Share or save">

@@ -12,7 +12,7 @@ const SHORTENED_MARKER = '… [shortened]';
 /** Spreadsheets evaluate a cell that starts like this, even when it is quoted. */
 const FORMULA_START = /^(?:[\t\r]|\s*[=+\-@])/;
 /** Digits that lose a `+`, a leading zero or precision when a spreadsheet reads them as a number. */
-const NUMBER_LOOKALIKE = /^(?:[+0]\d[\d.]*|\(\d+\)|\d{12,})$/;
+const NUMERIC_TEXT_PATTERN = /^(?:[+0]\d[\d.]*|\(\d+\)|\d{12,})$/;
 const PHONE_NUMBER = /^\+?[\d ().-]+$/;
 
 export interface CsvColumn<Row> {
@@ -74,7 +74,7 @@ export function createCsvWriter<Row>(
       context.logWarning({ code: 'cellShortened', detail: column.header });
     }
     // Contact importers trim a tab or a space, but would keep an apostrophe as part of the number.
-    if (NUMBER_LOOKALIKE.test(value)) {
+    if (NUMERIC_TEXT_PATTERN.test(value)) {
       return `\t${value}`;
     }
     if (column.isPhoneNumber && PHONE_NUMBER.test(value)) {

@@ -23,7 +23,7 @@ function formatEnd({ event, end, allDayDates }: EventRow): string {
     : formatZonedTime(end, event.timeZone);
 }
 
-/** The offset tells apart the two readings of a repeated hour. */
+/** The offset distinguishes the two readings of a repeated hour. */
 function formatStartOffset({ event, start, allDayDates }: EventRow): string | null {
   return allDayDates ? null : `UTC${formatOffset(event.timeZone.getOffsetMinutes(start))}`;
 }

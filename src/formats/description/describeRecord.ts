@@ -194,7 +194,7 @@ function describeGroup(group: GroupRecord): Partial<RecordDescription> {
   };
 }
 
-function describeByKind(record: ItemRecord, region: Region): Partial<RecordDescription> {
+function describeKindFields(record: ItemRecord, region: Region): Partial<RecordDescription> {
   switch (record.kind) {
     case 'mail':
       return describeMail(record, region);
@@ -215,7 +215,7 @@ export function describeRecord(
   record: ItemRecord,
   region: Region = DEVICE_REGION,
 ): RecordDescription {
-  const { title, subtitle, fields = [], body, attachments } = describeByKind(record, region);
+  const { title, subtitle, fields = [], body, attachments } = describeKindFields(record, region);
   return {
     title: getItemTitle(record.kind, title ?? ''),
     subtitle: subtitle ?? '',

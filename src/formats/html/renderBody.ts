@@ -9,7 +9,7 @@ import { sanitizeHtml } from './sanitizeHtml';
 const REMOTE_URL = /^[\s"']*(?:https?:)?\/\//i;
 
 interface BodyOptions {
-  /** Tells the bodies of one document apart, so that each has only its own style rules. */
+  /** Distinguishes the bodies of one document, so that each has only its own style rules. */
   bodyId?: number;
   mapCssValue?: CssContext['mapValue'];
 }

@@ -4,7 +4,7 @@ import { DomUtils, parseDocument } from 'htmlparser2';
 import { ALLOWED_ELEMENTS } from './htmlAllowlist';
 import { MAX_ELEMENT_DEPTH, sanitizeHtml } from './sanitizeHtml';
 
-function sanitize(html, task = { yieldIfDue: async () => {} }) {
+function sanitizeBody(html, task = { yieldIfDue: async () => {} }) {
   const options = {
     scope: '.scope',
     resolveContentId: () => null,
@@ -14,8 +14,8 @@ function sanitize(html, task = { yieldIfDue: async () => {} }) {
   return sanitizeHtml(html, options, task);
 }
 
-const getMarkup = async (html) => (await sanitize(html)).markup;
-const getStylesheet = async (css) => (await sanitize(`<style>${css}</style>`)).stylesheet;
+const getMarkup = async (html) => (await sanitizeBody(html)).markup;
+const getStylesheet = async (css) => (await sanitizeBody(`<style>${css}</style>`)).stylesheet;
 const getText = async (html) => decodeHTML((await getMarkup(html)).replace(/<[^>]*>/g, ''));
 
 test('a character reference is decoded at any offset of a long body', async () => {
@@ -93,7 +93,7 @@ describe('text', () => {
     ['an unclosed style element', '<style><p>Kept</p>'],
     ['an unclosed comment', '<!--<p>Kept</p>'],
     ['content after the end of the document', '<html><body></body></html>Kept'],
-  ])('text survives %s', async (_name, html) => {
+  ])('text is preserved despite %s', async (_name, html) => {
     expect(await getText(html)).toBe('Kept');
   });
 
@@ -128,7 +128,7 @@ describe('limits', () => {
   test('a long body can be cancelled', async () => {
     const task = { yieldIfDue: () => Promise.reject(new Error('cancelled')) };
 
-    await expect(sanitize('<p>Text</p>'.repeat(10_000), task)).rejects.toThrow('cancelled');
+    await expect(sanitizeBody('<p>Text</p>'.repeat(10_000), task)).rejects.toThrow('cancelled');
   });
 });
 
@@ -215,7 +215,7 @@ test('any sequence of markup fragments gives only allowed elements and no remote
 
   await fc.assert(
     fc.asyncProperty(fc.array(fragment, { maxLength: 40, size: 'max' }), async (fragments) => {
-      const { markup, stylesheet } = await sanitize(fragments.join(''));
+      const { markup, stylesheet } = await sanitizeBody(fragments.join(''));
 
       expect(stylesheet).not.toMatch(/url\(|@import|[<\\]/);
       for (const { name, attribs } of DomUtils.findAll(() => true, parseDocument(markup))) {

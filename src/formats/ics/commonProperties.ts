@@ -6,7 +6,7 @@ export function buildDateProperty(name: string, date: LocalDate): string {
   return `${name};VALUE=DATE:${formatBasicDate(date)}`;
 }
 
-/** DTSTAMP is required, so `exportedAt` stands in for an unknown modification time. */
+/** DTSTAMP is required, so `exportedAt` replaces an unknown modification time. */
 export function buildIdentityProperties(
   uid: string,
   modifiedAt: Timestamp | null,

@@ -11,7 +11,7 @@ import { OUTPUT_DIRECTORIES } from '../outputDirectories';
 /** iCloud's limit for the attachments of one event. */
 const MAX_EMBEDDED_BYTES = 20_000_000;
 
-/** What an event says about one of its attachments. */
+/** An event's reference to one of its attachments. */
 export interface AttachmentEntry {
   descriptionLine: string;
   /** The ATTACH property, when the bytes are inside the .ics file. */

@@ -27,10 +27,10 @@ function formatEvent(event) {
   return `BEGIN:VCALENDAR\r\n${zone}${formatContentLines(buildSeriesComponents(event, OPTIONS))}END:VCALENDAR\r\n`;
 }
 
-const readBack = (event) => parseCalendar(formatEvent(event)).getFirstSubcomponent('vevent');
+const roundTripEvent = (event) => parseCalendar(formatEvent(event)).getFirstSubcomponent('vevent');
 const formatInstant = (instant) => new Date(instant).toISOString().slice(0, 19);
 
-test('any text survives folding and escaping', () => {
+test('any text is preserved by folding and escaping', () => {
   const unit = fc.oneof(
     fc.constantFrom(...'\\;,:"\n nN'),
     fc.string({ unit: 'grapheme', minLength: 1, maxLength: 1 }),
@@ -63,7 +63,7 @@ test('a start near any transition reads back as the same instant', () => {
         const nearest = transitions[index % transitions.length]?.instant ?? 0;
         const start = Math.max(nearest, Date.UTC(1950, 0)) + quarterHours * 900_000;
 
-        const component = readBack(createEvent({ timeZone, start }));
+        const component = roundTripEvent(createEvent({ timeZone, start }));
 
         expect(formatTime(component.getFirstPropertyValue('dtstart'))).toBe(formatInstant(start));
       },
@@ -132,7 +132,7 @@ test('any series has the occurrences that ical.js expands from its ICS', () => {
         ({ start, allDayDates }) => allDayDates?.start ?? formatInstant(start),
       );
 
-      expect(starts).toEqual(expandStarts(readBack(event)));
+      expect(starts).toEqual(expandStarts(roundTripEvent(event)));
     }),
     { seed: SEED, numRuns: 300 },
   );

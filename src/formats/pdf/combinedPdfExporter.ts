@@ -36,7 +36,7 @@ export function createCombinedPdfExporter(
 ): Exporter<CombinedPdfState> {
   const state = resumedState ?? { partCount: 0, title: null, pendingItems: [] };
 
-  function takePart(): CombinedFile | null {
+  function takeNextPart(): CombinedFile | null {
     const { pendingItems } = state;
     if (pendingItems.length === 0) {
       return null;
@@ -71,7 +71,7 @@ export function createCombinedPdfExporter(
         htmlLength: html.length,
       });
     },
-    takeCombinedFile: takePart,
+    takeCombinedFile: takeNextPart,
     getState: () => state,
   };
 }

@@ -76,7 +76,7 @@ function getNameParts(contact: ContactRecord, isCompany: boolean): Card['namePar
 export function formatContactCard(contact: ContactRecord, uid: string): string {
   const { company, department, birthday, photo } = contact;
   const isCompany = contact.displayName === company;
-  // Importers drop properties that they do not know, so other fields go into the note.
+  // Importers drop unknown properties, so other fields are appended to NOTE.
   const note = [contact.noteText, formatLabelledValues(contact.otherFields)]
     .filter(Boolean)
     .join('\n\n');

@@ -6,7 +6,7 @@ import { KIND_STYLES } from '../../constants/itemKinds';
 import type { ArchiveDetails } from '../../services/archives/archiveQueries';
 import { formatCount, formatList } from '../../utils/format';
 
-/** Says what the archive lacks, which its counts alone would hide. */
+/** Describes the missing content of the archive, which its counts do not show. */
 export function ArchiveWarnings({ archive, overview }: ArchiveDetails): ReactElement {
   return (
     <>

@@ -14,7 +14,7 @@ const LABEL_WIDTH = 52;
 /** `bars` must not be empty. */
 export function MailPerYearChart({ bars }: { bars: YearBar[] }): ReactElement {
   const theme = useTheme();
-  const peakBar = bars.reduce((best, bar) => (bar.count > best.count ? bar : best));
+  const peakBar = bars.reduce((peak, bar) => (bar.count > peak.count ? bar : peak));
   const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
   const description = bars.map((bar) => `${bar.label}: ${formatCount(bar.count, 'email')}`);
   return (

@@ -13,7 +13,7 @@ test('a year without mail gets an empty bar', () => {
   ]);
 });
 
-test('years far outside the busiest stretch join its first and last bar', () => {
+test('years far outside the window with the most mails join its first and last bar', () => {
   expect(
     listYearBars([
       { year: 1970, count: 1 },

@@ -13,19 +13,19 @@ export interface YearBar {
  * years with the most mails, and its first and last bar include the years outside it.
  */
 export function listYearBars(mailPerYear: ArchiveOverview['mailPerYear']): YearBar[] {
-  const countBetween = (firstYear: number, lastYear: number): number =>
+  const countMailsInYears = (firstYear: number, lastYear: number): number =>
     mailPerYear
       .filter(({ year }) => year >= firstYear && year <= lastYear)
       .reduce((sum, { count }) => sum + count, 0);
-  const countWindow = (firstYear: number): number =>
-    countBetween(firstYear, firstYear + MAX_BAR_COUNT - 1);
+  const countMailsInWindow = (firstYear: number): number =>
+    countMailsInYears(firstYear, firstYear + MAX_BAR_COUNT - 1);
 
   const years = mailPerYear.map(({ year }) => year);
   if (years.length === 0) {
     return [];
   }
-  const firstYear = years.reduce((best, year) =>
-    countWindow(year) > countWindow(best) ? year : best,
+  const firstYear = years.reduce((peakYear, year) =>
+    countMailsInWindow(year) > countMailsInWindow(peakYear) ? year : peakYear,
   );
   const lastYear = Math.max(...years.filter((year) => year < firstYear + MAX_BAR_COUNT));
   return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => {
@@ -34,7 +34,7 @@ export function listYearBars(mailPerYear: ArchiveOverview['mailPerYear']): YearB
     const hasLater = year === lastYear && year < years[years.length - 1]!;
     return {
       label: `${hasEarlier ? '≤' : ''}${hasLater ? '≥' : ''}${year}`,
-      count: countBetween(hasEarlier ? -Infinity : year, hasLater ? Infinity : year),
+      count: countMailsInYears(hasEarlier ? -Infinity : year, hasLater ? Infinity : year),
     };
   });
 }

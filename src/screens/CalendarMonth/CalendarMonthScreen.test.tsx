@@ -24,7 +24,7 @@ test('it opens at the event closest to today', async () => {
   expect(screen.getByRole('button', { name: /^Choir/ })).toBeOnTheScreen();
 });
 
-test('a day without events says so', async () => {
+test('a day without events shows the empty state', async () => {
   await renderMonth([WEEKLY]);
 
   await pressButton(/^Tuesday, (5 Mar|Mar 5)/);

@@ -40,7 +40,7 @@ test('next in the viewer follows the thread', async () => {
   await waitFor(() => expect(screen.getByTestId('html-view').props.html).toContain('The answer'));
 });
 
-test('says when a mail is alone', async () => {
+test('shows a notice for a thread of one mail', async () => {
   await renderConversation([QUESTION]);
 
   expect(screen.getByText(/^No other email/)).toBeOnTheScreen();

@@ -19,7 +19,7 @@ import { ScopeChoices } from './ScopeChoices';
 import { TypeChoices } from './TypeChoices';
 import { useScopeSizes } from './useScopeSizes';
 
-/** The archive's own counts stand in until the scope is measured, so the rows do not jump. */
+/** The archive's counts are the fallback until the scope is measured, which avoids a layout shift. */
 function getScopeCounts(archive: Archive, sizes: ScopeSizes | null): RecordCounts {
   const counts = { ...archive.counts, task: archive.taskCount, group: archive.groupCount };
   if (sizes) {

@@ -26,12 +26,12 @@ const MAIL_FORMAT_HINTS = {
 };
 
 /** The kinds that are written beside those of a type. */
-const COMPANION_KINDS: Partial<Record<ItemKind, RecordKind>> = { event: 'task', contact: 'group' };
+const RELATED_KINDS: Partial<Record<ItemKind, RecordKind>> = { event: 'task', contact: 'group' };
 
 function getTypeRowProps(counts: RecordCounts, kind: ItemKind, formatName?: string): RowProps {
   const { icon, tone, typeLabel, noun } = KIND_STYLES[kind];
-  const companionKind = COMPANION_KINDS[kind];
-  const amounts = [kind, ...(companionKind ? [companionKind] : [])]
+  const relatedKind = RELATED_KINDS[kind];
+  const amounts = [kind, ...(relatedKind ? [relatedKind] : [])]
     .filter((other) => counts[other] > 0)
     .map((other) => formatCount(counts[other], other === kind ? noun : other));
   const countText = amounts.length > 0 ? joinPhrases(amounts, ', ') : `No ${noun}s`;

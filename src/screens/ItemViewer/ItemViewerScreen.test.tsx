@@ -121,7 +121,7 @@ describe('links', () => {
 describe('attachments', () => {
   const mails = [{ attachments: [{ name: 'Plan.txt', content: 'The plan' }] }];
 
-  test('a tap hands the attachment to the system', async () => {
+  test('a tap passes the attachment to the share sheet', async () => {
     const { sharing } = await renderViewer({ mails });
 
     await pressButton(/^Attachment Plan\.txt/);
@@ -130,7 +130,7 @@ describe('attachments', () => {
     expect(fs.readFileSync(sharing.shares[0].path, 'utf8')).toBe('The plan');
   });
 
-  test('a drag carries the attachment', async () => {
+  test('a drag provides the attachment file', async () => {
     const { DragSource, droppedFiles, setAcceptsDrop } = createFakeDragSource();
     setAcceptsDrop(true);
     await renderViewer({ mails }, { views: { DragSource } });
@@ -219,7 +219,7 @@ describe('states', () => {
     ['fails its checksum', { crc32: 1 }, 'This email may be damaged'],
     ['is malformed', { xml: '<email><OPFMessageCopySubject>Cut' }, /damaged and cannot be read/],
     ['has no body', { text: '' }, 'This email has no text.'],
-  ])('a mail that %s says so', async (_name, mail, expectedText) => {
+  ])('a mail that %s shows a notice', async (_name, mail, expectedText) => {
     await renderViewer({ mails: [mail, {}] });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { createRecords } from '../../../dev/fixtures/olmBuilder';
 import { runInActScope } from '../../../tests/setup/actScope';
 import { pressAndWait } from '../../../tests/support/archiveScreens';
 import {
-  holdNextPrint,
+  blockNextPrint,
   importJobFixture,
   MALFORMED_MAIL,
 } from '../../../tests/support/jobFixtures';
@@ -21,7 +21,7 @@ async function openFinishedJob(description, routeName = 'Job') {
 /** The job waits in its first print until `finishPrint` is called. */
 async function openRunningJob() {
   const { context, archiveId } = await importJobFixture({ mails: createRecords(2) });
-  const printStarted = holdNextPrint(context);
+  const printStarted = blockNextPrint(context);
   const { id } = await startJob(context, { archiveId, outputs: ['pdf'] });
   const finishPrint = await printStarted;
   await renderApp(context, { name: 'Job', params: { jobId: id } });

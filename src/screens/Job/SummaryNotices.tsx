@@ -29,7 +29,7 @@ export function SkippedNotice({ job, onOpenReport }: SummaryNoticeProps): ReactE
   );
 }
 
-/** Says what the converted items lack. */
+/** Describes the content that is missing from the converted items. */
 export function WarningNotices({ job, onOpenReport }: SummaryNoticeProps): ReactElement {
   const action = { label: 'Details', onPress: onOpenReport };
   const { lostAttachmentCount, previewOnlyCount, warningCount } = job;

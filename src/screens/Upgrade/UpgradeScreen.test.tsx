@@ -77,7 +77,7 @@ test('an unreachable store says to try again', async () => {
   expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
 });
 
-test('a price that cannot be loaded says so, and Buy still works later', async () => {
+test('a price that cannot be loaded shows an error, and Buy still works later', async () => {
   context.billing.setOutcome('unreachable');
   await openUpgrade();
   expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();

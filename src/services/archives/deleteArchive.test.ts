@@ -56,7 +56,7 @@ async function importWithInterruption(interrupt) {
   return { context, archive, waitForInterruption: () => interruption };
 }
 
-test('an archive leaves the list before its rows are gone', async () => {
+test('an archive leaves the list before its rows are deleted', async () => {
   const { context, archive } = await importIntoNewContext(STANDARD_ARCHIVE);
   const deletion = deleteArchive(context, archive.id);
   expect(listArchives(context)).toEqual([]);

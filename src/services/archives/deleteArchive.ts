@@ -20,7 +20,7 @@ async function cancelDependentTasks({ tasks }: ServiceContext, archiveId: number
   await Promise.all(DEPENDENT_TASK_KINDS.map((kind) => tasks.cancelTasks({ kind, archiveId })));
 }
 
-/** On a full disk, the database cannot record the deletion until the archive's file has gone. */
+/** On a full disk, the database cannot record the deletion until the archive's file is deleted. */
 async function hideArchive(context: ServiceContext, archiveId: number): Promise<void> {
   try {
     markArchiveDeleted(context.database, archiveId);
@@ -36,7 +36,7 @@ async function hideArchive(context: ServiceContext, archiveId: number): Promise<
 
 /**
  * Removes the app's copy of an archive and all that was derived from it, except finished exports.
- * The archive leaves every list at once, and a deletion that is cut short goes on at the next launch.
+ * The archive leaves every list at once, and an interrupted deletion resumes at the next launch.
  */
 export async function deleteArchive(context: ServiceContext, archiveId: number): Promise<void> {
   const { database, store, tasks } = context;

@@ -35,7 +35,7 @@ export async function compactDatabase({ database }: ServiceContext, task: Task):
   truncateWriteAheadLog(database);
 }
 
-/** The file goes first: on a full disk, the database cannot record anything until it has gone. */
+/** Deletes the file first, because the database cannot be written on a full disk. */
 export async function endImport(
   context: ServiceContext,
   archiveId: number,

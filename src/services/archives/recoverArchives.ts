@@ -51,7 +51,7 @@ function deleteInterruptedContent(context: ServiceContext, archiveId: number): P
 }
 
 /**
- * Cleans up after the previous run. Rows are deleted by tasks that go on after this resolves, so
+ * Cleans up after the previous run. Rows are deleted by tasks that continue after this resolves, so
  * that a large cleanup does not delay the launch. One that fails is repeated at the next launch.
  */
 export async function recoverArchives(context: ServiceContext): Promise<void> {

@@ -6,7 +6,7 @@ import {
 import { countConversationMails, getConversation } from './conversation';
 
 /** Dates the mails in the given order, and names them by their index. */
-function numberMails(mails) {
+function assignDatesAndSubjects(mails) {
   return mails.map((mail, index) => ({
     subject: `${index}`,
     sentTime: Date.UTC(2020, 0, 1 + index),
@@ -15,7 +15,9 @@ function numberMails(mails) {
 }
 
 async function listConversationOfOldest(mails) {
-  const { context, listResults } = await createIndexedArchive({ mails: numberMails(mails) });
+  const { context, listResults } = await createIndexedArchive({
+    mails: assignDatesAndSubjects(mails),
+  });
   const oldest = (await listResults({})).at(-1);
   return getSubjects(getConversation(context, oldest.item.id).entries);
 }
@@ -75,7 +77,7 @@ test('an equal subject does not link mails that have no Message-ID', async () =>
 
 test('counts the mails of a conversation', async () => {
   const { context, listResults } = await createIndexedArchive({
-    mails: numberMails([{}, { messageId: 'a@x' }, { inReplyTo: 'a@x' }]),
+    mails: assignDatesAndSubjects([{}, { messageId: 'a@x' }, { inReplyTo: 'a@x' }]),
   });
 
   const counts = (await listResults({})).map(({ item }) =>

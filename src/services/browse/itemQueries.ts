@@ -84,11 +84,11 @@ export function getAdjacentItemIds(
 ): Promise<AdjacentItemIds> {
   const { database } = context;
   return runReadTask(context, async (task) => {
-    const findNeighbors = (direction: ItemWindow['direction']): Promise<number[]> =>
+    const findAdjacentIds = (direction: ItemWindow['direction']): Promise<number[]> =>
       findItemIds(database, query, createWindow(database, itemId, direction, 1), task);
     return {
-      previousId: (await findNeighbors('backward')).at(-1) ?? null,
-      nextId: (await findNeighbors('forward'))[0] ?? null,
+      previousId: (await findAdjacentIds('backward')).at(-1) ?? null,
+      nextId: (await findAdjacentIds('forward'))[0] ?? null,
     };
   });
 }

@@ -19,7 +19,7 @@ async function importEvents(events, unlocked = true) {
 }
 
 /** Maps each day of March 2024 that has events to their subjects. */
-function readMarch({ context, scope }) {
+function readMarchSubjects({ context, scope }) {
   const { days } = getCalendarMonth(context, scope, 2024, 3);
   return Object.fromEntries(
     days.flatMap((entries, index) =>
@@ -45,7 +45,7 @@ test('a series that began years earlier is expanded, with its exceptions', async
     recurrenceId: getMarchTime(18),
   };
 
-  expect(readMarch(await importEvents([moved, master]))).toEqual({
+  expect(readMarchSubjects(await importEvents([moved, master]))).toEqual({
     4: ['Weekly'],
     20: ['Moved'],
     25: ['Weekly'],
@@ -55,7 +55,7 @@ test('a series that began years earlier is expanded, with its exceptions', async
 test('an event of several days appears on each one in the month', async () => {
   const trip = { summary: 'Trip', start: getMarchTime(-1), end: getMarchTime(3, 0) };
 
-  expect(readMarch(await importEvents([trip]))).toEqual({ 1: ['Trip'], 2: ['Trip'] });
+  expect(readMarchSubjects(await importEvents([trip]))).toEqual({ 1: ['Trip'], 2: ['Trip'] });
 });
 
 test('an all-day event keeps its date whatever its zone', async () => {
@@ -66,7 +66,7 @@ test('an all-day event keeps its date whatever its zone', async () => {
     start: '2024-02-29T11:00:00',
   };
 
-  expect(readMarch(await importEvents([holiday]))).toEqual({ 1: ['Holiday'] });
+  expect(readMarchSubjects(await importEvents([holiday]))).toEqual({ 1: ['Holiday'] });
 });
 
 test('a day lists all-day events first, then the others by start', async () => {
@@ -81,7 +81,9 @@ test('a day lists all-day events first, then the others by start', async () => {
     },
   ];
 
-  expect(readMarch(await importEvents(events))).toEqual({ 5: ['Holiday', 'Run', 'Dinner'] });
+  expect(readMarchSubjects(await importEvents(events))).toEqual({
+    5: ['Holiday', 'Run', 'Dinner'],
+  });
 });
 
 test('a folder limits the month to that calendar', async () => {
@@ -90,7 +92,7 @@ test('a folder limits the month to that calendar', async () => {
   );
   const folderId = listCalendars(context, scope).find(({ name }) => name === 'Work').id;
 
-  expect(readMarch({ context, scope: { ...scope, folderId } })).toEqual({ 5: ['Work'] });
+  expect(readMarchSubjects({ context, scope: { ...scope, folderId } })).toEqual({ 5: ['Work'] });
 });
 
 test.each([
@@ -122,5 +124,5 @@ test('the span runs from the earliest to the latest start', async () => {
 test('the month view needs the unlock', async () => {
   const imported = await importEvents([{}], false);
 
-  expect(() => readMarch(imported)).toThrow(expect.objectContaining({ code: 'locked' }));
+  expect(() => readMarchSubjects(imported)).toThrow(expect.objectContaining({ code: 'locked' }));
 });

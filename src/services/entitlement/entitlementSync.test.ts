@@ -1,26 +1,27 @@
 import { createTestContext } from '../../../tests/support/testContext';
+import { waitForMacrotask } from '../../../tests/support/waitUntil';
 import { loadEntitlement } from './entitlementStorage';
 import { startEntitlementSync } from './entitlementSync';
 import { isUnlocked } from './gate';
 
-async function launch(context) {
+async function launchSync(context) {
   const stop = startEntitlementSync(context);
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForMacrotask();
   return stop;
 }
 
-test('a purchase that the store knows unlocks at launch', async () => {
+test('a purchase that the store reports unlocks at launch', async () => {
   const context = await createTestContext();
   context.billing.setOwnership('owned');
 
-  await launch(context);
+  await launchSync(context);
 
   expect(isUnlocked(context)).toBe(true);
 });
 
 test('an approval unlocks while the app runs', async () => {
   const context = await createTestContext();
-  await launch(context);
+  await launchSync(context);
 
   context.billing.approvePurchase();
 
@@ -29,7 +30,7 @@ test('an approval unlocks while the app runs', async () => {
 
 test('a refund locks while the app runs', async () => {
   const context = await createTestContext({ unlocked: true });
-  await launch(context);
+  await launchSync(context);
 
   context.billing.refundPurchase();
 
@@ -40,7 +41,7 @@ test('a refund while the app was closed is stored at launch', async () => {
   const context = await createTestContext({ unlocked: true });
   context.billing.setOwnership('revoked');
 
-  await launch(context);
+  await launchSync(context);
 
   expect(await loadEntitlement(context.secureStore)).toMatchObject({ unlocked: false });
 });
@@ -49,7 +50,7 @@ test('an error from the store never locks', async () => {
   const context = await createTestContext({ unlocked: true });
   context.billing.getOwnership = () => Promise.reject(new Error('The network is offline'));
 
-  await launch(context);
+  await launchSync(context);
 
   expect(isUnlocked(context)).toBe(true);
 });
@@ -57,14 +58,14 @@ test('an error from the store never locks', async () => {
 test('a store without a record of the purchase never locks', async () => {
   const context = await createTestContext({ unlocked: true });
 
-  await launch(context);
+  await launchSync(context);
 
   expect(isUnlocked(context)).toBe(true);
 });
 
 test('a stopped sync ignores the store', async () => {
   const context = await createTestContext();
-  const stop = await launch(context);
+  const stop = await launchSync(context);
 
   stop();
   context.billing.approvePurchase();

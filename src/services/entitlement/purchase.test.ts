@@ -64,7 +64,7 @@ describe('buying', () => {
     expect(onTimeout).toHaveBeenCalledTimes(1);
   });
 
-  test('a prompt answer reports no timeout', async () => {
+  test('an immediate response reports no timeout', async () => {
     await buyUnlock(context, onTimeout);
 
     await jest.advanceTimersByTimeAsync(STORE_TIMEOUT_MS);

@@ -11,7 +11,7 @@ export type BackgroundSubscriber = (listener: (isInBackground: boolean) => void)
 const PROTECTED_TASKS = [{ kind: 'job' }, { kind: 'import' }] as const;
 
 /**
- * Work that the system suspends goes on by itself when the app returns. A job that failed in the
+ * Work that the system suspends continues automatically when the app returns. A job that failed in the
  * meantime, as it can while the device is locked, is resumed once.
  */
 export function startBackgroundHandling(
@@ -46,7 +46,7 @@ function listActiveJobIds({ database, tasks }: ServiceContext): number[] {
     .filter((jobId) => tasks.hasTask({ kind: 'job', jobId }));
 }
 
-/** The system ends a suspended app at will, which says nothing about the item in progress. */
+/** The system can kill a suspended app at any time, so that is no crash of the current item. */
 async function resetRestartHistory(context: ServiceContext, jobId: number): Promise<void> {
   updateRestartHistory(context.database, jobId, { restartCount: 0, interruptedItemId: null });
 }

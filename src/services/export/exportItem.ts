@@ -25,7 +25,7 @@ import { withResources } from './withResources';
 export type ItemExportFormat = 'native' | 'html' | 'pdf';
 
 interface FileType {
-  /** Writes exactly one file for one item, with its attachments inside where it has any. */
+  /** Writes exactly one file for one item, with any attachments embedded in it. */
   definition: ExporterDefinition;
   extension: string;
   mimeType: string;

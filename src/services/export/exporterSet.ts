@@ -4,7 +4,7 @@ import { FOLDER_KINDS, type Item, type RecordKind } from '../../types/model';
 import type { ItemWarning } from '../../types/recordParts';
 import type { ArchiveItem } from '../../types/records';
 import { getExporterDefinition } from './exporterRegistry';
-import { toItemFailure, type ItemFailure } from './itemErrors';
+import { createItemFailure, type ItemFailure } from './itemErrors';
 import type { ItemResult } from './jobRecorder';
 
 interface ActiveExporter {
@@ -42,7 +42,7 @@ export class ExporterSet {
     try {
       archiveItem = await this.readItem(item);
     } catch (error) {
-      return { failures: [toItemFailure(error, null)], warnings: [] };
+      return { failures: [createItemFailure(error, null)], warnings: [] };
     }
     this.warnings = [...archiveItem.record.warnings];
     const failures: ItemFailure[] = [];
@@ -51,7 +51,7 @@ export class ExporterSet {
         try {
           await exporter.writeItem(archiveItem, folder);
         } catch (error) {
-          failures.push(toItemFailure(error, output));
+          failures.push(createItemFailure(error, output));
         }
       }
     }
@@ -83,7 +83,7 @@ export class ExporterSet {
     );
   }
 
-  /** Several outputs can meet the same problem in one item. */
+  /** Several outputs can report the same warning for one item. */
   private addWarning(warning: ItemWarning): void {
     const { code, detail } = warning;
     if (!this.warnings.some((other) => other.code === code && other.detail === detail)) {

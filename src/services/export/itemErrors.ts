@@ -22,7 +22,7 @@ export function isItemError(error: unknown): boolean {
 }
 
 /** Rethrows an `error` that stops the job. */
-export function toItemFailure(error: unknown, output: OutputFormat | null): ItemFailure {
+export function createItemFailure(error: unknown, output: OutputFormat | null): ItemFailure {
   if (!isItemError(error)) {
     throw error;
   }

@@ -108,7 +108,7 @@ describe('after a kill at any operation', () => {
     'the next launch writes the same bytes (shard %i)',
     async (shardIndex) => {
       const { context, injector, operationCount, expected } = await runCleanJob();
-      // A context keeps no job state in memory, so one can stand for every later launch.
+      // A context keeps no job state in memory, so one can simulate every later launch.
       const relaunched = await createJobContext({ rootDirectory: context.rootDirectory });
       skipDiskSync(relaunched.context);
       for (let index = shardIndex; index < operationCount; index += SHARD_COUNT) {

@@ -8,7 +8,7 @@ import { hasSkippedWarning, listJobLog, listReportFolders } from './jobQueries';
 import { REPORT_FILE_NAME } from './reportFile';
 import { retrySkippedItems, runJob, waitForJob } from './startJob';
 
-async function convert(description, outputs = ['eml'], options = {}) {
+async function convertArchive(description, outputs = ['eml'], options = {}) {
   const { context, archiveId } = await importJobFixture(description, options);
   const job = await runJob(context, { archiveId, outputs });
   const output = getOutputReader(context, job);
@@ -27,7 +27,7 @@ function failPrinting(context, text) {
 
 describe('skipped items', () => {
   test('a malformed item is skipped and logged, and the job continues', async () => {
-    const { job, output, listEntries } = await convert({ mails: [{}, MALFORMED_MAIL, {}] });
+    const { job, output, listEntries } = await convertArchive({ mails: [{}, MALFORMED_MAIL, {}] });
     expect(job).toMatchObject({ state: 'done', processed: 3, skipped: 1 });
     expect(listEntries('skipped')).toMatchObject([{ code: 'malformedRecord', output: null }]);
     expect(output.listFiles().filter((path) => path.endsWith('.eml'))).toHaveLength(2);
@@ -40,7 +40,7 @@ describe('skipped items', () => {
     expect(hasSkippedWarning({ processed: 100, skipped })).toBe(expected);
   });
 
-  test('a failure in one output does not cost the item in another', async () => {
+  test('a failure in one output does not skip the item in another', async () => {
     const { context, archiveId } = await importJobFixture({ mails: [{ subject: 'Lease' }] });
     failPrinting(context, 'Lease');
     const job = await runJob(context, { archiveId, outputs: ['eml', 'pdf', 'html'] });
@@ -66,7 +66,7 @@ describe('skipped items', () => {
   });
 
   test('a retry needs no unlock', async () => {
-    const { context, job } = await convert({ mails: [{}, MALFORMED_MAIL] }, ['mbox'], {
+    const { context, job } = await convertArchive({ mails: [{}, MALFORMED_MAIL] }, ['mbox'], {
       unlocked: false,
     });
     expect(await retrySkippedItems(context, job.id)).toMatchObject({ total: 1, outputs: ['mbox'] });
@@ -75,14 +75,14 @@ describe('skipped items', () => {
 
 describe('warnings', () => {
   test('a record that parses despite a CRC mismatch is converted and named', async () => {
-    const { job, listEntries } = await convert({ mails: [{ subject: 'Lease', crc32: 1 }] });
+    const { job, listEntries } = await convertArchive({ mails: [{ subject: 'Lease', crc32: 1 }] });
     expect(job.writtenCounts.mail).toBe(1);
     expect(listEntries('warning')).toMatchObject([{ subject: 'Lease', code: 'checksumMismatch' }]);
   });
 
   test('a missing attachment is logged once for several outputs', async () => {
     const mails = [{ attachments: [{ name: 'plan.pdf', content: null }] }];
-    const { job, listEntries } = await convert({ mails }, ['mbox', 'eml', 'attachments']);
+    const { job, listEntries } = await convertArchive({ mails }, ['mbox', 'eml', 'attachments']);
     expect(job).toMatchObject({ skipped: 0, lostAttachmentCount: 1 });
     expect(listEntries('warning')).toMatchObject([
       { code: 'attachmentMissing', detail: 'plan.pdf' },
@@ -91,14 +91,16 @@ describe('warnings', () => {
 
   test('mails with only a preview are counted, past the size of one log flush', async () => {
     const mails = createRecords(600, () => ({ text: null, preview: 'The first lines' }));
-    const { job, listEntries } = await convert({ mails }, ['mbox']);
+    const { job, listEntries } = await convertArchive({ mails }, ['mbox']);
     expect([job.previewOnlyCount, listEntries('warning').length]).toEqual([600, 600]);
   });
 });
 
 describe('report', () => {
   test('each folder has its items in the archive, written and skipped', async () => {
-    const { report } = await convert({ mails: [{}, {}, MALFORMED_MAIL, { folder: 'Sent' }] });
+    const { report } = await convertArchive({
+      mails: [{}, {}, MALFORMED_MAIL, { folder: 'Sent' }],
+    });
     expect(report).toMatch(/ 3 +3 +2 +1 +0 {2}Inbox\n +1 +1 +1 +0 +0 {2}Sent\n/);
   });
 
@@ -107,15 +109,15 @@ describe('report', () => {
       ...createRecords(1200, (index) => ({ messageId: `id-${index % 1100}@example.com` })),
       { folder: 'Sent', messageId: 'id-1@example.com' },
     ];
-    const { context, job } = await convert({ mails }, ['mbox']);
+    const { context, job } = await convertArchive({ mails }, ['mbox']);
     const counts = listReportFolders(context, job.id).map(
       (folder) => folder.repeatedMessageIdCount,
     );
     expect(counts).toEqual([100, 0]);
   });
 
-  test('mails without a Message-ID are not repeats', async () => {
-    const { context, job } = await convert({
+  test('mails without a Message-ID are not duplicates', async () => {
+    const { context, job } = await convertArchive({
       mails: createRecords(3, () => ({ messageId: null })),
     });
     expect(listReportFolders(context, job.id)[0].repeatedMessageIdCount).toBe(0);
@@ -123,7 +125,7 @@ describe('report', () => {
 
   test('a missing attachment is named with its subject, date and reason', async () => {
     const attachments = [{ name: 'plan.pdf', content: null }];
-    const { report } = await convert({
+    const { report } = await convertArchive({
       mails: [{ subject: 'Lease', sentTime: '2024-03-04T09:30:00', attachments }],
     });
     expect(report).toContain(
@@ -132,13 +134,13 @@ describe('report', () => {
   });
 
   test('a subject cannot add a line to the report', async () => {
-    const { report } = await convert({ mails: [{ subject: 'Hi\nSkipped: 99', crc32: 1 }] });
+    const { report } = await convertArchive({ mails: [{ subject: 'Hi\nSkipped: 99', crc32: 1 }] });
     expect(report.match(/^Skipped: .*/gm)).toEqual(['Skipped: 0']);
   });
 
   test('tasks and groups are counted apart', async () => {
     const description = { tasks: createRecords(2), contacts: [{}], groups: [{}] };
-    const { job } = await convert(description, ['ics', 'vcf']);
+    const { job } = await convertArchive(description, ['ics', 'vcf']);
     expect(job.writtenCounts).toMatchObject({ task: 2, group: 1, contact: 1, event: 0 });
   });
 });

@@ -15,7 +15,7 @@ import type { ServiceContext } from '../serviceContext';
 import { createExportContext } from './exportContext';
 import { ExporterSet } from './exporterSet';
 import { listExportFolders } from './exportFolders';
-import { toItemFailure } from './itemErrors';
+import { createItemFailure } from './itemErrors';
 import { getStoredProgress, setJobProgress } from './jobProgress';
 import { JobRecorder, type ItemResult } from './jobRecorder';
 import { countRepeatedMessageIds } from './repeatedMessageIds';
@@ -38,7 +38,7 @@ interface RunResources {
   marker: ItemMarker;
 }
 
-/** Takes a job from a checkpoint to its last file. */
+/** Runs a job from a checkpoint to its last file. */
 export class JobRun {
   private readonly addressCounter: ReturnType<typeof createAddressCounter>;
   private readonly exporters: ExporterSet;
@@ -174,7 +174,7 @@ export class JobRun {
         }
         await file.write(entries);
       } catch (error) {
-        const failure = toItemFailure(error, output);
+        const failure = createItemFailure(error, output);
         for (const item of items) {
           const folder = this.folders.find(({ folderId }) => folderId === item.folderId)!;
           this.recorder.markSkipped(folder, item, [failure]);

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import { createRecords } from '../../../dev/fixtures/olmBuilder';
 import { importFixture } from '../../../tests/support/fixtures';
-import { holdNextPrint, importJobFixture } from '../../../tests/support/jobFixtures';
+import { blockNextPrint, importJobFixture } from '../../../tests/support/jobFixtures';
+import { waitForMacrotask } from '../../../tests/support/waitUntil';
 import { exportItemToTemporaryFile } from './exportItem';
 import { PRINT_TIMEOUT_MS } from './pdfPrinting';
 import { cancelJob, runJob } from './startJob';
@@ -31,7 +32,7 @@ test('two jobs and a single item print one page at a time', async () => {
 test('a print that times out skips its item, and the next one is printed', async () => {
   const { context, archiveId } = await importJobFixture({ mails: createRecords(2) });
   jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
-  const printStarted = holdNextPrint(context);
+  const printStarted = blockNextPrint(context);
   const ended = runJob(context, { archiveId, outputs: ['pdf'] });
   await printStarted;
   jest.advanceTimersByTime(PRINT_TIMEOUT_MS);
@@ -40,12 +41,12 @@ test('a print that times out skips its item, and the next one is printed', async
 
 test('a cancellation does not wait for the print, whose late file is deleted', async () => {
   const { context, archiveId } = await importJobFixture({ mails: createRecords(1) });
-  const printStarted = holdNextPrint(context);
+  const printStarted = blockNextPrint(context);
   const ended = runJob(context, { archiveId, outputs: ['pdf'] });
   const finishPrint = await printStarted;
   await cancelJob(context, 1);
   expect((await ended).state).toBe('cancelled');
   finishPrint();
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForMacrotask();
   expect(fs.readdirSync(context.fileSystem.directories.temporary)).toEqual([]);
 });

@@ -37,7 +37,7 @@ export async function writePdf(
   }
 }
 
-/** The system suspends the printer's web view in the background, which is no fault of the item. */
+/** The system suspends the printer's web view in the background, which is not an error of the item. */
 async function printWithRetry(context: ServiceContext, task: Task, html: string): Promise<string> {
   const activityAtStart = getAppActivity(context);
   try {
@@ -61,17 +61,19 @@ async function waitForForeground(context: ServiceContext, task: Task): Promise<v
 /** Neither a print nor its wait can be aborted, so the file of an abandoned print is deleted. */
 async function queuePrint(context: ServiceContext, task: Task, html: string): Promise<string> {
   const { printer, fileSystem } = context;
-  let isAbandoned = false;
-  const print = async (): Promise<string> => {
+  let isResultDiscarded = false;
+  const printDocument = async (): Promise<string> => {
     await task.yieldIfDue();
     const pdfPath = await printer.printToFile(html).catch(throwPrintError);
-    if (isAbandoned) {
+    if (isResultDiscarded) {
       fileSystem.deleteFile(pdfPath);
     }
     return pdfPath;
   };
   const previousPrint = printQueues.get(printer) ?? Promise.resolve();
-  const result = previousPrint.then(() => withTimeout(print(), PRINT_TIMEOUT_MS, 'printFailed'));
+  const result = previousPrint.then(() =>
+    withTimeout(printDocument(), PRINT_TIMEOUT_MS, 'printFailed'),
+  );
   printQueues.set(
     printer,
     Promise.allSettled([result]).then(() => undefined),
@@ -79,7 +81,7 @@ async function queuePrint(context: ServiceContext, task: Task, html: string): Pr
   try {
     return await rejectOnCancellation(result, task);
   } catch (error) {
-    isAbandoned = true;
+    isResultDiscarded = true;
     throw error;
   }
 }

@@ -6,10 +6,11 @@ import {
   actAtRecord,
   createJobContext,
   getOutputReader,
-  holdNextPrint,
+  blockNextPrint,
   importJobFixture,
 } from '../../../tests/support/jobFixtures';
 import { createTemporaryDirectory } from '../../../tests/support/testContext';
+import { waitForMacrotask, waitUntil } from '../../../tests/support/waitUntil';
 import { startBackgroundHandling } from './backgroundHandling';
 import { getJobOutputPath } from './jobOutput';
 import { getJob, listJobLog } from './jobQueries';
@@ -38,7 +39,7 @@ async function killNewJob(subject, requestOverrides = {}) {
 }
 
 /** Launches the app, which is killed again if it reads `fatalSubject`. */
-async function relaunch(rootDirectory, fatalSubject = null) {
+async function relaunchApp(rootDirectory, fatalSubject = null) {
   const injector = createFaultInjector();
   const { wrapAdapters } = injector;
   const { context, hooks } = await createJobContext({ rootDirectory, wrapAdapters });
@@ -67,15 +68,15 @@ afterEach(() => {
 
 describe('relaunch', () => {
   test('a killed job resumes after its last completed folder', async () => {
-    const { context, readSubjects } = await relaunch(await killNewJob('Message 5'));
+    const { context, readSubjects } = await relaunchApp(await killNewJob('Message 5'));
     expect(readSubjects[0]).toBe('Message 2');
     expect(getJob(context, JOB_ID)).toMatchObject({ state: 'done', processed: 8, skipped: 0 });
   });
 
   test('an item that kills the app twice is skipped and logged', async () => {
     const rootDirectory = await killNewJob('Message 5');
-    await relaunch(rootDirectory, 'Message 5');
-    const { context } = await relaunch(rootDirectory, 'Message 5');
+    await relaunchApp(rootDirectory, 'Message 5');
+    const { context } = await relaunchApp(rootDirectory, 'Message 5');
     expect(getJob(context, JOB_ID)).toMatchObject({ state: 'done', processed: 8, skipped: 1 });
     expect(listJobLog(context, JOB_ID, 'skipped', 10)).toMatchObject([
       { entry: { subject: 'Message 5', code: 'repeatedCrash' } },
@@ -84,17 +85,17 @@ describe('relaunch', () => {
 
   test('kills at two different items skip neither', async () => {
     const rootDirectory = await killNewJob('Message 5');
-    await relaunch(rootDirectory, 'Message 6');
-    const { context } = await relaunch(rootDirectory);
+    await relaunchApp(rootDirectory, 'Message 6');
+    const { context } = await relaunchApp(rootDirectory);
     expect(getJob(context, JOB_ID)).toMatchObject({ state: 'done', skipped: 0 });
   });
 
-  test('a job that is killed again and again without progress stops restarting', async () => {
+  test('a job that is killed repeatedly without progress stops restarting', async () => {
     const rootDirectory = await killNewJob('Message 2');
     for (let count = 1; count <= MAX_RESTART_COUNT; count++) {
-      await relaunch(rootDirectory, `Message ${2 + count}`);
+      await relaunchApp(rootDirectory, `Message ${2 + count}`);
     }
-    const { context, readSubjects } = await relaunch(rootDirectory);
+    const { context, readSubjects } = await relaunchApp(rootDirectory);
     expect([getJob(context, JOB_ID).state, readSubjects]).toEqual(['failed', []]);
   });
 
@@ -118,7 +119,7 @@ describe('relaunch', () => {
   });
 
   test('a cancelled job stays cancelled', async () => {
-    const { context } = await relaunch((await cancelAt('Message 5')).context.rootDirectory);
+    const { context } = await relaunchApp((await cancelAt('Message 5')).context.rootDirectory);
     expect(getJob(context, JOB_ID).state).toBe('cancelled');
   });
 });
@@ -214,9 +215,7 @@ describe('background', () => {
         throw new Error('The web content process is suspended');
       });
     const ended = runJob(context, { archiveId, outputs: ['pdf'] });
-    while (printToFile.mock.calls.length === 0) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-    }
+    await waitUntil(() => printToFile.mock.calls.length > 0);
     appState.moveToForeground();
     expect(await ended).toMatchObject({ state: 'done', processed: 1, skipped: 0 });
   });
@@ -225,7 +224,7 @@ describe('background', () => {
     const { context, archiveId } = await importJobFixture({ mails: createRecords(1) });
     const appState = observeAppState(context);
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
-    const printStarted = holdNextPrint(context);
+    const printStarted = blockNextPrint(context);
     const ended = runJob(context, { archiveId, outputs: ['pdf'] });
     await printStarted;
     appState.moveToBackground();
@@ -247,7 +246,7 @@ describe('background', () => {
     });
     recoverJobs(suspended.context);
     await suspended.context.tasks.waitForTasks({});
-    const { context } = await relaunch(rootDirectory);
+    const { context } = await relaunchApp(rootDirectory);
     expect(getJob(context, JOB_ID)).toMatchObject({ state: 'done', skipped: 0 });
   });
 
@@ -257,7 +256,7 @@ describe('background', () => {
     observeAppState(context).moveToBackground();
     expect(context.backgroundTime.getOpenRequestCount()).toBe(1);
     await waitForJob(context, JOB_ID);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForMacrotask();
     expect(context.backgroundTime.getOpenRequestCount()).toBe(0);
   });
 

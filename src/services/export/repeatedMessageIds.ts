@@ -13,7 +13,7 @@ const PAGE_SIZE = 500;
 /** About 2 MB of Message-IDs. */
 const BUFFERED_PAGE_COUNT = 40;
 
-/** Counts the folder's mails that repeat a Message-ID, in the database so that memory stays flat. */
+/** Counts the folder's mails that repeat a Message-ID, in the database so that memory use is constant. */
 export async function countRepeatedMessageIds(
   database: Database,
   task: Task,

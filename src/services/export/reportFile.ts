@@ -110,7 +110,7 @@ function formatFolderTable(folders: JobFolder[]): string[] {
   ];
 }
 
-/** Line breaks in a subject are collapsed, so that it cannot pass for a line of the report. */
+/** Line breaks in a subject are collapsed, so that it cannot be read as a line of the report. */
 function formatLogEntry({ entry, folderPath }: StoredJobLogEntry): string[] {
   const date =
     entry.date === null

@@ -91,7 +91,7 @@ test('a resumed file that ends earlier keeps no bytes of the first run', async (
   expect(finalState).toEqual({ openFiles: [], fileCount: 1, outputBytes: 8 });
 });
 
-test('a resume refuses an open file that is gone', async () => {
+test('a resume refuses an open file that was deleted', async () => {
   const directory = createDirectory();
   const state = await interruptFile(directory);
   fs.rmSync(`${directory.path}/.incomplete`, { recursive: true });

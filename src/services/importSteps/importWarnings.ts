@@ -7,7 +7,7 @@ const ICLOUD_MAX_EVENTS = 50_000;
 const ICLOUD_MAX_CALENDARS = 100;
 const ICLOUD_MAX_CONTACTS = 50_000;
 
-type JobFacts = Pick<Job, 'writtenCounts' | 'options'>;
+type JobSummaryFields = Pick<Job, 'writtenCounts' | 'options'>;
 
 function createLimitWarnings(count: number, limit: number, noun: string): UserMessage[] {
   if (count <= limit) {
@@ -34,7 +34,7 @@ function listMailWarnings(folders: JobFolder[]): UserMessage[] {
   ];
 }
 
-function listCalendarWarnings(job: JobFacts, folders: JobFolder[]): UserMessage[] {
+function listCalendarWarnings(job: JobSummaryFields, folders: JobFolder[]): UserMessage[] {
   const calendarCount = folders.filter(
     ({ kind, processed }) => kind === 'calendar' && processed > 0,
   ).length;
@@ -52,7 +52,7 @@ function listCalendarWarnings(job: JobFacts, folders: JobFolder[]): UserMessage[
 /** Returns the known limits of `destination` that the job's output passes. */
 export function listImportWarnings(
   destination: ImportDestination,
-  job: JobFacts,
+  job: JobSummaryFields,
   folders: JobFolder[],
 ): UserMessage[] {
   switch (destination) {

@@ -1,7 +1,7 @@
 import type { OutputLocation } from '../../types/platform';
 import type { ServiceContext } from '../serviceContext';
 
-/** Null stands for the app's exports directory, which is always available. */
+/** Null denotes the app's exports directory, which is always available. */
 export function isOutputLocationAvailable(
   context: ServiceContext,
   location: OutputLocation | null,

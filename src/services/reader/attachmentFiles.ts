@@ -58,7 +58,7 @@ export function writeAttachmentToTemporaryFile(
   });
 }
 
-/** Hands the attachment to the system's share sheet, which previews it and offers other apps. */
+/** Passes the attachment to the system's share sheet, which previews it and offers other apps. */
 export async function openAttachment(
   context: ServiceContext,
   itemId: number,

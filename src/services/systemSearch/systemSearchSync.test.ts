@@ -46,7 +46,7 @@ function restartSync() {
 const importLargeArchive = () =>
   importFixture(context, { mails: createRecords(LARGE_MAIL_COUNT, () => ({})) });
 
-const failOnce = (method) =>
+const rejectNextCall = (method) =>
   jest.spyOn(context.systemSearch, method).mockRejectedValueOnce(new Error('The index is busy'));
 
 test('nothing is indexed by default', async () => {
@@ -101,7 +101,7 @@ test('a restart continues after the last completed batch', async () => {
 test('a failed batch is repeated after a delay', async () => {
   await importFixture(context, TWO_MAILS);
   jest.useFakeTimers();
-  failOnce('addEntries');
+  rejectNextCall('addEntries');
   await setSystemSearchEnabled(context, true);
   expect(await listIndexedTitles()).toEqual([]);
 
@@ -156,7 +156,7 @@ test('deleting an archive removes its entries only', async () => {
 test('a removal that the system refuses is repeated at the next launch', async () => {
   const archive = await indexArchive(TWO_MAILS);
   stopSync();
-  failOnce('removeArchiveEntries');
+  rejectNextCall('removeArchiveEntries');
   await deleteArchive(context, archive.id);
   expect(await listIndexedTitles()).toHaveLength(2);
 
