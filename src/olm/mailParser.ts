@@ -1,4 +1,4 @@
-import type { MailRecord } from '../types/mailRecords';
+import type { FollowUpTimes, MailRecord } from '../types/mailRecords';
 import type { AttachmentResolver, Body, Mailbox, RecordAttachment } from '../types/recordParts';
 import type { Timestamp } from '../types/time';
 import {
@@ -71,6 +71,15 @@ function readMailAttachments(
   return attachments;
 }
 
+function readFollowUpTimes(message: XmlElement): FollowUpTimes {
+  return {
+    startAt: parseTimestamp(message.getChildText('OPFMessageCopyStartDateTime')),
+    dueAt: parseTimestamp(message.getChildText('OPFMessageCopyDueDateTime')),
+    reminderAt: parseTimestamp(message.getChildText('OPFMessageCopyReminderDateTime')),
+    completedAt: parseTimestamp(message.getChildText('OPFMessageCopyCompletedDateTime')),
+  };
+}
+
 function readFields(message: XmlElement, body: Body, options: ParseOptions): MailRecord {
   const from = readAddressList(message, 'OPFMessageCopyFromAddresses');
   const senders = readAddressList(message, 'OPFMessageCopySenderAddress');
@@ -98,7 +107,7 @@ function readFields(message: XmlElement, body: Body, options: ParseOptions): Mai
     threadIndex: message.getChildText('OPFMessageCopyThreadIndex').trim(),
     isRead: parseBoolean(message.getChildText('OPFMessageGetIsRead')),
     isFlagged: parseNumber(message.getChildText('OPFMessageCopyGetFlagStatus')) === FLAGGED_STATUS,
-    followUpDueAt: parseTimestamp(message.getChildText('OPFMessageCopyDueDateTime')),
+    followUp: readFollowUpTimes(message),
     priority: parsePriority(message.getChildText('OPFMessageGetPriority')),
     categories: readCategories(message, 'OPFMessage'),
     body,

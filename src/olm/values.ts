@@ -46,7 +46,7 @@ export function parseBoolean(text: string): boolean {
 
 /** A value without a zone is UTC. Returns null for empty or invalid text and for sentinel years. */
 export function parseTimestamp(text: string): Timestamp | null {
-  const match = TIMESTAMP_PATTERN.exec(text.trim());
+  const match = text === '' ? null : TIMESTAMP_PATTERN.exec(text.trim());
   if (match === null) {
     return null;
   }

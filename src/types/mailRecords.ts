@@ -1,6 +1,14 @@
 import type { Body, ItemWarning, Mailbox, RecordAttachment } from './recordParts';
 import type { Timestamp } from './time';
 
+/** The times of a message's flag. The start and the due date are stored as a local midnight. */
+export interface FollowUpTimes {
+  startAt: Timestamp | null;
+  dueAt: Timestamp | null;
+  reminderAt: Timestamp | null;
+  completedAt: Timestamp | null;
+}
+
 export interface MailRecord {
   kind: 'mail';
   subject: string;
@@ -21,8 +29,7 @@ export interface MailRecord {
   threadIndex: string;
   isRead: boolean;
   isFlagged: boolean;
-  /** The stored instant of a flagged message's due date, which is a local midnight. */
-  followUpDueAt: Timestamp | null;
+  followUp: FollowUpTimes;
   priority: 'high' | 'normal' | 'low';
   categories: string[];
   body: Body;

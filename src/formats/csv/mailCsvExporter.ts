@@ -43,7 +43,7 @@ const COLUMNS: CsvColumn<MailRow>[] = [
   {
     header: 'Follow up by',
     getValue: ({ mail }) =>
-      mail.followUpDueAt === null ? null : recoverLocalDate(mail.followUpDueAt, null),
+      mail.followUp.dueAt === null ? null : recoverLocalDate(mail.followUp.dueAt, null),
   },
   { header: 'Priority', getValue: ({ mail }) => PRIORITY_LABELS[mail.priority] },
   { header: 'Categories', getValue: ({ mail }) => mail.categories.join('; ') },

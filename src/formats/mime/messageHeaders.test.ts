@@ -116,3 +116,17 @@ test('a subject of one very long word stays within the line limit', async () => 
   expect(text).not.toMatch(/[^\r\n]{999}/);
   expect(message.subject).toBe(subject);
 });
+
+test.each([
+  ['StartDateTime', true, 'x-olm-follow-up-start'],
+  ['DueDateTime', true, 'reply-by'],
+  ['DueDateTime', false, 'x-olm-follow-up-due'],
+  ['ReminderDateTime', true, 'x-olm-follow-up-reminder'],
+  ['CompletedDateTime', false, 'x-olm-follow-up-completed'],
+])('the follow-up %s with isFlagged %s is kept in %s', async (name, isFlagged, header) => {
+  const elements = { [`OPFMessageCopy${name}`]: '2012-01-09T23:00:00' };
+
+  const { message } = await exportEml({ isFlagged, elements });
+
+  expect(getHeader(message, header)).toBe('Mon, 09 Jan 2012 23:00:00 +0000');
+});

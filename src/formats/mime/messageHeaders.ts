@@ -1,5 +1,6 @@
 import type { MailRecord } from '../../types/mailRecords';
 import type { Mailbox } from '../../types/recordParts';
+import type { Timestamp } from '../../types/time';
 import { getMailboxLabel, isInternetAddress } from '../../utils/mailbox';
 import {
   encodePhrase,
@@ -65,15 +66,23 @@ function getMessageId(record: MailRecord, ordinal: number): string {
   return record.messageId ?? `${record.date}.${ordinal}@mailtrunk.invalid`;
 }
 
+function formatDateField(name: string, instant: Timestamp | null): string {
+  return instant === null ? '' : `${name}: ${formatDate(instant)}\n`;
+}
+
 /** The state that Outlook keeps outside the message, as mbox readers and Thunderbird expect it. */
 export function formatStateFields(record: MailRecord): string {
   const mozillaStatus =
     (record.isRead ? MOZILLA_READ : 0) | (record.isFlagged ? MOZILLA_STARRED : 0);
-  const dueAt = record.isFlagged ? record.followUpDueAt : null;
+  const { startAt, dueAt, reminderAt, completedAt } = record.followUp;
   return (
     `Status: ${record.isRead ? 'RO' : 'O'}\n` +
     (record.isFlagged ? 'X-Status: F\nX-Message-Flag: Follow up\n' : '') +
-    (dueAt === null ? '' : `Reply-By: ${formatDate(dueAt)}\n`) +
+    formatDateField('X-OLM-Follow-Up-Start', startAt) +
+    // Reply-By asks for an answer, which a completed or cleared flag no longer does.
+    formatDateField(record.isFlagged ? 'Reply-By' : 'X-OLM-Follow-Up-Due', dueAt) +
+    formatDateField('X-OLM-Follow-Up-Reminder', reminderAt) +
+    formatDateField('X-OLM-Follow-Up-Completed', completedAt) +
     `X-Mozilla-Status: 000${mozillaStatus}\n` +
     formatField('Keywords', formatKeywords(record.categories))
   );
@@ -96,7 +105,7 @@ export function formatMessageFields(record: MailRecord, ordinal: number): string
     formatField('References', record.references.map(formatId).join(' ')) +
     formatField('Thread-Topic', encodeUnstructured(record.threadTopic)) +
     formatField('Thread-Index', formatThreadIndex(record.threadIndex)) +
-    (record.receivedAt === null ? '' : `Delivery-Date: ${formatDate(record.receivedAt)}\n`) +
+    formatDateField('Delivery-Date', record.receivedAt) +
     PRIORITY_FIELDS[record.priority] +
     formatStateFields(record) +
     missingAttachments
