@@ -7,7 +7,6 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | '
   /** Describes what is removed and what is kept. */
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   /** The sheet shows a spinner until a returned promise resolves, and then closes. */
   onConfirm: PressHandler;
 }
@@ -15,7 +14,6 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose' | '
 /** Asks before a destructive action. */
 export function ConfirmSheet({
   confirmLabel,
-  cancelLabel = 'Cancel',
   onConfirm,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
@@ -30,7 +28,7 @@ export function ConfirmSheet({
       footer={
         <>
           <Button variant="destructive" label={confirmLabel} onPress={confirmAndClose} />
-          <Button variant="text" label={cancelLabel} onPress={sheetProps.onClose} />
+          <Button variant="text" label="Cancel" onPress={sheetProps.onClose} />
         </>
       }
     />

@@ -1,12 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { importFixture } from '../../../tests/support/fixtures';
+import { pressControl } from '../../../tests/support/readerScreens';
 import { renderApp } from '../../../tests/support/renderApp';
 import { createTestContext } from '../../../tests/support/testContext';
 import { formatDate, formatDayAndMonth } from '../../utils/format';
-
-function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
 
 function waitForEstimate() {
   return screen.findByText(/^Up to/);
@@ -18,7 +15,7 @@ async function openSheet(lastMailTime = new Date(2019, 5, 15).getTime()) {
   const archive = await importFixture(context, { mails, contacts: [{}] });
   await renderApp(context, { name: 'Convert', params: { archiveId: archive.id } });
   await waitForEstimate();
-  pressControl('button', /^Dates/);
+  await pressControl('button', /^Dates/);
 }
 
 async function expectDatesRow(text) {
@@ -29,9 +26,9 @@ async function expectDatesRow(text) {
 test('two years, in either order, select all the years between them', async () => {
   await openSheet();
 
-  pressControl('button', '2018');
-  pressControl('button', '2001');
-  pressControl('button', /^Apply/);
+  await pressControl('button', '2018');
+  await pressControl('button', '2001');
+  await pressControl('button', /^Apply/);
 
   await expectDatesRow('2001–2018');
 });
@@ -40,23 +37,23 @@ test('a third year starts a new selection', async () => {
   await openSheet();
 
   for (const year of ['2001', '2018', '2010']) {
-    pressControl('button', year);
+    await pressControl('button', year);
   }
-  pressControl('button', /^Apply/);
+  await pressControl('button', /^Apply/);
 
   await expectDatesRow('2010\\s');
 });
 
 test('exact days can be chosen in any month', async () => {
   await openSheet();
-  pressControl('radio', 'Exact days');
+  await pressControl('radio', 'Exact days');
 
-  pressControl('button', /choose a month/);
-  pressControl('button', '2003');
-  pressControl('button', 'March 2003');
-  pressControl('button', /^Tuesday, (4 Mar|Mar 4)/);
-  pressControl('button', /^Thursday, (20 Mar|Mar 20)/);
-  pressControl('button', /^Apply/);
+  await pressControl('button', /choose a month/);
+  await pressControl('button', '2003');
+  await pressControl('button', 'March 2003');
+  await pressControl('button', /^Tuesday, (4 Mar|Mar 4)/);
+  await pressControl('button', /^Thursday, (20 Mar|Mar 20)/);
+  await pressControl('button', /^Apply/);
 
   await expectDatesRow(
     `${formatDayAndMonth(new Date(2003, 2, 4))} – ${formatDate(new Date(2003, 2, 20))}`,
@@ -65,10 +62,10 @@ test('exact days can be chosen in any month', async () => {
 
 test('one day alone leaves the end open', async () => {
   await openSheet();
-  pressControl('radio', 'Exact days');
+  await pressControl('radio', 'Exact days');
 
-  pressControl('button', /^Monday, (3 Jun|Jun 3)/);
-  pressControl('button', /^Apply/);
+  await pressControl('button', /^Monday, (3 Jun|Jun 3)/);
+  await pressControl('button', /^Apply/);
 
   await expectDatesRow(`Since ${formatDate(new Date(2019, 5, 3))}`);
 });
@@ -76,7 +73,7 @@ test('one day alone leaves the end open', async () => {
 test('a preset applies at once', async () => {
   await openSheet(Date.now());
 
-  pressControl('radio', 'Past year');
+  await pressControl('radio', 'Past year');
 
   await expectDatesRow('Since');
 });
@@ -89,7 +86,7 @@ test('a preset that would select nothing is not offered', async () => {
 
 test('closing the sheet discards the draft', async () => {
   await openSheet();
-  pressControl('button', '2018');
+  await pressControl('button', '2018');
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
 
