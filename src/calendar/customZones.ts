@@ -34,7 +34,7 @@ export function buildFixedZoneId(offset: number): string {
     : `UTC${formatOffset(offset, '')}`;
 }
 
-/** The ID spells out the rules, so that the zone can be rebuilt from a stored ID alone. */
+/** The ID encodes the rules, so that the zone can be rebuilt from a stored ID alone. */
 export function buildCustomZoneId(standard: ZoneRule, daylight: ZoneRule): string {
   const ruleIds = [standard, daylight].map(({ offset, month, ordinal, weekday, minuteOfDay }) =>
     [`UTC${formatOffset(offset, '')}`, month, ordinal, weekday, minuteOfDay].join('.'),

@@ -8,7 +8,7 @@ function formatHex(value: number): string {
 
 /**
  * Returns an ID in UUID form for an item that has no usable one. `ordinal` makes it unique within
- * the archive, and `content` keeps it apart from the IDs of other archives.
+ * the archive, and `content` distinguishes it from the IDs of other archives.
  */
 export function buildStableUid(ordinal: number, ...content: (string | number | null)[]): string {
   const text = content.join('\n');

@@ -75,7 +75,7 @@ export function buildItemFileName(
   return fitName(date ? `${date}_` : '', text, suffix);
 }
 
-/** Hands out the names of one directory. Names collide when they differ only in case. */
+/** Allocates the names of one directory. Names collide when they differ only in case. */
 export class UniqueNameAllocator {
   private readonly usedKeys = new Set<string>();
   /** Repeats of a name continue from its last number, which keeps allocation linear. */

@@ -7,7 +7,7 @@ function getArchiveTemporaryDirectory({ fileSystem }: ServiceContext, archiveId:
 }
 
 /**
- * Creates an empty directory for files that are handed to another app. It lasts until the next
+ * Creates an empty directory for files that are passed to another app. It lasts until the next
  * launch, or until the archive that the files come from is deleted.
  */
 export function createTemporaryDirectory(context: ServiceContext, archiveId: number): string {

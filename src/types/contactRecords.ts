@@ -50,7 +50,7 @@ export interface ContactRecord {
   birthday: ContactDate | null;
   dates: LabelledValue<ContactDate>[];
   relations: LabelledValue[];
-  /** Office, interests, custom fields and any field that the parser does not know. */
+  /** Office, interests, custom fields and any unrecognized field. */
   otherFields: LabelledValue[];
   noteText: string;
   photo: ContactPhoto | null;

@@ -29,7 +29,7 @@ export interface ExportFolder {
   folder: Folder;
   /** The folder's relative path, with the account first where needed. Safe and unique per kind. */
   pathSegments: string[];
-  /** The same path with the names as the user knows them, such as `Inbox › Clients`. */
+  /** The same path with the names as they are displayed, such as `Inbox › Clients`. */
   displayPath: string;
 }
 
@@ -109,7 +109,7 @@ export interface ScopeSize {
 
 export interface ExporterDefinition<State = unknown> {
   kinds: readonly RecordKind[];
-  /** Returns a generous estimate of the output for the items of one kind. */
+  /** Returns an upper estimate of the output for the items of one kind. */
   estimateBytes(size: ScopeSize, kind: RecordKind): number;
   /** `state` is the result of `getState` at the resumed checkpoint, or null for a new job. */
   createExporter(context: ExportContext, state: State | null): Exporter<State>;

@@ -116,7 +116,7 @@ export interface JobProgress {
 export interface JobFolder {
   folderId: number;
   kind: FolderKind;
-  /** The account, where there are several, and the folder names, as the user knows them. */
+  /** The account, where there are several, and the folder names, as they are displayed. */
   displayPath: string;
   archiveCount: number;
   /** The folder's items within the job's scope. */

@@ -1,4 +1,4 @@
-/** Long-running work's share of the JS thread. */
+/** The handle through which long-running work yields and is cancelled. */
 export interface Task {
   /**
    * Lets the UI run once the time budget is used, and rejects with the code `cancelled` after a

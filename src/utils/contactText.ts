@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ContactDate, LabelledValue, PostalAddress } from '../types/contactRecords';
 
-/** Apple's stand-in for a missing year, because vCard 3.0 has no date without one. */
+/** Apple's placeholder for a missing year, because vCard 3.0 has no date without one. */
 export const UNKNOWN_YEAR = 1604;
 
 const LEAP_YEAR = 2000;

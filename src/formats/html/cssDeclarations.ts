@@ -19,7 +19,7 @@ export const FLUID_WIDTH_PREFIX = 'width:100%;width:-webkit-fill-available;max-w
 
 const MAX_VALUE_LENGTH = 1000;
 
-/** `position`, `transform`, `content` and custom properties are absent on purpose. */
+/** `position`, `transform`, `content` and custom properties are deliberately excluded. */
 const ALLOWED_PROPERTY =
   /^(?:(?:background|border|font|list-style|margin|padding|text)(?:-[a-z-]+)?|(?:max-|min-)?(?:width|height)|(?:align|justify)-(?:content|items)|box-(?:shadow|sizing)|caption-side|clear|color|direction|display|empty-cells|flex(?:-[a-z]+)?|float|gap|letter-spacing|line-height|opacity|overflow(?:-wrap)?|table-layout|unicode-bidi|vertical-align|visibility|white-space|word-(?:break|spacing|wrap))$/;
 

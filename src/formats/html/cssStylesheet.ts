@@ -20,7 +20,7 @@ function scopeSelector(selector: string, scope: string): string | null {
     return null;
   }
   const relativeSelector = selector.replace(LEADING_ROOT, '');
-  // A leading sibling combinator would select the neighbours of `scope`.
+  // A leading sibling combinator would select the siblings of `scope`.
   return /^[+~]/.test(relativeSelector) ? null : `${scope} ${relativeSelector}`.trimEnd();
 }
 

@@ -10,7 +10,7 @@ const MAX_LIGHTNESS = 93;
 const MIN_WHITE_BRIGHTNESS = 0.98;
 const NO_BACKGROUND = /^(?:none|transparent|inherit|initial|unset)$/i;
 
-/** Keeps the hue, because replies are often told apart only by their colour. */
+/** Keeps the hue, because replies are often distinguished only by their colour. */
 function lightenColor(color: string): string {
   const { h, s, l } = colord(color).toHsl();
   return colord({ h, s, l: Math.max(l, MIN_LIGHTNESS, MAX_LIGHTNESS - l) }).toHex();

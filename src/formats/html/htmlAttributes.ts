@@ -75,7 +75,7 @@ function formatAttributes(name: string, attributes: Attributes, context: CssCont
     style += buildImageRatioStyle(attributes);
   }
   if (name === 'td' || name === 'th') {
-    // A cell already shrinks with its table, and at 100% it would squeeze its neighbours.
+    // A cell already shrinks with its table, and at 100% it would shrink the adjacent cells.
     style = style.replaceAll(FLUID_WIDTH_PREFIX, 'width:');
   }
   return result + formatAttribute('style', style);

@@ -40,7 +40,7 @@ export function buildViewerDocument(title: string, body: ViewerBody, style: View
     : 'color-scheme:light;';
   // A body with backgrounds of its own brings its own margins too.
   const sidePadding = body.darkDeclarations === null ? 10 : 16;
-  // A logo or drawing often has dark lines on a transparent ground.
+  // A logo or drawing often has dark lines on a transparent background.
   const imageRule = style.isDark ? 'article img{background:#fff}' : '';
   const styles = `
 html{${scheme}background:${style.backgroundColor};color:${style.textColor}}

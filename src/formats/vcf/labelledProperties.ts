@@ -39,7 +39,7 @@ export interface LabelledProperty {
   value: string;
 }
 
-/** A label that TYPE cannot express goes into a numbered property group, as in Apple's cards. */
+/** A label that TYPE cannot express is written in a numbered property group, as in Apple's cards. */
 export function buildLabelledProperties(properties: LabelledProperty[]): string[] {
   let groupCount = 0;
   return properties.flatMap(({ name, types: ownTypes = [], parameters = '', label, value }) => {
