@@ -42,10 +42,10 @@ export function zipWithDescriptors(entries) {
 
 /** Returns the offset of `text`, as UTF-8, in `bytes`. */
 export function findText(bytes, text, fromOffset = 0) {
-  const needle = encodeUtf8(text);
+  const textBytes = encodeUtf8(text);
   const offset = bytes.findIndex(
     (_byte, start) =>
-      start >= fromOffset && needle.every((byte, index) => bytes[start + index] === byte),
+      start >= fromOffset && textBytes.every((byte, index) => bytes[start + index] === byte),
   );
   if (offset < 0) {
     throw new Error(`The bytes do not contain "${text}"`);
