@@ -1,4 +1,4 @@
-import type { Cadence, Recurrence, RecurrencePattern } from '../types/eventRecords';
+import type { Frequency, Recurrence, RecurrencePattern } from '../types/eventRecords';
 import { findFirstIndex } from './binarySearch';
 import {
   buildDayNumber,
@@ -38,7 +38,7 @@ function getDayInMonth(
 }
 
 /** Counts from the start of the week, month or year of `firstDay`. Weeks start on Sunday. */
-function createPatternGetter({ pattern, interval }: Cadence, firstDay: DayNumber): DayGetter {
+function createPatternGetter({ pattern, interval }: Frequency, firstDay: DayNumber): DayGetter {
   if (pattern.type === 'daily') {
     return (index) => firstDay + index * interval;
   }
@@ -65,8 +65,8 @@ function findIndexOfDay(getDay: DayGetter, day: DayNumber): number {
 }
 
 /** False when `firstDay` is not one of the days that the pattern produces. */
-export function isPatternDay(cadence: Cadence, firstDay: DayNumber): boolean {
-  const getPatternDay = createPatternGetter(cadence, firstDay);
+export function isPatternDay(frequency: Frequency, firstDay: DayNumber): boolean {
+  const getPatternDay = createPatternGetter(frequency, firstDay);
   return getPatternDay(findIndexOfDay(getPatternDay, firstDay)) === firstDay;
 }
 

@@ -10,7 +10,7 @@ const INITIAL_EXCERPT_LENGTH = 1024;
 const SUFFICIENT_TEXT_LENGTH = SNIPPET_LENGTH + 16;
 
 /** A stricter test than `containsHtmlTag`, which `<ann@example.com>` in plain text would pass. */
-export function looksLikeHtml(text: string): boolean {
+export function hasHtmlMarkup(text: string): boolean {
   return /<(?:!doctype|html|head|body|div|p|br|span|table|img|font|a|b|i|ul|ol|h[1-6])[\s/>]/i.test(
     text,
   );
@@ -34,7 +34,7 @@ function findBodyElement(message: XmlElement): XmlElement | null {
 
 export function readMailBody(message: XmlElement): Body {
   const content = findBodyElement(message)?.getText() ?? '';
-  if (!(readHtmlFlag(message) ?? looksLikeHtml(content))) {
+  if (!(readHtmlFlag(message) ?? hasHtmlMarkup(content))) {
     return createTextBody(content);
   }
   return {
@@ -50,7 +50,7 @@ export function readAlternativeText(message: XmlElement): string | null {
     return null;
   }
   const text = textElement.getText();
-  return looksLikeHtml(text) ? null : createTextBody(text).content;
+  return hasHtmlMarkup(text) ? null : createTextBody(text).content;
 }
 
 /** Word puts many kilobytes of styles before the text. Returns 0 when text precedes the head. */

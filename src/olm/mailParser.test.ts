@@ -46,7 +46,7 @@ test('the sender is the author when there is no other', () => {
   ]);
 });
 
-test('displayed names stand in for a missing recipient list', () => {
+test('displayed names replace a missing recipient list', () => {
   const { to } = parseMail({ to: [], elements: { OPFMessageCopyDisplayTo: 'Ann Lee; Bob' } });
 
   expect(to.map(({ name }) => name)).toEqual(['Ann Lee', 'Bob']);
@@ -79,7 +79,7 @@ test('control characters in a body give the same record as a clean body', () => 
   expect(parseMail({ text: 'a\x01\x0b\x1fb' })).toEqual(parseMail({ text: 'ab' }));
 });
 
-test('a preview stands in for a missing body, with a warning', () => {
+test('a preview replaces a missing body, with a warning', () => {
   expect(parseMail({ text: null, preview: 'The start' })).toMatchObject({
     body: { format: 'text', content: 'The start' },
     isPreviewOnly: true,

@@ -1,5 +1,5 @@
 import type { NoteRecord } from '../types/mailRecords';
-import { createTextBody, looksLikeHtml } from './mailBody';
+import { createTextBody, hasHtmlMarkup } from './mailBody';
 import { parseTimestamp, readCategories } from './values';
 import type { XmlElement } from './xml/xmlElement';
 
@@ -8,7 +8,7 @@ export function parseNote(note: XmlElement): NoteRecord {
   return {
     kind: 'note',
     title: note.getChildText('OPFNoteCopyTitle').trim(),
-    body: looksLikeHtml(content) ? { format: 'html', content } : createTextBody(content),
+    body: hasHtmlMarkup(content) ? { format: 'html', content } : createTextBody(content),
     createdAt: parseTimestamp(note.getChildText('OPFNoteCopyCreationDate')),
     modifiedAt: parseTimestamp(note.getChildText('OPFNoteCopyModDate')),
     categories: readCategories(note, 'OPFNote'),

@@ -8,7 +8,7 @@ import {
 } from '../calendar/localDays';
 import { getLocalDay } from '../calendar/wallTime';
 import type {
-  Cadence,
+  Frequency,
   Recurrence,
   RecurrenceEnd,
   RecurrencePattern,
@@ -85,7 +85,7 @@ function readPattern(element: XmlElement, firstDay: DayNumber): RecurrencePatter
   }
 }
 
-function readCadence(element: XmlElement, firstDay: DayNumber): Cadence | null {
+function readFrequency(element: XmlElement, firstDay: DayNumber): Frequency | null {
   const pattern = readPattern(element, firstDay);
   const interval = readPositiveInteger(element, `${PATTERN_PREFIX}Interval`, MAX_INTERVAL) ?? 1;
   // Outlook for Windows counts a yearly interval in months.
@@ -94,7 +94,10 @@ function readCadence(element: XmlElement, firstDay: DayNumber): Cadence | null {
 }
 
 /** The encoding of the week number is not documented, so the series' own start overrules it. */
-function correctOrdinal({ pattern, interval }: Cadence, firstDay: DayNumber): Cadence | undefined {
+function correctOrdinal(
+  { pattern, interval }: Frequency,
+  firstDay: DayNumber,
+): Frequency | undefined {
   return 'ordinal' in pattern
     ? WEEK_ORDINALS.map((ordinal) => ({ pattern: { ...pattern, ordinal }, interval })).find(
         (candidate) => isPatternDay(candidate, firstDay),
@@ -105,7 +108,7 @@ function correctOrdinal({ pattern, interval }: Cadence, firstDay: DayNumber): Ca
 /** Several of the three flags can be set at once, and the count can be a placeholder. */
 function readEnd(
   element: XmlElement,
-  cadence: Cadence,
+  frequency: Frequency,
   { firstDay, timeZone }: SeriesStart,
   warnings: ItemWarning[],
 ): RecurrenceEnd {
@@ -121,7 +124,7 @@ function readEnd(
     endInstant !== PLACEHOLDER_END &&
     getLocalDay(endInstant, timeZone) >= firstDay
   ) {
-    const days = createDaySequence({ ...cadence, end: { type: 'never' } }, firstDay);
+    const days = createDaySequence({ ...frequency, end: { type: 'never' } }, firstDay);
     // Outlook's midnight is an hour early where its daylight rules differ from the real ones.
     const candidates = [endInstant, endInstant + HOUR_MS].map((instant) =>
       getLocalDay(instant, timeZone),
@@ -157,18 +160,18 @@ export function parseRecurrence(
   warnings: ItemWarning[],
 ): Recurrence | null {
   const patternElement = element.findChild(PATTERN_PREFIX);
-  let cadence = patternElement && readCadence(patternElement, start.firstDay);
-  if (!cadence) {
+  let frequency = patternElement && readFrequency(patternElement, start.firstDay);
+  if (!frequency) {
     const detail = patternElement?.getChildText(`${PATTERN_PREFIX}Type`) ?? '';
     warnings.push({ code: 'unknownRecurrence', detail });
     return null;
   }
-  if (!isPatternDay(cadence, start.firstDay)) {
-    cadence = correctOrdinal(cadence, start.firstDay) ?? cadence;
+  if (!isPatternDay(frequency, start.firstDay)) {
+    frequency = correctOrdinal(frequency, start.firstDay) ?? frequency;
     warnings.push({
       code: 'recurrenceAdjusted',
       detail: `starts on ${formatLocalDate(start.firstDay)}`,
     });
   }
-  return { ...cadence, end: readEnd(element, cadence, start, warnings) };
+  return { ...frequency, end: readEnd(element, frequency, start, warnings) };
 }

@@ -14,7 +14,7 @@ const MAX_TIMESTAMP = Date.UTC(4500, 0, 1);
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(Z|[+-]\d\d:\d\d)?$/;
 
-function toAsciiNumeral(character: string): string {
+function convertToAsciiNumeral(character: string): string {
   const codePoint = character.charCodeAt(0);
   const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
   return zero === undefined ? character : String(codePoint - zero);
@@ -26,7 +26,7 @@ function normalizeNumerals(text: string): string {
     .replace(/[,\u066b]/g, '.')
     .replaceAll('\u2212', '-')
     .replace(/[\u061c\u200e\u200f]/g, '')
-    .replace(/[^\0-\x7f]/g, toAsciiNumeral);
+    .replace(/[^\0-\x7f]/g, convertToAsciiNumeral);
 }
 
 /** Reads plain and scientific notation. Returns null for empty or unparsable text. */

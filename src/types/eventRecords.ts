@@ -34,13 +34,13 @@ export type RecurrencePattern =
 export type RecurrenceEnd =
   { type: 'never' } | { type: 'date'; lastDate: LocalDate } | { type: 'count'; count: number };
 
-export interface Cadence {
+export interface Frequency {
   /** Its `weekdays` are distinct, ascending and not empty. */
   pattern: RecurrencePattern;
   interval: number;
 }
 
-export interface Recurrence extends Cadence {
+export interface Recurrence extends Frequency {
   end: RecurrenceEnd;
 }
 

@@ -87,7 +87,7 @@ function findMarkup(html: string, start: number): number {
 }
 
 /** Returns the index after `terminator`, or the end of `html` when it is absent. */
-function skipPast(html: string, terminator: string, start: number): number {
+function findIndexAfter(html: string, terminator: string, start: number): number {
   const index = html.indexOf(terminator, start);
   return index < 0 ? html.length : index + terminator.length;
 }
@@ -158,7 +158,7 @@ function* convertInSteps(html: string, sufficientLength: number): Generator<void
         isPreformatted = effect === 'preformattedStart';
         break;
       case 'comment':
-        position = skipPast(html, '-->', tagStart + 2);
+        position = findIndexAfter(html, '-->', tagStart + 2);
         break;
       default:
         effect.lastIndex = position;

@@ -7,7 +7,7 @@ const ASYNC_OPERATIONS = ['listDirectory', 'deleteDirectory', 'copyFromUri'];
 
 /**
  * Counts file and database operations, and fails one of them. Pass `wrapAdapters` to
- * `createTestContext`, and call `arm` before the work under test. After `killed`, wait for the work
+ * `createTestContext`, and call `scheduleFault` before the work under test. After `killed`, wait for the work
  * to end and create a new context on the same `rootDirectory`.
  */
 export function createFaultInjector() {
@@ -60,7 +60,7 @@ export function createFaultInjector() {
       };
     },
     /** Restarts the count. Without arguments it only counts. */
-    arm(nextFault = null, operationIndex = Infinity) {
+    scheduleFault(nextFault = null, operationIndex = Infinity) {
       fault = nextFault;
       faultIndex = operationIndex;
       operationCount = 0;

@@ -195,12 +195,12 @@ test('a job that is resumed after a full disk writes the same bytes', async () =
   // A clock that runs fast makes the job store checkpoints in the middle of an index page.
   let now = Date.now();
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
-  injector.arm();
+  injector.scheduleFault();
   const expectedPages = readPages(await runJob(context, request));
   const operationCount = injector.getOperationCount();
 
   for (const fraction of [0.3, 0.6, 0.95]) {
-    injector.arm('diskFull', Math.floor(operationCount * fraction));
+    injector.scheduleFault('diskFull', Math.floor(operationCount * fraction));
     const failedJob = await runJob(context, request);
     expect(failedJob.state).toBe('failed');
     resumeJob(context, failedJob.id);

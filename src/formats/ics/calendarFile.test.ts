@@ -12,11 +12,11 @@ test('a job that is resumed in a later part of a calendar writes the same files'
   const injector = createFaultInjector();
   const { context, hooks } = await importJobFixture({ events }, injector);
   hooks.onRecord = requestCheckpoints;
-  injector.arm();
+  injector.scheduleFault();
   const cleanJob = await runJob(context, request);
-  injector.arm('ioError', Math.floor(injector.getOperationCount() * 0.6));
+  injector.scheduleFault('ioError', Math.floor(injector.getOperationCount() * 0.6));
   const failedJob = await runJob(context, request);
-  injector.arm();
+  injector.scheduleFault();
 
   resumeJob(context, failedJob.id);
   const resumedJob = await waitForJob(context, failedJob.id);

@@ -1,5 +1,6 @@
 import type { RecordKind } from '../../types/model';
 import { toBinaryString } from '../../utils/bytes';
+import { getBaseName } from '../../utils/paths';
 import { XmlElement } from '../xml/xmlElement';
 import { isInArchiveTree } from './entryNames';
 
@@ -25,7 +26,7 @@ export function recoverTitle(xml: string): string {
 
 /** Returns the kind that Outlook stores under this name, for a file whose root is unreadable. */
 export function inferCollectionKind(entryName: string): RecordKind | null {
-  const fileName = entryName.slice(entryName.lastIndexOf('/') + 1);
+  const fileName = getBaseName(entryName);
   return isInArchiveTree(entryName) ? (KINDS_BY_FILE_NAME.get(fileName) ?? null) : null;
 }
 

@@ -19,12 +19,12 @@ interface StartTag {
   end: number;
 }
 
-function createSyntaxError(problem: string, index: number): AppError {
-  return new AppError('malformedRecord', `${problem} at XML index ${index}`);
+function createSyntaxError(reason: string, index: number): AppError {
+  return new AppError('malformedRecord', `${reason} at XML index ${index}`);
 }
 
 /** Returns the index after the next `terminator`. */
-function skipPast(xml: string, terminator: string, start: number): number {
+function findIndexAfter(xml: string, terminator: string, start: number): number {
   const index = xml.indexOf(terminator, start);
   if (index < 0) {
     throw createSyntaxError(`Missing "${terminator}"`, start);
@@ -35,18 +35,18 @@ function skipPast(xml: string, terminator: string, start: number): number {
 /** Returns the index after a comment, CDATA section, processing instruction or DOCTYPE. */
 function skipNonElementMarkup(xml: string, start: number, isProlog: boolean): number {
   if (xml.startsWith('<!--', start)) {
-    return skipPast(xml, '-->', start + 4);
+    return findIndexAfter(xml, '-->', start + 4);
   }
   if (xml.startsWith('<![CDATA[', start)) {
-    return skipPast(xml, ']]>', start);
+    return findIndexAfter(xml, ']]>', start);
   }
   if (xml.startsWith('<?', start)) {
-    return skipPast(xml, '?>', start + 2);
+    return findIndexAfter(xml, '?>', start + 2);
   }
   if (!isProlog) {
     throw createSyntaxError('Declaration inside an element', start);
   }
-  return skipPast(xml, '>', start);
+  return findIndexAfter(xml, '>', start);
 }
 
 /**

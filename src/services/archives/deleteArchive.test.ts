@@ -141,7 +141,7 @@ test('a deletion that is killed at any operation ends at the next launch', async
   async function deleteWithKill(operationIndex) {
     const injector = createFaultInjector();
     const { context, archive } = await importIntoNewContext({ mails: [{}] }, injector);
-    injector.arm('killed', operationIndex);
+    injector.scheduleFault('killed', operationIndex);
     await Promise.allSettled([deleteArchive(context, archive.id)]);
     return { rootDirectory: context.rootDirectory, operationCount: injector.getOperationCount() };
   }

@@ -13,12 +13,12 @@ import { openArchiveReader } from '../archives/archiveReader';
 import { openItemMarker } from '../itemMarker';
 import type { ServiceContext } from '../serviceContext';
 import { notifyChange } from '../serviceState';
+import { withResources } from '../withResources';
 import { deleteWorkList } from './jobCleanup';
 import { getJobOutputPath } from './jobOutput';
 import { getStoredProgress, removeJobProgress, setJobProgress } from './jobProgress';
 import { JobRun } from './jobRun';
 import { getItemMarkerPath, getStagingDirectory, StagedOutput } from './stagedOutput';
-import { withResources } from './withResources';
 
 const activeRuns = new Set<JobRun>();
 

@@ -17,10 +17,10 @@ import { openArchiveReader } from '../archives/archiveReader';
 import { assertUnlocked } from '../entitlement/gate';
 import type { ServiceContext } from '../serviceContext';
 import { createTemporaryDirectory } from '../temporaryDirectory';
+import { withResources } from '../withResources';
 import { createExportContext, getExportOptions } from './exportContext';
 import { listExportFolders } from './exportFolders';
 import { getStagingDirectory, StagedOutput } from './stagedOutput';
-import { withResources } from './withResources';
 
 export type ItemExportFormat = 'native' | 'html' | 'pdf';
 

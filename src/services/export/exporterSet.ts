@@ -3,8 +3,8 @@ import type { JobCheckpoint, OutputFormat } from '../../types/job';
 import { FOLDER_KINDS, type Item, type RecordKind } from '../../types/model';
 import type { ItemWarning } from '../../types/recordParts';
 import type { ArchiveItem } from '../../types/records';
+import { createItemFailure, type ItemFailure } from '../itemErrors';
 import { getExporterDefinition } from './exporterRegistry';
-import { createItemFailure, type ItemFailure } from './itemErrors';
 import type { ItemResult } from './jobRecorder';
 
 interface ActiveExporter {

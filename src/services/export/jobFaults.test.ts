@@ -48,7 +48,7 @@ async function runCleanJob() {
   const { context, hooks } = await importJobFixture(ARCHIVE, injector);
   skipDiskSync(context);
   hooks.onRecord = requestCheckpoints;
-  injector.arm();
+  injector.scheduleFault();
   const job = await runJob(context, REQUEST);
   const operationCount = injector.getOperationCount();
   const expected = { job, files: readJobOutput(context, job) };
@@ -57,10 +57,10 @@ async function runCleanJob() {
 }
 
 async function runWithFault(context, injector, fault, operationIndex) {
-  injector.arm(fault, operationIndex);
+  injector.scheduleFault(fault, operationIndex);
   await Promise.allSettled([startJob(context, REQUEST)]);
   await context.tasks.waitForTasks({});
-  injector.arm();
+  injector.scheduleFault();
 }
 
 /** Returns the paths of the files that have a final name and not their final content. */

@@ -4,7 +4,7 @@ import type { Database } from '../../types/database';
 import type { JobCounters, JobFolder, JobLogEntry } from '../../types/job';
 import type { Item } from '../../types/model';
 import type { ItemWarning } from '../../types/recordParts';
-import type { ItemFailure } from './itemErrors';
+import { type ItemFailure } from '../itemErrors';
 
 /** Keeps the transaction of a checkpoint short. */
 const MAX_PENDING_ENTRIES = 500;

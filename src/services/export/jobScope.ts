@@ -14,8 +14,8 @@ import type { Task } from '../../types/task';
 import type { DateRange } from '../../types/time';
 import { openArchiveReader } from '../archives/archiveReader';
 import { listSelectionItemIds } from '../browse/selection';
+import { isItemError } from '../itemErrors';
 import type { ServiceContext } from '../serviceContext';
-import { isItemError } from './itemErrors';
 
 const PAGE_SIZE = 500;
 

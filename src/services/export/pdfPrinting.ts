@@ -3,10 +3,10 @@ import type { OutputDirectory } from '../../types/exporter';
 import type { Printer } from '../../types/platform';
 import type { Task } from '../../types/task';
 import { withTimeout } from '../../utils/withTimeout';
+import { isItemError } from '../itemErrors';
 import type { ServiceContext } from '../serviceContext';
 import { getAppActivity, wasInBackgroundSince } from './appActivity';
 import { copyBytes } from './copyBytes';
-import { isItemError } from './itemErrors';
 
 export const PRINT_TIMEOUT_MS = 60_000;
 const CANCELLATION_POLL_MS = 50;

@@ -32,7 +32,7 @@ function observeAppState(context) {
 async function killNewJob(subject, requestOverrides = {}) {
   const injector = createFaultInjector();
   const { context, hooks, archiveId } = await importJobFixture(ARCHIVE, injector);
-  actAtRecord(hooks, subject, () => injector.arm('killed', 0));
+  actAtRecord(hooks, subject, () => injector.scheduleFault('killed', 0));
   await startJob(context, { archiveId, outputs: ['mbox'], ...requestOverrides });
   await context.tasks.waitForTasks({});
   return context.rootDirectory;
@@ -47,7 +47,7 @@ async function relaunchApp(rootDirectory, fatalSubject = null) {
   hooks.onRecord = (xml) => {
     readSubjects.push(/Message \d/.exec(xml)[0]);
     if (fatalSubject && xml.includes(fatalSubject)) {
-      injector.arm('killed', 0);
+      injector.scheduleFault('killed', 0);
     }
   };
   recoverJobs(context);
@@ -186,7 +186,7 @@ describe('background', () => {
     const appState = observeAppState(context);
     actAtRecord(hooks, 'Message 5', () => {
       beforeFault(appState);
-      injector.arm('ioError', 0);
+      injector.scheduleFault('ioError', 0);
     });
     expect((await runJob(context, { archiveId, outputs: ['mbox'] })).state).toBe('failed');
     return { context, appState };
@@ -242,7 +242,7 @@ describe('background', () => {
     });
     actAtRecord(suspended.hooks, 'Message 5', () => {
       observeAppState(suspended.context).moveToBackground();
-      injector.arm('killed', 0);
+      injector.scheduleFault('killed', 0);
     });
     recoverJobs(suspended.context);
     await suspended.context.tasks.waitForTasks({});

@@ -137,18 +137,18 @@ describe('an unreadable record', () => {
     reader.close();
   });
 
-  test('stands for a message entry without the mail that it states', async () => {
+  test('represents a message entry without the mail that it states', async () => {
     const bytes = buildOlm({ mails: [{ xml: 'garbage' }] });
     expect(await importErrorCodes(bytes)).toEqual({ '': 'malformedRecord' });
   });
 
-  test('stands for a whole calendar that is not UTF-8', async () => {
+  test('represents a whole calendar that is not UTF-8', async () => {
     const content = encodeUtf8([...'<appointments></appointments>'].join('\0'));
     const bytes = buildZip([{ name: 'Local/Calendar/Calendar.xml', content }]);
     expect(await importErrorCodes(bytes)).toEqual({ '': 'unsupportedEncoding' });
   });
 
-  test('stands for a mail whose local header is damaged', async () => {
+  test('represents a mail whose local header is damaged', async () => {
     const headerOffset =
       findText(ARCHIVE_BYTES, 'Local/com.microsoft.__Messages/Inbox/message_') - 30;
     expect(await importErrorCodes(replaceByte(ARCHIVE_BYTES, headerOffset))).toMatchObject({

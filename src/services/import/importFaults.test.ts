@@ -23,11 +23,11 @@ async function importWithFault(bytes, fault, operationIndex) {
   const injector = createFaultInjector();
   const context = await createTestContext({ wrapAdapters: injector.wrapAdapters });
   const source = createTemporaryCopy(bytes);
-  injector.arm(fault, operationIndex);
+  injector.scheduleFault(fault, operationIndex);
   const [result] = await Promise.allSettled([importArchive(context, source)]);
   await waitUntilIdle(context);
   const operationCount = injector.getOperationCount();
-  injector.arm();
+  injector.scheduleFault();
   return { context, source, result, operationCount };
 }
 

@@ -39,7 +39,7 @@ describe('a source opened in place', () => {
     expect(await readAllItems(context, archive.id)).toHaveLength(68);
   });
 
-  test('that is gone before the import is reported as missing', async () => {
+  test('that was deleted before the import is reported as missing', async () => {
     const context = await createTestContext();
     const source = createSourceFile(ARCHIVE_BYTES);
     fs.rmSync(source.path);
@@ -183,7 +183,7 @@ test('a source that is handed over twice at once is imported once', async () => 
 });
 
 describe('a second file during an import', () => {
-  const importBoth = (context, firstBytes) =>
+  const importBothArchives = (context, firstBytes) =>
     Promise.allSettled([
       importArchive(context, createTemporaryCopy(firstBytes, 'First.olm')),
       importArchive(context, createTemporaryCopy(ARCHIVE_BYTES, 'Second.olm')),
@@ -192,13 +192,13 @@ describe('a second file during an import', () => {
 
   test('is imported after the first', async () => {
     const context = await createTestContext();
-    await importBoth(context, ARCHIVE_BYTES);
+    await importBothArchives(context, ARCHIVE_BYTES);
     expect(listNames(context)).toEqual(['Second', 'First']);
   });
 
   test('is imported when the first fails', async () => {
     const context = await createTestContext();
-    await importBoth(context, new Uint8Array(10));
+    await importBothArchives(context, new Uint8Array(10));
     expect(listNames(context)).toEqual(['Second']);
   });
 
@@ -209,7 +209,7 @@ describe('a second file during an import', () => {
         void cancelImport(context);
       }
     });
-    await importBoth(context, ARCHIVE_BYTES);
+    await importBothArchives(context, ARCHIVE_BYTES);
     expect(listNames(context)).toEqual(['Second']);
   });
 });

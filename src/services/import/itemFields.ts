@@ -42,23 +42,23 @@ const EMPTY_FIELDS: ItemFields = {
 };
 
 /** A decoded MIME header can hold NUL, which the database does not accept. */
-export function toRowText(text: string): string {
+export function formatRowText(text: string): string {
   return truncateText(text, MAX_TEXT_LENGTH).replaceAll('\0', '');
 }
 
 function getSenderLabel(mailbox: Mailbox | null): string | null {
-  return mailbox && toRowText(getMailboxLabel(mailbox));
+  return mailbox && formatRowText(getMailboxLabel(mailbox));
 }
 
 function listRecipientLabels(mailboxes: Mailbox[]): string[] {
   return mailboxes
     .slice(0, MAX_RECIPIENT_COUNT)
-    .map((mailbox) => toRowText(getMailboxLabel(mailbox)));
+    .map((mailbox) => formatRowText(getMailboxLabel(mailbox)));
 }
 
 /** Ignores case and accents, so that "Émile" sorts with "Emil". */
 function getSortName(displayName: string): string {
-  return toRowText(displayName)
+  return formatRowText(displayName)
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
@@ -73,7 +73,7 @@ function getKindFields(record: ItemRecord): Partial<ItemFields> {
         sender: getSenderLabel(record.from[0] ?? record.sender),
         recipients: listRecipientLabels(record.to.concat(record.cc, record.bcc)),
         bodyTextSnippet: getBodySnippet(record.body),
-        messageId: record.messageId && toRowText(record.messageId),
+        messageId: record.messageId && formatRowText(record.messageId),
         isRead: record.isRead,
         isFlagged: record.isFlagged,
       };
@@ -112,13 +112,13 @@ function getKindFields(record: ItemRecord): Partial<ItemFields> {
 
 export function getItemFields(record: ItemRecord): ItemFields {
   const fields = Object.assign({ ...EMPTY_FIELDS }, getKindFields(record));
-  fields.subject = toRowText(fields.subject);
-  fields.bodyTextSnippet = toRowText(fields.bodyTextSnippet);
+  fields.subject = formatRowText(fields.subject);
+  fields.bodyTextSnippet = formatRowText(fields.bodyTextSnippet);
   return fields;
 }
 
 export function getUnreadableItemFields(subject: string): ItemFields {
-  return { ...EMPTY_FIELDS, subject: toRowText(subject) };
+  return { ...EMPTY_FIELDS, subject: formatRowText(subject) };
 }
 
 export function getRecordAttachments(record: ItemRecord | null): RecordAttachment[] {

@@ -15,7 +15,7 @@ import type { Task } from '../../types/task';
 import { getContentLength } from '../../utils/attachmentContent';
 import { repeatBatch } from '../../utils/batches';
 import type { FolderRegistry } from './folderRegistry';
-import { getRecordAttachments, toRowText, type ItemFields } from './itemFields';
+import { getRecordAttachments, formatRowText, type ItemFields } from './itemFields';
 import { ScanTotals } from './scanTotals';
 
 const BATCH_SIZE = 100;
@@ -112,7 +112,7 @@ export class ItemWriter {
     const itemId = insertItem(this.database, item);
     getRecordAttachments(record).forEach((attachment, attachmentIndex) => {
       const owner = { id: itemId, archiveId: item.archiveId, dateUtc: item.dateUtc };
-      const row = { ...attachment, fileName: toRowText(attachment.fileName) };
+      const row = { ...attachment, fileName: formatRowText(attachment.fileName) };
       insertAttachment(this.database, owner, attachmentIndex, row);
     });
     if (record?.kind === 'contact') {

@@ -22,7 +22,7 @@ async function indexUntilKilled(rootDirectory, archiveId) {
         decodeUtf8(bytes) {
           const text = adapters.codecs.decodeUtf8(bytes);
           if (text.includes('Fatal')) {
-            injector.arm('killed', 0);
+            injector.scheduleFault('killed', 0);
           }
           return text;
         },

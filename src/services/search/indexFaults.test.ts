@@ -16,7 +16,7 @@ const MAILS = [
 async function indexWithFault(fault, operationIndex) {
   const injector = createFaultInjector();
   const { context, archive } = await importIntoNewContext({ mails: MAILS }, injector);
-  injector.arm(fault, operationIndex);
+  injector.scheduleFault(fault, operationIndex);
   await Promise.allSettled([buildSearchIndex(context, archive.id)]);
   const operationCount = injector.getOperationCount();
   return { rootDirectory: context.rootDirectory, archive, operationCount };

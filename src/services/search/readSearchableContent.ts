@@ -2,7 +2,7 @@ import type { Item } from '../../types/model';
 import type { Task } from '../../types/task';
 import { readBodyText } from '../../utils/htmlToText';
 import type { ArchiveReader } from '../archives/archiveReader';
-import { isItemError } from '../export/itemErrors';
+import { isItemError } from '../itemErrors';
 import { getRecordContent, getRowContent, type SearchableContent } from './searchableContent';
 
 /** Survives a bad item, and rejects for a storage error, which a later attempt may not meet. */

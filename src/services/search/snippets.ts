@@ -1,4 +1,5 @@
 import type { SearchTerm } from '../../types/query';
+import { collapseWhitespace } from '../../utils/text';
 import { findHighlights } from './highlights';
 import { BOUNDARY_TOKEN, foldText, hasUnspacedCharacter } from './tokens';
 
@@ -53,5 +54,5 @@ function cutSnippet(text: string, matchStart: number): string {
   const start =
     lead.length < matchStart ? `…${lead.replace(/^\S*\s+|^[\uDC00-\uDFFF]/, '')}` : lead;
   const rest = text.slice(matchStart, matchStart + SNIPPET_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
-  return (start + rest).replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(start + rest);
 }

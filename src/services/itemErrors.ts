@@ -1,5 +1,5 @@
-import { getErrorCode, type ErrorCode } from '../../types/errors';
-import type { OutputFormat } from '../../types/job';
+import { getErrorCode, type ErrorCode } from '../types/errors';
+import type { OutputFormat } from '../types/job';
 
 export interface ItemFailure {
   code: ErrorCode;
