@@ -8,11 +8,8 @@ import { describeFileSystemContract } from './fileSystemContract';
 Object.assign(globalThis, { Blob });
 
 // SQLite's loader is an ES module that needs WebAssembly, so it is imported outside Jest's sandbox.
-const { runInThisContext, constants } = process.getBuiltinModule('node:vm');
-const sqlitePromise = runInThisContext(
-  "import('@sqlite.org/sqlite-wasm').then((loader) => loader.default())",
-  { importModuleDynamically: constants.USE_MAIN_CONTEXT_DEFAULT_LOADER },
-);
+const { createRequire } = process.getBuiltinModule('node:module');
+const sqlitePromise = createRequire(__filename)('./loadWasmSqlite')();
 
 const ignoreChange = () => {};
 
