@@ -75,7 +75,9 @@ test('a conversion that a restart interrupts ends with each mail once', async ({
 
   await page.reload();
   await waitForApp(page);
-  await getButton(page, /900 items/).click();
+  // The activity bar is not used, because it disappears when the resumed job ends.
+  await expect(getButton(page, /^Share the export/)).toBeVisible({ timeout: 60_000 });
+  await getButton(page, /^Archive, 4 formats/).click();
   await expectScreen(page, 'Finished');
 
   expect(countLines(await downloadOutput(page), '.mbox', 'From ')).toBe(900);
